@@ -1,0 +1,68 @@
+"""The declarative base of the ORM models, and the engine."""
+
+import enum
+from datetime import UTC, datetime
+from typing import Any, ClassVar, Literal
+
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 15
+TCP_TIMEOUT_MILLISECONDS = 15_000
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        # Stored as text, so that a new member needs no migration.
+        enum.Enum: Enum(
+            enum.Enum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def references(
+    column: str, *, ondelete: Literal["CASCADE", "SET NULL"], use_alter: bool = False
+) -> ForeignKey:
+    """Return a foreign key that is checked at commit, so rows can be inserted in any order."""
+    return ForeignKey(
+        column, ondelete=ondelete, use_alter=use_alter, deferrable=True, initially="DEFERRED"
+    )
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        pool_use_lifo=True,
+        # Statement parameters contain prompts, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
+            # JIT compilation costs more than any statement of this server takes to run.
+            "options": "-c timezone=UTC -c jit=off",
+        },
+    )

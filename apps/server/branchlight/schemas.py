@@ -1,0 +1,43 @@
+"""The base class and the text types of request and response bodies."""
+
+import re
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints, model_validator
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
+UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
+
+
+def _check_storable(value: object) -> object:
+    if isinstance(value, list):
+        for item in value:
+            _check_storable(item)
+    elif isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
+        raise ValueError("text must not contain NUL or a lone surrogate")
+    return value
+
+
+# For path and query parameters. `Schema` checks its own fields.
+StorableText = Annotated[str, AfterValidator(_check_storable)]
+
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        hide_input_in_errors=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+    @model_validator(mode="before")
+    @classmethod
+    def _refuse_unstorable_text(cls, data: object) -> object:
+        if isinstance(data, dict):
+            _check_storable(list(data.values()))
+        return data

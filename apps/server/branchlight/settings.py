@@ -1,0 +1,50 @@
+"""Settings, read from the environment and from `.env` at the repository root."""
+
+from pathlib import Path
+from typing import Annotated, TypeVar
+
+from pydantic import BeforeValidator, Field, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+ENV_FILE = SERVER_DIRECTORY.parent.parent / ".env"
+
+ItemT = TypeVar("ItemT")
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def _split_on_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[
+    list[ItemT], NoDecode, BeforeValidator(_split_on_commas), Field(min_length=1)
+]
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=ENV_FILE, env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+
+class Settings(EnvironmentSettings):
+    """The settings of the API and the worker. Each external service has a class of its own."""
+
+    database_url: str = Field(repr=False)
+    database_pool_size: int = Field(default=10, ge=2)
+    redis_url: str = Field(repr=False)
+    task_queue_name: str = "branchlight"
+    catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class`, or exit with one line for each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [
+            f"  {'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n".join(["Missing or invalid settings:", *lines])) from None
