@@ -1,0 +1,38 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Chats: undefined;
+  Personas: undefined;
+  Memory: undefined;
+  Billing: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Conversation: { conversationId: string; focusMessageId?: string };
+  Tree: { conversationId: string };
+  Compare: { conversationId: string };
+  ExcerptPicker: { conversationId: string; messageId: string };
+  MergeTray: { conversationId: string };
+};
+
+export type StackScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;
+
+export type TabScreenProps<RouteName extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, RouteName>,
+  NativeStackScreenProps<StackParamList>
+>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackParamList> {
+  return useNavigation<NativeStackNavigationProp<StackParamList>>();
+}

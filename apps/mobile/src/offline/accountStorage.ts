@@ -1,0 +1,50 @@
+import { Mutex } from 'async-mutex';
+
+import type { KeyValueStorage } from '../native/storage';
+import { readChunkedValue, removeChunkedValue, writeChunkedValue } from './chunkedValues';
+
+const ACCOUNT_KEY_PREFIX = 'account/';
+
+/** Text values of any size that belong to one account. Operations run in call order. */
+export interface AccountStorage {
+  getItem: (name: string) => Promise<string | null>;
+  setItem: (name: string, text: string) => Promise<void>;
+  removeItem: (name: string) => Promise<void>;
+  /** Waits for queued operations and ignores later writes. */
+  close: () => Promise<void>;
+}
+
+function getKeyPrefix(userId: string): string {
+  return `${ACCOUNT_KEY_PREFIX}${userId}/`;
+}
+
+export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
+  const keyPrefix = getKeyPrefix(userId);
+  const mutex = new Mutex();
+  let isClosed = false;
+
+  return {
+    getItem: (name) => mutex.runExclusive(() => readChunkedValue(storage, keyPrefix + name)),
+    async setItem(name, text) {
+      if (!isClosed) {
+        await mutex.runExclusive(() => writeChunkedValue(storage, keyPrefix + name, text));
+      }
+    },
+    removeItem: (name) => mutex.runExclusive(() => removeChunkedValue(storage, keyPrefix + name)),
+    close() {
+      isClosed = true;
+      return mutex.waitForUnlock();
+    },
+  };
+}
+
+/** Removes the stored values of every account except `retainedUserId`. */
+export async function eraseAccountStorage(
+  storage: KeyValueStorage,
+  retainedUserId: string | null,
+): Promise<void> {
+  const keys = (await storage.getAllKeys())
+    .filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX))
+    .filter((key) => retainedUserId === null || !key.startsWith(getKeyPrefix(retainedUserId)));
+  await storage.removeMany(keys);
+}

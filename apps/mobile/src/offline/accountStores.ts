@@ -1,0 +1,77 @@
+import { createContext } from 'react';
+import { z } from 'zod';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import { parseStoredJson } from '../common/parseStoredJson';
+import { showFailureToast } from '../common/toasts';
+import { useRequiredContext } from '../common/useRequiredContext';
+import type { AccountStorage } from './accountStorage';
+
+const STORAGE_NAME = 'stores';
+
+export interface AccountStoreDefinition<State> {
+  initialState: State;
+  /** Makes the store survive a restart. `name` identifies it in storage and must not change. */
+  persistence?: { name: string; schema: z.ZodType<State> };
+}
+
+/** The client-side stores of one account. Each is created on first use. */
+export interface AccountStores {
+  getStore: <State>(definition: AccountStoreDefinition<State>) => StoreApi<State>;
+}
+
+export function defineAccountStore<State>(
+  definition: AccountStoreDefinition<State>,
+): AccountStoreDefinition<State> {
+  return definition;
+}
+
+/** Reads all persisted states up front, so that a store has its state on its first render. */
+export async function loadAccountStores(storage: AccountStorage): Promise<AccountStores> {
+  const storedText = await storage.getItem(STORAGE_NAME);
+  const persistedStates = parseStoredJson(storedText, z.record(z.string(), z.unknown())) ?? {};
+  const stores = new Map<object, unknown>();
+
+  function saveState(name: string, state: unknown): void {
+    persistedStates[name] = state;
+    storage.setItem(STORAGE_NAME, JSON.stringify(persistedStates)).catch(() => {
+      showFailureToast('Couldn’t save on this phone', 'Free up some storage to keep your changes.');
+    });
+  }
+
+  function createAccountStore<State>(definition: AccountStoreDefinition<State>): StoreApi<State> {
+    const { initialState, persistence } = definition;
+    const restoredState = persistence?.schema.safeParse(persistedStates[persistence.name]).data;
+    const store = createStore<State>(() => restoredState ?? initialState);
+    if (persistence) {
+      store.subscribe((state) => saveState(persistence.name, state));
+    }
+    return store;
+  }
+
+  return {
+    getStore<State>(definition: AccountStoreDefinition<State>) {
+      if (!stores.has(definition)) {
+        stores.set(definition, createAccountStore(definition));
+      }
+      return stores.get(definition) as StoreApi<State>;
+    },
+  };
+}
+
+export const AccountStoresContext = createContext<AccountStores | null>(null);
+
+/** Returns the signed-in account's store without subscribing to it. */
+export function useAccountStoreApi<State>(
+  definition: AccountStoreDefinition<State>,
+): StoreApi<State> {
+  return useRequiredContext(AccountStoresContext, 'AccountProvider').getStore(definition);
+}
+
+/** Subscribes to the part of the signed-in account's store that `selector` returns. */
+export function useAccountStore<State, Selection>(
+  definition: AccountStoreDefinition<State>,
+  selector: (state: State) => Selection,
+): Selection {
+  return useStore(useAccountStoreApi(definition), selector);
+}
