@@ -1,0 +1,27 @@
+"""The interface of the store that holds attachment bytes."""
+
+from io import BytesIO
+from typing import BinaryIO, Protocol
+
+
+class StorageError(Exception):
+    """The store is unreachable, or it has no object for the key."""
+
+
+class AttachmentStorage(Protocol):
+    """Keys are server-generated relative paths. Every call raises only `StorageError`."""
+
+    async def save(self, key: str, source: BinaryIO) -> None:
+        """Store the rest of `source` atomically, replacing any object at `key`."""
+
+    async def load(self, key: str, destination: BinaryIO) -> None:
+        """Write the object at `key` to `destination`."""
+
+    async def delete(self, key: str) -> None:
+        """Delete the object at `key`, if there is one."""
+
+
+async def read_bytes(storage: AttachmentStorage, key: str) -> bytes:
+    buffer = BytesIO()
+    await storage.load(key, buffer)
+    return buffer.getvalue()

@@ -1,0 +1,54 @@
+"""Sample Markdown replies that differ by model and by the subject of the prompt."""
+
+import re
+import textwrap
+import tomllib
+from pathlib import Path
+
+from branchlight.catalog.catalog import Capability, Catalog, PromptClass
+from branchlight.catalog.routing import classify_prompt
+from branchlight.providers.gateway import ChatRequest, TextPart
+from test.fakes.scripts import remove_triggers
+
+SAMPLES: dict[str, list[str]] = tomllib.loads(
+    Path(__file__).with_suffix(".toml").read_text(encoding="utf-8")
+)
+TOPIC_PATTERNS = {
+    "database": re.compile(r"\b(database|postgres\w*|sqlite|mongo\w*|dynamo\w*)\b", re.IGNORECASE),
+    "email": re.compile(r"\b(e-?mail|letter|draft)\b", re.IGNORECASE),
+    "maths": re.compile(r"\b(maths?|formula|equation|interest|calculate)\b", re.IGNORECASE),
+}
+QUOTE_LENGTH = 60
+
+
+def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int = 1) -> str:
+    """Return `section_count` samples, then a line that names the model and quotes the prompt."""
+    texts = [part.text for part in request.turns[-1].parts if isinstance(part, TextPart)]
+    prompt = remove_triggers(texts[-1]) if texts else ""
+    variants = SAMPLES[_select_topic(catalog, request, prompt)]
+    model = next(model for model in catalog.models if model.id == request.model_id)
+    # Models of one provider differ, and so do models of the same tier across providers.
+    tier_index = [
+        other
+        for other in catalog.models
+        if other.provider == model.provider and Capability.CHAT in other.capabilities
+    ].index(model)
+    first_index = list(catalog.providers).index(model.provider) + tier_index
+    first_index += len(request.turns) // 2
+    sections = [variants[(first_index + index) % len(variants)] for index in range(section_count)]
+    return "\n".join([*sections, f"*Sample reply from {model.label} to “{_quote_prompt(prompt)}”*"])
+
+
+def _select_topic(catalog: Catalog, request: ChatRequest, prompt: str) -> str:
+    if len(request.turns[-1].parts) > 1:
+        return "attachment"
+    for topic, pattern in TOPIC_PATTERNS.items():
+        if pattern.search(prompt):
+            return topic
+    is_code = classify_prompt(catalog.routing, text=prompt) is PromptClass.CODE
+    return "code" if is_code else "decision"
+
+
+def _quote_prompt(prompt: str) -> str:
+    plain_text = re.sub(r"[*_`#<>\[\]|$\\]", "", prompt[: 4 * QUOTE_LENGTH])
+    return textwrap.shorten(plain_text, QUOTE_LENGTH, placeholder="…") or "your message"

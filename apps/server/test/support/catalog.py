@@ -1,0 +1,23 @@
+from pathlib import Path
+
+from branchlight.catalog.catalog import load_catalog
+
+CATALOG_PATH = Path(__file__).parents[2] / "catalog.toml"
+CATALOG = load_catalog(CATALOG_PATH)
+
+LOCAL_PROVIDER_TOML = """
+[providers.local]
+label = "Local"
+protocol = "chat_completions"
+base_url = "http://local.invalid/v1"
+
+[[models]]
+id = "local-model"
+provider = "local"
+label = "Local model"
+capabilities = ["chat"]
+credit_per_1k_in = 0
+credit_per_1k_out = 0
+context_window_tokens = 32_000
+max_output_tokens = 8_000
+"""
