@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../content/Icon';
+import { useTheme } from '../theme/ThemeProvider';
+import type { ColorName } from '../theme/themes';
+import { radius } from '../theme/tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type IconButtonProps = Omit<TouchableProps, 'children'> & {
+  icon: IconName;
+  /** The accessible name. */
+  label: string;
+  variant?: 'plain' | 'raised' | 'primary';
+  color?: ColorName;
+  iconSize?: number;
+  /** When set, the button is a switch with this state. */
+  isChecked?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color = 'textSecondary',
+  iconSize = 22,
+  isChecked,
+  style,
+  ...touchableProps
+}: IconButtonProps) {
+  const { colors, tints } = useTheme();
+  const appearances = {
+    plain: { backgroundColor: undefined, iconColor: color },
+    raised: { backgroundColor: colors.surfaceRaised, iconColor: color },
+    primary: { backgroundColor: colors.accent, iconColor: 'onAccent' },
+    checked: { backgroundColor: tints.accent, iconColor: 'accent' },
+  } as const;
+  const { backgroundColor, iconColor } = appearances[isChecked ? 'checked' : variant];
+
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isChecked}
+      {...touchableProps}
+      style={[styles.centered, style]}
+    >
+      <View style={[styles.centered, styles.circle, { backgroundColor }]}>
+        <Icon name={icon} size={iconSize} color={iconColor} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  circle: { width: 36, height: 36, borderRadius: radius.pill },
+});

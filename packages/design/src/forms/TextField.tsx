@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../content/Text';
+import { countCharacters, formatNumber } from '../content/formatting';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../theme/tokens';
+import { TextInput, type TextInputProps } from './TextInput';
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  value: string;
+  /** Shows a counter. Longer text is flagged and not truncated, so that a paste loses nothing. */
+  characterLimit?: number;
+  hint?: string;
+  error?: string;
+};
+
+export function TextField({
+  label,
+  characterLimit,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(inputProps.value);
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text variant="captionStrong" color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        {characterLimit !== undefined && (
+          <Text variant="label" color={characterCount > characterLimit ? 'danger' : 'textTertiary'}>
+            {`${formatNumber(characterCount)} / ${formatNumber(characterLimit)}`}
+          </Text>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+      />
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textTertiary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  input: {
+    minHeight: 48,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: sizes.border,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  multiline: { minHeight: 98, maxHeight: 266 },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,59 @@
+import { useRef } from 'react';
+
+import { Icon, type IconName } from '../content/Icon';
+import { ListRow } from '../controls/ListRow';
+import { Sheet } from './Sheet';
+
+export type SheetAction = {
+  label: string;
+  icon: IconName;
+  description?: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+type ActionSheetProps = {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+  actions: SheetAction[];
+  onClose: () => void;
+};
+
+/** A menu. The chosen action runs after the sheet has closed, so that it can open system UI. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  const selectedActionRef = useRef<SheetAction | null>(null);
+
+  function selectAction(action: SheetAction) {
+    selectedActionRef.current = action;
+    sheetProps.onClose();
+  }
+
+  function runSelectedAction() {
+    selectedActionRef.current?.onPress();
+    selectedActionRef.current = null;
+  }
+
+  return (
+    <Sheet {...sheetProps} isEdgeToEdge onClosed={runSelectedAction}>
+      {actions.map((action) => (
+        <ListRow
+          key={action.label}
+          title={action.label}
+          titleColor={action.isDestructive ? 'danger' : 'textPrimary'}
+          subtitle={action.description}
+          leading={
+            <Icon
+              name={action.icon}
+              size={22}
+              color={action.isDestructive ? 'danger' : 'textSecondary'}
+            />
+          }
+          disabled={action.disabled}
+          onPress={() => selectAction(action)}
+        />
+      ))}
+    </Sheet>
+  );
+}

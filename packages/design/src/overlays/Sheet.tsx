@@ -1,0 +1,27 @@
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Overlay } from './Overlay';
+import { SheetPanel, type SheetContentProps } from './SheetPanel';
+
+type SheetProps = SheetContentProps & {
+  isOpen: boolean;
+  /** Called once the sheet is gone, when iOS can present a picker or a share sheet. */
+  onClosed?: () => void;
+};
+
+/** A scrolling bottom sheet. Its children are mounted only while it is shown. */
+export function Sheet({ isOpen, onClosed, ...contentProps }: SheetProps) {
+  const progress = useSharedValue(0);
+
+  return (
+    <Overlay
+      isOpen={isOpen}
+      label={contentProps.title}
+      progress={progress}
+      onClose={contentProps.onClose}
+      onClosed={onClosed}
+    >
+      <SheetPanel {...contentProps} progress={progress} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,31 @@
+import { createContext, useContext, useEffect, useId } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+type OverlayQueue = StoreApi<{ overlayIds: string[] }>;
+
+export function createOverlayQueue(): OverlayQueue {
+  return createStore<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
+}
+
+/**
+ * An iOS view controller presents one modal at a time and ignores a second request. Sibling
+ * overlays therefore share a queue, and each overlay provides a new queue to those inside it.
+ */
+export const OverlayQueueContext = createContext(createOverlayQueue());
+
+/** Holds a position in the queue while the caller is mounted. */
+export function useIsFirstInOverlayQueue(): boolean {
+  const queue = useContext(OverlayQueueContext);
+  const overlayId = useId();
+
+  useEffect(() => {
+    queue.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
+    return () => {
+      queue.setState(({ overlayIds }) => ({
+        overlayIds: overlayIds.filter((id) => id !== overlayId),
+      }));
+    };
+  }, [queue, overlayId]);
+
+  return useStore(queue, ({ overlayIds }) => overlayIds[0] === overlayId);
+}
