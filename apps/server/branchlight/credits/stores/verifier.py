@@ -1,0 +1,47 @@
+"""The production `PurchaseVerifier`, and its settings."""
+
+from pydantic import FilePath
+from pydantic_settings import BaseSettings
+
+from branchlight.credits.purchase_verifier import (
+    PurchaseClaim,
+    PurchaseVerifier,
+    Store,
+    VerifiedPurchase,
+)
+from branchlight.credits.stores.apple import ApplePurchaseVerifier
+from branchlight.credits.stores.google import GooglePurchaseVerifier
+
+
+class StoreSettings(BaseSettings):
+    apple_bundle_id: str
+    apple_app_id: int
+    apple_root_certificate_path: FilePath
+    google_play_package_name: str
+    google_play_service_account_path: FilePath
+    google_play_base_url: str = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+    accept_sandbox_purchases: bool = False
+    """Sandbox purchases are free. App Review, TestFlight and Play licence testers make them."""
+
+
+class StorePurchaseVerifier:
+    """Passes each claim to the verifier of its store."""
+
+    def __init__(self, settings: StoreSettings) -> None:
+        self._verifiers: dict[Store, PurchaseVerifier] = {
+            Store.APPLE: ApplePurchaseVerifier(
+                root_certificate=settings.apple_root_certificate_path.read_bytes(),
+                bundle_id=settings.apple_bundle_id,
+                app_id=settings.apple_app_id,
+                accepts_sandbox=settings.accept_sandbox_purchases,
+            ),
+            Store.GOOGLE: GooglePurchaseVerifier(
+                service_account_path=settings.google_play_service_account_path,
+                base_url=settings.google_play_base_url,
+                package_name=settings.google_play_package_name,
+                accepts_sandbox=settings.accept_sandbox_purchases,
+            ),
+        }
+
+    def verify_purchase(self, claim: PurchaseClaim) -> VerifiedPurchase:
+        return self._verifiers[claim.store].verify_purchase(claim)
