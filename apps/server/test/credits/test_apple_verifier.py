@@ -63,35 +63,35 @@ def test_account_token_matches_in_upper_case():
 def test_chain_from_another_root_is_refused():
     receipt = TransactionSigner().sign_transaction(create_payload())
 
-    assert get_refusal_code(receipt) == ErrorCode.RECEIPT_INVALID
+    assert get_refusal_code(receipt) == ErrorCode.PURCHASE_REFUSED
 
 
 def test_payload_changed_after_signing_is_refused():
     header, _, signature = create_receipt().split(".")
     _, changed_payload, _ = create_receipt(quantity=10).split(".")
 
-    assert get_refusal_code(f"{header}.{changed_payload}.{signature}") == ErrorCode.RECEIPT_INVALID
+    assert get_refusal_code(f"{header}.{changed_payload}.{signature}") == ErrorCode.PURCHASE_REFUSED
 
 
 def test_unsigned_transaction_is_refused():
     receipt = jwt.encode(create_payload(environment="Xcode"), None, algorithm="none")
 
-    assert get_refusal_code(receipt, accepts_sandbox=True) == ErrorCode.RECEIPT_INVALID
+    assert get_refusal_code(receipt, accepts_sandbox=True) == ErrorCode.PURCHASE_REFUSED
 
 
 def test_text_that_is_not_a_transaction_is_refused():
-    assert get_refusal_code("dev-receipt") == ErrorCode.RECEIPT_INVALID
+    assert get_refusal_code("dev-receipt") == ErrorCode.PURCHASE_REFUSED
 
 
 @pytest.mark.parametrize(
     ("field", "value", "expected_code"),
     [
-        ("bundleId", "test.example.other", ErrorCode.RECEIPT_INVALID),
-        ("productId", "credits_other", ErrorCode.RECEIPT_INVALID),
-        ("type", "Non-Consumable", ErrorCode.RECEIPT_INVALID),
-        ("environment", "Sandbox", ErrorCode.RECEIPT_INVALID),
-        ("environment", "Xcode", ErrorCode.RECEIPT_INVALID),
-        ("signedDate", 1_000_000_000_000, ErrorCode.RECEIPT_INVALID),
+        ("bundleId", "test.example.other", ErrorCode.PURCHASE_REFUSED),
+        ("productId", "credits_other", ErrorCode.PURCHASE_REFUSED),
+        ("type", "Non-Consumable", ErrorCode.PURCHASE_REFUSED),
+        ("environment", "Sandbox", ErrorCode.PURCHASE_REFUSED),
+        ("environment", "Xcode", ErrorCode.PURCHASE_REFUSED),
+        ("signedDate", 1_000_000_000_000, ErrorCode.PURCHASE_REFUSED),
         ("revocationDate", 1_800_000_000_000, ErrorCode.PURCHASE_REVOKED),
         ("appAccountToken", None, ErrorCode.PURCHASE_ACCOUNT_MISMATCH),
     ],

@@ -85,8 +85,8 @@ async def test_acknowledged_purchase_is_not_acknowledged_again(google_play, veri
     [
         ({"state": "PENDING"}, ErrorCode.PURCHASE_PENDING),
         ({"state": "CANCELLED"}, ErrorCode.PURCHASE_REVOKED),
-        ({"product_id": "credits_other"}, ErrorCode.RECEIPT_INVALID),
-        ({"testPurchaseContext": {"fopType": "TEST"}}, ErrorCode.RECEIPT_INVALID),
+        ({"product_id": "credits_other"}, ErrorCode.PURCHASE_REFUSED),
+        ({"testPurchaseContext": {"fopType": "TEST"}}, ErrorCode.PURCHASE_REFUSED),
         ({"obfuscatedExternalAccountId": "another-user"}, ErrorCode.PURCHASE_ACCOUNT_MISMATCH),
         ({"productLineItem": []}, ErrorCode.STORE_UNAVAILABLE),
     ],
@@ -101,14 +101,14 @@ async def test_unacceptable_purchase_is_refused_without_acknowledgement(
 
 
 async def test_unknown_token_is_refused(verifier):
-    assert await get_refusal_code(verifier) == ErrorCode.RECEIPT_INVALID
+    assert await get_refusal_code(verifier) == ErrorCode.PURCHASE_REFUSED
 
 
 @pytest.mark.parametrize("variant", [f"{TOKEN}?copy=2", f"{TOKEN}#2", f"copy/../{TOKEN}"])
 async def test_url_syntax_does_not_turn_one_token_into_many(google_play, verifier, variant):
     google_play.purchases[TOKEN] = create_purchase()
 
-    assert await get_refusal_code(verifier, variant) == ErrorCode.RECEIPT_INVALID
+    assert await get_refusal_code(verifier, variant) == ErrorCode.PURCHASE_REFUSED
 
 
 @pytest.mark.parametrize("status", [403, 429, 503])

@@ -11,7 +11,7 @@ from appstoreserverlibrary.signed_data_verifier import (
 
 from branchlight.credits.purchase_verifier import PurchaseClaim, VerifiedPurchase
 from branchlight.credits.stores.transaction import StoreTransaction, check_transaction
-from branchlight.errors import ApiError, ErrorCode
+from branchlight.errors import ErrorCode, InvalidRequestError
 
 # For its other environments, Xcode and LocalTesting, the library skips the signature check.
 SIGNED_ENVIRONMENTS = (Environment.PRODUCTION, Environment.SANDBOX)
@@ -39,7 +39,7 @@ class ApplePurchaseVerifier:
     def verify_purchase(self, claim: PurchaseClaim) -> VerifiedPurchase:
         payload = self._decode_transaction(claim.receipt)
         if payload.type != Type.CONSUMABLE or not payload.transactionId or not payload.quantity:
-            raise ApiError(ErrorCode.RECEIPT_INVALID, "The receipt is not a consumable purchase.")
+            raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt is not a consumable purchase.")
         transaction = StoreTransaction(
             product_id=payload.productId,
             account_id=payload.appAccountToken,
@@ -55,5 +55,5 @@ class ApplePurchaseVerifier:
                 return verifier.verify_and_decode_signed_transaction(receipt)
             except VerificationException as error:
                 if error.status != VerificationStatus.INVALID_ENVIRONMENT:
-                    raise ApiError(ErrorCode.RECEIPT_INVALID, str(error)) from error
-        raise ApiError(ErrorCode.RECEIPT_INVALID, "The receipt's environment is not accepted.")
+                    raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, str(error)) from error
+        raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt's environment is not accepted.")

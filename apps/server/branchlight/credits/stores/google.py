@@ -12,7 +12,7 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from branchlight.credits.purchase_verifier import PurchaseClaim, VerifiedPurchase
 from branchlight.credits.stores.transaction import StoreTransaction, check_transaction
-from branchlight.errors import ApiError, ErrorCode
+from branchlight.errors import ConflictError, ErrorCode, InvalidRequestError, ServiceUnavailableError
 
 PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 REQUEST_TIMEOUT_SECONDS = 10
@@ -55,7 +55,7 @@ class GooglePurchaseVerifier:
         )
         check_transaction(transaction, claim=claim, accepts_sandbox=self._accepts_sandbox)
         if purchase.state != "PURCHASED":
-            raise ApiError(ErrorCode.PURCHASE_PENDING, f"purchaseState is {purchase.state}.")
+            raise ConflictError(ErrorCode.PURCHASE_PENDING, f"purchaseState is {purchase.state}.")
 
         # Google refunds a purchase that is unacknowledged after three days, so a client could
         # otherwise keep both credits and money. Acknowledging does not consume: if crediting
@@ -69,7 +69,7 @@ class GooglePurchaseVerifier:
         try:
             return ProductPurchase.model_validate_json(response.content)
         except ValidationError as error:
-            raise ApiError(
+            raise ServiceUnavailableError(
                 ErrorCode.STORE_UNAVAILABLE, "Google Play returned a malformed purchase."
             ) from error
 
@@ -79,13 +79,13 @@ class GooglePurchaseVerifier:
                 method, f"{self._purchases_url}/{path}", timeout=REQUEST_TIMEOUT_SECONDS
             )
         except (requests.RequestException, GoogleAuthError) as error:
-            raise ApiError(
+            raise ServiceUnavailableError(
                 ErrorCode.STORE_UNAVAILABLE, f"Google Play request raised {type(error).__name__}."
             ) from error
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
-            raise ApiError(ErrorCode.RECEIPT_INVALID, "Google Play rejected the purchase token.")
+            raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "Google Play rejected the purchase token.")
         if not response.ok:
-            raise ApiError(
+            raise ServiceUnavailableError(
                 ErrorCode.STORE_UNAVAILABLE, f"Google Play returned status {response.status_code}."
             )
         return response

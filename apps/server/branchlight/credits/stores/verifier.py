@@ -1,7 +1,6 @@
 """The production `PurchaseVerifier`, and its settings."""
 
 from pydantic import FilePath
-from pydantic_settings import BaseSettings
 
 from branchlight.credits.purchase_verifier import (
     PurchaseClaim,
@@ -11,9 +10,10 @@ from branchlight.credits.purchase_verifier import (
 )
 from branchlight.credits.stores.apple import ApplePurchaseVerifier
 from branchlight.credits.stores.google import GooglePurchaseVerifier
+from branchlight.settings import EnvironmentSettings
 
 
-class StoreSettings(BaseSettings):
+class StoreSettings(EnvironmentSettings):
     apple_bundle_id: str
     apple_app_id: int
     apple_root_certificate_path: FilePath
