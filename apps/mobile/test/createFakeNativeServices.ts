@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
 
+import type { Billing } from '../src/native/billing';
 import type { FileCache, FilePicker } from '../src/native/files';
 import type { Identity } from '../src/native/identity';
 import type { Links } from '../src/native/links';
@@ -15,6 +16,14 @@ export type FakeNativeServices = ReturnType<typeof createFakeNativeServices>;
 /** In-memory device services. Commands are Jest mocks, so tests can assert on or override them. */
 export function createFakeNativeServices() {
   return {
+    billing: jest.mocked<Billing>({
+      store: 'apple',
+      listPacks: createAsyncMock([]),
+      buy: createAsyncMock({ status: 'cancelled' as const }),
+      restore: createAsyncMock([]),
+      finish: createAsyncMock(undefined),
+      subscribe: jest.fn(() => () => undefined),
+    }),
     clipboard: { copyText: jest.fn() },
     fileCache: jest.mocked<FileCache>({
       loadFile: jest.fn(({ name, mimeType }) =>

@@ -43,6 +43,9 @@ class ErrorCode(StrEnum):
     QUOTA_EXHAUSTED = auto()
     PURCHASE_REFUSED = auto()
     PURCHASE_PENDING = auto()
+    PURCHASE_REVOKED = auto()
+    PURCHASE_ACCOUNT_MISMATCH = auto()
+    STORE_UNAVAILABLE = auto()
 
     # Attachments
     ATTACHMENT_UNSUPPORTED = auto()

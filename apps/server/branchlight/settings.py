@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import BeforeValidator, Field, ValidationError
+from pydantic import BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -36,6 +36,8 @@ class Settings(EnvironmentSettings):
     redis_url: str = Field(repr=False)
     task_queue_name: str = "branchlight"
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
+    # Fernet keys, newest first.
+    provider_key_master_keys: CommaSeparated[SecretStr]
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -1,5 +1,6 @@
 import type { NativeServices } from '../../src/native/nativeServices';
 import { createTestIdentity } from '../createTestIdentity';
+import { createFakeBilling } from '../fakeBilling';
 import { browserFileCache } from './browserFileCache';
 import { browserFilePicker } from './browserFilePicker';
 import { browserNetwork, disconnectedNetwork } from './browserNetwork';
@@ -13,12 +14,14 @@ import { createScriptedSpeech } from './createScriptedSpeech';
  *
  * - `user=<name>` signs in to a separate account
  * - `signIn=cancelled` or `signIn=failed`
+ * - `purchase=cancelled`, `pending`, `refused` or `unavailable`
  * - `microphone=denied`
  * - `network=offline` starts in airplane mode
  */
 export function createBrowserServices(): NativeServices {
   const query = new URLSearchParams(window.location.search);
   return {
+    billing: createFakeBilling({ outcome: query.get('purchase') }),
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     fileCache: browserFileCache,
     filePicker: browserFilePicker,

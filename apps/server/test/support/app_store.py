@@ -79,4 +79,5 @@ class TransactionSigner:
 
     def sign_transaction(self, payload):
         x5c = [base64.b64encode(key_pair.certificate_der).decode() for key_pair in self._chain]
-        return jwt.encode(payload, self._leaf.private_key, algorithm="ES256", headers={"x5c": x5c})
+        signing_key = jwt.Key.load(self._leaf.private_key, "ES256")
+        return jwt.encode(payload, signing_key, algorithm="ES256", headers={"x5c": x5c})

@@ -39,7 +39,9 @@ class ApplePurchaseVerifier:
     def verify_purchase(self, claim: PurchaseClaim) -> VerifiedPurchase:
         payload = self._decode_transaction(claim.receipt)
         if payload.type != Type.CONSUMABLE or not payload.transactionId or not payload.quantity:
-            raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt is not a consumable purchase.")
+            raise InvalidRequestError(
+                ErrorCode.PURCHASE_REFUSED, "The receipt is not a consumable purchase."
+            )
         transaction = StoreTransaction(
             product_id=payload.productId,
             account_id=payload.appAccountToken,
@@ -56,4 +58,6 @@ class ApplePurchaseVerifier:
             except VerificationException as error:
                 if error.status != VerificationStatus.INVALID_ENVIRONMENT:
                     raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, str(error)) from error
-        raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt's environment is not accepted.")
+        raise InvalidRequestError(
+            ErrorCode.PURCHASE_REFUSED, "The receipt's environment is not accepted."
+        )

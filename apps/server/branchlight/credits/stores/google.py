@@ -12,7 +12,12 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from branchlight.credits.purchase_verifier import PurchaseClaim, VerifiedPurchase
 from branchlight.credits.stores.transaction import StoreTransaction, check_transaction
-from branchlight.errors import ConflictError, ErrorCode, InvalidRequestError, ServiceUnavailableError
+from branchlight.errors import (
+    ConflictError,
+    ErrorCode,
+    InvalidRequestError,
+    ServiceUnavailableError,
+)
 
 PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 REQUEST_TIMEOUT_SECONDS = 10
@@ -61,7 +66,9 @@ class GooglePurchaseVerifier:
         # otherwise keep both credits and money. Acknowledging does not consume: if crediting
         # fails after this call, the device still holds the purchase and submits it again.
         if purchase.acknowledgement_state != "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED":
-            self._send_request("POST", f"products/{claim.pack_id}/tokens/{quoted_token}:acknowledge")
+            self._send_request(
+                "POST", f"products/{claim.pack_id}/tokens/{quoted_token}:acknowledge"
+            )
         return VerifiedPurchase(transaction_id=claim.receipt, quantity=purchase.quantity)
 
     def _fetch_purchase(self, quoted_token: str) -> ProductPurchase:
@@ -83,7 +90,9 @@ class GooglePurchaseVerifier:
                 ErrorCode.STORE_UNAVAILABLE, f"Google Play request raised {type(error).__name__}."
             ) from error
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
-            raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "Google Play rejected the purchase token.")
+            raise InvalidRequestError(
+                ErrorCode.PURCHASE_REFUSED, "Google Play rejected the purchase token."
+            )
         if not response.ok:
             raise ServiceUnavailableError(
                 ErrorCode.STORE_UNAVAILABLE, f"Google Play returned status {response.status_code}."

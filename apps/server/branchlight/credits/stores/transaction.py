@@ -21,11 +21,17 @@ def check_transaction(
 ) -> None:
     """Raise `ApiError` unless `transaction` is a paid purchase of the claimed pack by its user."""
     if transaction.product_id != claim.pack_id:
-        raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt's product does not match packId.")
+        raise InvalidRequestError(
+            ErrorCode.PURCHASE_REFUSED, "The receipt's product does not match packId."
+        )
     if transaction.is_sandbox and not accepts_sandbox:
-        raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "The receipt is from the sandbox environment.")
+        raise InvalidRequestError(
+            ErrorCode.PURCHASE_REFUSED, "The receipt is from the sandbox environment."
+        )
     if transaction.is_revoked:
-        raise ConflictError(ErrorCode.PURCHASE_REVOKED, "The store cancelled or refunded the purchase.")
+        raise ConflictError(
+            ErrorCode.PURCHASE_REVOKED, "The store cancelled or refunded the purchase."
+        )
     if (transaction.account_id or "").lower() != str(claim.user_id):
         raise ConflictError(
             ErrorCode.PURCHASE_ACCOUNT_MISMATCH, "The receipt's account is not the caller's."
