@@ -1,0 +1,111 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../theme/tokens';
+import { areItemsIdentical } from './areItemsIdentical';
+import { HorizontalScroller } from './HorizontalScroller';
+import type { ColumnAlignment, Span, TableNode } from './parsing/nodes';
+import { RichText } from './RichText';
+import { getSpanText } from './text/convertToPlainText';
+
+type TableRowProps = {
+  cells: Span[][];
+  isHeader: boolean;
+  alignments: ColumnAlignment[];
+  columnWidths: number[];
+};
+
+const CHARACTER_WIDTH = 9;
+const MAX_UNWRAPPED_LENGTH = 10;
+const MAX_LINE_LENGTH = 26;
+const TARGET_LINE_COUNT = 3;
+
+const lineLengthsByCell = new WeakMap<Span[], number>();
+
+/** Returns a line length, in characters, at which a cell is a few lines tall and breaks no word. */
+function getLineLength(cell: Span[]): number {
+  let lineLength = lineLengthsByCell.get(cell);
+  if (lineLength === undefined) {
+    const text = cell.map(getSpanText).join('');
+    lineLength = Math.max(
+      Math.min(text.length, MAX_UNWRAPPED_LENGTH),
+      text.length / TARGET_LINE_COUNT,
+      ...text.split(' ').map((word) => word.replace(/[\u2e80-\ud7af]/g, 'xx').length),
+    );
+    lineLengthsByCell.set(cell, lineLength);
+  }
+  return Math.min(Math.ceil(lineLength), MAX_LINE_LENGTH);
+}
+
+/** Native views have no table layout, so each column's width is estimated from its text. */
+function calculateColumnWidths({ alignments, rows }: TableNode, fontScale: number): number[] {
+  return alignments.map((_, columnIndex) => {
+    const lineLengths = rows.map((cells) => getLineLength(cells[columnIndex] ?? []));
+    return Math.max(3, ...lineLengths) * CHARACTER_WIDTH * fontScale + 2 * spacing.lg;
+  });
+}
+
+const TableRow = memo(
+  function TableRow({ cells, isHeader, alignments, columnWidths }: TableRowProps) {
+    const styles = useStyles();
+
+    return (
+      <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+        {cells.map((spans, index) => (
+          <View
+            key={index}
+            role={isHeader ? 'columnheader' : 'cell'}
+            style={[styles.cell, { width: columnWidths[index] }]}
+          >
+            <RichText
+              spans={spans}
+              variant={isHeader ? 'rowStrong' : 'row'}
+              alignment={alignments[index]}
+            />
+          </View>
+        ))}
+      </View>
+    );
+  },
+  (previous, next) =>
+    areItemsIdentical(previous.cells, next.cells) &&
+    areItemsIdentical(previous.alignments, next.alignments) &&
+    areItemsIdentical(previous.columnWidths, next.columnWidths),
+);
+
+export function Table({ table }: { table: TableNode }) {
+  const styles = useStyles();
+  const columnWidths = calculateColumnWidths(table, useWindowDimensions().fontScale);
+
+  return (
+    <View style={styles.frame}>
+      <HorizontalScroller>
+        <View role="table">
+          {table.rows.map((cells, index) => (
+            <TableRow
+              key={index}
+              cells={cells}
+              isHeader={index === 0}
+              alignments={table.alignments}
+              columnWidths={columnWidths}
+            />
+          ))}
+        </View>
+      </HorizontalScroller>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    borderRadius: radius.control,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row' },
+  headerRow: { backgroundColor: colors.surfaceRaised },
+  bodyRow: { borderTopWidth: sizes.border, borderTopColor: colors.border },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+}));

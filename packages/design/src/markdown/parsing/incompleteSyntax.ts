@@ -1,0 +1,43 @@
+import remend from 'remend';
+
+/** Markers with no text yet: `-` could become a list item, a divider or a heading's underline. */
+const MARKERS_ONLY = /^[\s\d>#*+\-=_`~|:$\\.)]*(\[[ xX]?\]?\s*)?$/;
+/** A fence whose language name may be incomplete. */
+const FENCE_START = /^[\s>]*(```|~~~)/;
+
+/** A table's header row, which is a paragraph until the row under it is complete. */
+const PARTIAL_TABLE = /(^|\n)\|[^\n]*$/;
+const PARTIAL_CITATION = /\[\^?\d*$/;
+const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$|\\$/;
+const CODE_OR_DOLLAR_FORMULA = /`[^`]*`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
+/** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
+const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
+
+/** Withholds the last line of streaming text until its block type is known. */
+export function removeAmbiguousLine(source: string): string {
+  const lineOffset = source.lastIndexOf('\n') + 1;
+  const lastLine = source.slice(lineOffset);
+  const isAmbiguous = MARKERS_ONLY.test(lastLine) || FENCE_START.test(lastLine);
+  return isAmbiguous ? source.slice(0, lineOffset) : source;
+}
+
+function removeUnclosedSyntax(source: string): string {
+  const maskedSource = source.replace(CODE_OR_DOLLAR_FORMULA, (match) => 'x'.repeat(match.length));
+  const offsets = [
+    PARTIAL_TABLE,
+    PARTIAL_CITATION,
+    UNCLOSED_BRACKET_FORMULA,
+    UNCLOSED_DOLLAR_FORMULA,
+  ].map((pattern) => pattern.exec(maskedSource)?.index ?? source.length);
+  return source.slice(0, Math.min(...offsets));
+}
+
+/** Closes open emphasis, code and links, and withholds syntax that has no partial rendering. */
+export function completeInlineSyntax(source: string): string {
+  return remend(removeUnclosedSyntax(source).trimEnd(), {
+    linkMode: 'text-only',
+    pendingInlineMarkers: true,
+    htmlTags: false,
+    katex: false,
+  });
+}

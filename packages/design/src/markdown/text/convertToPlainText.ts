@@ -1,0 +1,45 @@
+import type { Block, Span } from '../parsing/nodes';
+import { parseMarkdown } from '../parsing/parseMarkdown';
+import { formatListItem, joinBlocks } from './blockLayout';
+
+export function getSpanText(span: Span): string {
+  if (span.type === 'citation') return `[^${span.citationNumber}]`;
+  return span.type === 'formula' ? span.tex : span.text;
+}
+
+/** Follows each link with its address, unless the link's text already is that address. */
+function formatSpans(spans: Span[]): string {
+  const texts = spans.map((span, index) => {
+    if (span.type !== 'text' || !span.url) return getSpanText(span);
+    const nextSpan = spans[index + 1];
+    const isEndOfLink = nextSpan?.type !== 'text' || nextSpan.url !== span.url;
+    const isAddress = /^https?:\/\//i.test(span.text) || span.url === `mailto:${span.text}`;
+    return isEndOfLink && !isAddress ? `${span.text} (${span.url})` : span.text;
+  });
+  return texts.join('');
+}
+
+function formatBlock(block: Block): string {
+  switch (block.type) {
+    case 'paragraph':
+    case 'heading':
+      return formatSpans(block.spans);
+    case 'code':
+      return block.code;
+    case 'formula':
+      return block.tex;
+    case 'quote':
+      return joinBlocks(block.children, formatBlock);
+    case 'listItem':
+      return formatListItem(block, '•', formatBlock);
+    case 'table':
+      return block.rows.map((cells) => cells.map(formatSpans).join('\t')).join('\n');
+    case 'divider':
+    case 'pendingFormula':
+      return '';
+  }
+}
+
+export function convertToPlainText(markdown: string): string {
+  return joinBlocks(parseMarkdown(markdown).blocks, formatBlock);
+}
