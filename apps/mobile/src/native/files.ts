@@ -28,7 +28,8 @@ export interface FilePicker {
   /** Rejects with `CameraError` when the camera is missing or its permission is denied. */
   takePhoto(): Promise<PickedFile[]>;
   pickPhotos(options: { maxCount: number }): Promise<PickedFile[]>;
-  pickDocuments(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
+  /** A file over `maxSizeBytes` is listed for the caller to refuse, but its content is not read. */
+  pickDocuments(options: { allowsMultiple: boolean; maxSizeBytes: number }): Promise<PickedFile[]>;
   /** Builds a multipart request body whose field `file` is the content of `file`. */
   createUploadForm(file: PickedFile): Promise<FormData>;
 }
