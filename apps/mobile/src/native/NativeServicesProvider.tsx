@@ -1,5 +1,6 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 
+import { useRequiredContext } from '../common/useRequiredContext';
 import type { NativeServices } from './nativeServices';
 
 interface NativeServicesProviderProps {
@@ -17,9 +18,5 @@ export function NativeServicesProvider({
 }
 
 export function useNativeServices(): NativeServices {
-  const services = useContext(NativeServicesContext);
-  if (services === null) {
-    throw new Error('useNativeServices requires a NativeServicesProvider ancestor');
-  }
-  return services;
+  return useRequiredContext(NativeServicesContext, 'NativeServicesProvider');
 }

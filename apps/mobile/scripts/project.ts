@@ -1,0 +1,29 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+export const APP_DIRECTORY = path.resolve(__dirname, '..');
+
+export const PLATFORMS = ['ios', 'android'] as const;
+
+export type Platform = (typeof PLATFORMS)[number];
+
+export function readAppFile(relativePath: string): string {
+  return readFileSync(path.resolve(APP_DIRECTORY, relativePath), 'utf8');
+}
+
+export function resolvePackagePath(packageName: string, relativePath = ''): string {
+  return path.join(APP_DIRECTORY, '../../node_modules', packageName, relativePath);
+}
+
+/** Runs `command` in the app's directory and returns its standard output. */
+export async function runCommand(command: string, args: string[]): Promise<string> {
+  const options = { cwd: APP_DIRECTORY, maxBuffer: Infinity };
+  const { stdout } = await promisify(execFile)(command, args, options);
+  return stdout;
+}
+
+export function runReactNativeScript(script: string, args: string[]): Promise<string> {
+  return runCommand(process.execPath, [resolvePackagePath('react-native', script), ...args]);
+}
