@@ -1,16 +1,48 @@
 import { ApiError, type ApiErrorCode } from './apiError';
 
-const UNEXPECTED_ERROR_TEXT = 'Something went wrong. Try again.';
-
-const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
+const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   network_error: 'Can’t reach Branchlight. Check your connection.',
+  invalid_request: 'That couldn’t be sent. Check it and try again.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  not_found: 'That has been deleted.',
+  conflict: 'That has just changed. Try again.',
+  payload_too_large: 'That’s too large to send.',
+  too_many_requests: 'Too many requests. Wait a moment and try again.',
+  service_unavailable: 'Branchlight is unavailable right now. Try again shortly.',
+  internal_error: 'Something went wrong. Try again.',
+
+  sign_in_failed: 'Sign-in failed, try again',
+
+  root_branch_not_deletable: 'To remove the first branch, delete the chat.',
+  reply_not_complete: 'That needs a finished answer.',
+  too_few_excerpts: 'A merge needs at least 2 parts.',
+
+  too_many_replies: 'Too many replies are running. Wait for one to finish.',
+  model_busy: 'Model busy, retry',
+  model_timeout: 'The model took too long',
+  model_unavailable: 'This model isn’t available',
+  provider_error: 'The model couldn’t answer',
+  context_too_long: 'That’s too long for this model',
+  empty_reply: 'The model gave no answer',
+  content_refused: 'The model declined this request',
+  reply_interrupted: 'The reply was interrupted',
+
+  insufficient_credits: 'Not enough credits',
+  key_required: 'This model needs your own key',
+  invalid_key: 'The provider did not accept your key',
+  quota_exhausted: 'Your key has run out of quota',
+  purchase_refused: 'The purchase couldn’t be verified',
+  purchase_pending: 'The purchase is waiting for approval',
+
+  attachment_unsupported: 'That kind of file isn’t supported',
+  attachment_unreadable: 'That file couldn’t be read',
 };
 
 /** Returns the user-facing text for `code`. A newer server can send a code that is not listed. */
 export function getErrorCodeText(code: ApiErrorCode): string {
-  return ERROR_TEXTS[code] ?? UNEXPECTED_ERROR_TEXT;
+  return code in ERROR_TEXTS ? ERROR_TEXTS[code] : ERROR_TEXTS.internal_error;
 }
 
 export function getErrorText(error: unknown): string {
-  return error instanceof ApiError ? getErrorCodeText(error.code) : UNEXPECTED_ERROR_TEXT;
+  return getErrorCodeText(error instanceof ApiError ? error.code : 'internal_error');
 }

@@ -1,9 +1,9 @@
+import { showToast } from '@branchlight/design';
 import { createContext } from 'react';
 import { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { parseStoredJson } from '../common/parseStoredJson';
-import { showFailureToast } from '../common/toasts';
 import { useRequiredContext } from '../common/useRequiredContext';
 import type { AccountStorage } from './accountStorage';
 
@@ -35,7 +35,11 @@ export async function loadAccountStores(storage: AccountStorage): Promise<Accoun
   function saveState(name: string, state: unknown): void {
     persistedStates[name] = state;
     storage.setItem(STORAGE_NAME, JSON.stringify(persistedStates)).catch(() => {
-      showFailureToast('Couldn’t save on this phone', 'Free up some storage to keep your changes.');
+      showToast({
+        type: 'error',
+        title: 'Couldn’t save on this phone',
+        message: 'Free up some storage to keep your changes.',
+      });
     });
   }
 

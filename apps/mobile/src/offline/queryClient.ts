@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { isTransientError } from '../api/apiError';
-import { showErrorToast } from '../common/toasts';
+import { showErrorToast } from '../api/showErrorToast';
 import type { AccountStorage } from './accountStorage';
 import { createQueryPersistence } from './queryPersistence';
 

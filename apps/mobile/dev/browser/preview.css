@@ -1,0 +1,55 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('@branchlight/design/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('@branchlight/design/assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('@branchlight/design/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('@branchlight/design/assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Italic';
+  src: url('@branchlight/design/assets/fonts/Inter-Italic.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBoldItalic';
+  src: url('@branchlight/design/assets/fonts/Inter-SemiBoldItalic.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrainsMono-Regular';
+  src: url('@branchlight/design/assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+/* A phone marks the focused field with its caret alone. */
+input:focus,
+textarea:focus {
+  outline: none;
+}

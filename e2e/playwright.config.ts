@@ -1,0 +1,59 @@
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
+
+import { findChromium, findPython, SERVER_DIRECTORY } from '../scripts/prerequisites';
+import { ADAPTER_API_PORT, API_PORT, PREVIEW_PORT } from './support/ports';
+
+type WebServer = Extract<PlaywrightTestConfig['webServer'], { command: string }>;
+
+const SERVER_START_TIMEOUT_MS = 300_000;
+
+function defineApiServer(port: number, ...flags: string[]): WebServer {
+  return {
+    command: `exec "${findPython()}" -m test.e2e_server --port ${port} ${flags.join(' ')}`,
+    cwd: SERVER_DIRECTORY,
+    url: `http://127.0.0.1:${port}/health`,
+    timeout: SERVER_START_TIMEOUT_MS,
+    // The server drops its temporary database on SIGTERM.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  };
+}
+
+export default defineConfig({
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts', fullyParallel: true },
+    {
+      name: 'screenshots',
+      testMatch: '*.screenshots.ts',
+      fullyParallel: true,
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
+    { name: 'benchmarks', testMatch: '*.benchmark.ts', workers: 1, timeout: 600_000 },
+  ],
+  webServer: [
+    {
+      command: 'npx vite build --logLevel warn && npx vite preview',
+      cwd: '../apps/mobile/dev/browser',
+      env: { PREVIEW_PORT: String(PREVIEW_PORT) },
+      port: PREVIEW_PORT,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+    defineApiServer(API_PORT),
+    defineApiServer(ADAPTER_API_PORT, '--loopback-providers'),
+  ],
+});
