@@ -1,0 +1,7 @@
+import { runServerCommand } from './serverCommand';
+
+runServerCommand(['-m', 'ruff', 'format', '--check']);
+runServerCommand(['-m', 'ruff', 'check']);
+runServerCommand(['-m', 'mypy']);
+runServerCommand(['.venv/bin/lint-imports']);
+runServerCommand(['-m', 'dev.check_migrations']);
