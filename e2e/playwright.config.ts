@@ -47,8 +47,8 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npx vite build --logLevel warn && npx vite preview',
-      cwd: '../apps/mobile/dev/browser',
+      command: 'npm run -s preview -- build --logLevel warn && npm run -s preview -- preview',
+      cwd: '..',
       env: { PREVIEW_PORT: String(PREVIEW_PORT) },
       port: PREVIEW_PORT,
       timeout: SERVER_START_TIMEOUT_MS,

@@ -15,7 +15,7 @@ const { result } = concurrently(
     { name: 'api', command: `${python} -m dev.api`, cwd: SERVER_DIRECTORY },
     { name: 'worker', command: `${python} -m dev.worker`, cwd: SERVER_DIRECTORY },
     { name: 'metro', command: 'react-native start --no-interactive', cwd: 'apps/mobile' },
-    { name: 'preview', command: 'vite', cwd: 'apps/mobile/dev/browser' },
+    { name: 'preview', command: 'npm run -s preview' },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
 );

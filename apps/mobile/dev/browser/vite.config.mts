@@ -17,6 +17,7 @@ export default defineConfig(({ mode }) => {
     strictPort: true,
   };
   return {
+    root: import.meta.dirname,
     cacheDir: path.join(import.meta.dirname, '../../../../node_modules/.vite'),
     clearScreen: false,
     plugins: [createWorkletsPlugin(), react()],
