@@ -8,6 +8,8 @@ from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
+MAX_INTEGER = 2**31 - 1
+
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 15
 TCP_TIMEOUT_MILLISECONDS = 15_000

@@ -34,7 +34,7 @@ class Cursor(BaseModel):
             raise InvalidRequestError(ErrorCode.INVALID_REQUEST, "cursor is malformed.") from None
 
 
-class _TimeCursor(Cursor):
+class TimeCursor(Cursor):
     time: AwareDatetime
     id: UUID
 
@@ -50,14 +50,14 @@ async def fetch_newest_first(
 ) -> tuple[Sequence[ItemT], str | None]:
     """Return one page of the entities that `statement` selects, and the next page's cursor."""
     if cursor is not None:
-        position = _TimeCursor.decode(cursor)
+        position = TimeCursor.decode(cursor)
         statement = statement.where(tuple_(time_column, id_column) < (position.time, position.id))
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page_size + 1)
     rows = (await session.scalars(statement)).all()
     if len(rows) <= page_size:
         return rows, None
     last_row = rows[page_size - 1]
-    next_position = _TimeCursor(
+    next_position = TimeCursor(
         time=getattr(last_row, time_column.key), id=getattr(last_row, id_column.key)
     )
     return rows[:page_size], next_position.encode()

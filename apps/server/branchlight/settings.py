@@ -34,7 +34,6 @@ class Settings(EnvironmentSettings):
     database_url: str = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
     redis_url: str = Field(repr=False)
-    task_queue_name: str = "branchlight"
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
     # Fernet keys, newest first.
     provider_key_master_keys: CommaSeparated[SecretStr]

@@ -13,4 +13,3 @@ class DevSettings(Settings):
     redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
     provider_key_master_keys: CommaSeparated[SecretStr] = Field(default=[DEV_MASTER_KEY])
     api_port: int = 8000
-    preview_port: int = 5173

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.accounts.models import UserRow
+from branchlight.auth.identity import Identity
+
+DEFAULT_DISPLAY_NAME = "Branchlight user"
+
+
+async def upsert_user(
+    session: AsyncSession, *, identity: Identity, display_name: str | None = None
+) -> UserRow:
+    """Create or update the user of `identity`. A missing name or address keeps the stored one."""
+    known_name = identity.display_name or (display_name or "").strip() or None
+    statement = (
+        insert(UserRow)
+        .values(
+            provider=identity.provider,
+            provider_uid=identity.provider_uid,
+            display_name=known_name or DEFAULT_DISPLAY_NAME,
+            email=identity.email,
+        )
+        .on_conflict_do_update(
+            index_elements=[UserRow.provider, UserRow.provider_uid],
+            index_where=UserRow.deleted_at.is_(None),
+            set_={
+                "display_name": func.coalesce(known_name, UserRow.display_name),
+                "email": func.coalesce(identity.email, UserRow.email),
+            },
+        )
+        .returning(UserRow)
+    )
+    return (await session.scalars(statement)).one()
+
+
+async def lock_user(session: AsyncSession, *, user_id: UUID) -> UserRow:
+    """Lock the user's row until the transaction ends. Lock a conversation before its user."""
+    # FOR NO KEY UPDATE does not block the inserts of rows that refer to the user.
+    return await session.get_one(
+        UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )

@@ -1,0 +1,53 @@
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+
+from fastapi import FastAPI
+
+from branchlight.accounts.router import router as accounts_router
+from branchlight.auth.router import router as auth_router
+from branchlight.context import ServerContext
+from branchlight.conversations.router import router as conversations_router
+from branchlight.error_handling import add_error_handler
+from branchlight.errors import ErrorBody
+from branchlight.external_services import ExternalServices
+from branchlight.health import router as health_router
+from branchlight.logs import RequestLogMiddleware
+from branchlight.settings import Settings
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    accounts_router,
+    conversations_router,
+]
+
+
+def create_app(settings: Settings, external_services: ExternalServices) -> FastAPI:
+    app = declare_api()
+    app.state.context = ServerContext(settings, external_services)
+    add_error_handler(app)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def declare_api() -> FastAPI:
+    """Return the routes without their services, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Branchlight API",
+        version="1.0.0",
+        lifespan=_run_lifespan,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: ServerContext = app.state.context
+    async with aclosing(context), aclosing(context.services.model_gateway):
+        yield

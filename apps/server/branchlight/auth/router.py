@@ -1,0 +1,28 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter, Depends
+
+from branchlight.accounts.schemas import User
+from branchlight.accounts.service import upsert_user
+from branchlight.auth.schemas import SignInRequest, SignInResponse
+from branchlight.auth.sessions import issue_session_token, revoke_session
+from branchlight.dependencies import BearerToken, Context, DatabaseSession, get_current_user
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/signin")
+async def sign_in(
+    body: SignInRequest, context: Context, session: DatabaseSession
+) -> SignInResponse:
+    identity = await context.services.identity_verifier.verify_token(body.provider, body.id_token)
+    user = await upsert_user(session, identity=identity, display_name=body.display_name)
+    session_token = issue_session_token(session, user_id=user.id)
+    return SignInResponse(session_token=session_token, user=User.model_validate(user))
+
+
+@router.post(
+    "/signout", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(get_current_user)]
+)
+async def sign_out(token: BearerToken, session: DatabaseSession) -> None:
+    await revoke_session(session, session_token=token.credentials)

@@ -1,0 +1,67 @@
+"""Session tokens: random, stored as hashes, and expired after a period without use."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from branchlight.accounts.models import UserRow
+from branchlight.accounts.schemas import User
+from branchlight.auth.models import UserSessionRow
+from branchlight.database import get_current_time
+from branchlight.errors import ErrorCode, UnauthorizedError
+
+SESSION_LIFETIME = timedelta(days=60)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+# Built once, because every request runs it.
+_SELECT_SESSION_USER = (
+    select(UserSessionRow.expires_at, *(getattr(UserRow, name) for name in User.model_fields))
+    .join_from(UserSessionRow, UserRow)
+    .where(
+        UserSessionRow.token_hash == bindparam("token_hash"),
+        UserSessionRow.expires_at > func.now(),
+        UserRow.deleted_at.is_(None),
+    )
+)
+
+
+def issue_session_token(session: AsyncSession, *, user_id: UUID) -> str:
+    session_token = secrets.token_urlsafe(32)
+    session.add(
+        UserSessionRow(
+            token_hash=_hash_token(session_token),
+            user_id=user_id,
+            expires_at=get_current_time() + SESSION_LIFETIME,
+        )
+    )
+    return session_token
+
+
+async def authenticate_session(connection: AsyncConnection, *, session_token: str) -> User:
+    """Return the session's user, and extend the session at most once a `RENEWAL_INTERVAL`."""
+    token_hash = _hash_token(session_token)
+    row = (await connection.execute(_SELECT_SESSION_USER, {"token_hash": token_hash})).first()
+    if row is None:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The session token is invalid or expired.")
+    renewed_expiry = get_current_time() + SESSION_LIFETIME
+    if renewed_expiry - row.expires_at > RENEWAL_INTERVAL:
+        await connection.execute(
+            update(UserSessionRow)
+            .where(UserSessionRow.token_hash == token_hash)
+            .values(expires_at=renewed_expiry)
+        )
+    return User.model_validate(row)
+
+
+async def revoke_session(session: AsyncSession, *, session_token: str) -> None:
+    await session.execute(
+        delete(UserSessionRow).where(UserSessionRow.token_hash == _hash_token(session_token))
+    )
+
+
+def _hash_token(session_token: str) -> bytes:
+    return hashlib.sha256(session_token.encode()).digest()

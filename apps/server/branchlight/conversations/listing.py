@@ -1,0 +1,86 @@
+"""Reads conversations together with their preview, persona name and branch count."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
+from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_preview
+from branchlight.conversations.schemas import Conversation, ConversationPage
+from branchlight.errors import NotFoundError
+from branchlight.pagination import TimeCursor
+from branchlight.personas.models import PersonaRow
+
+PAGE_SIZE = 30
+
+_leaf = aliased(MessageRow)
+_leaf_parent = aliased(MessageRow)
+
+# A leaf that is pending, failed or an image has no text, so its prompt is shown.
+_PREVIEW_SOURCE = (
+    select(
+        func.coalesce(
+            func.nullif(func.substr(_leaf.content, 1, SOURCE_PREFIX_LENGTH), ""),
+            func.substr(_leaf_parent.content, 1, SOURCE_PREFIX_LENGTH),
+        )
+    )
+    .outerjoin_from(_leaf, _leaf_parent, _leaf_parent.id == _leaf.parent_id)
+    .where(_leaf.id == ConversationRow.active_leaf_id)
+)
+_PERSONA_NAME = select(PersonaRow.name).where(PersonaRow.id == ConversationRow.persona_id)
+_BRANCH_COUNT = select(func.count()).where(BranchRow.conversation_id == ConversationRow.id)
+
+_SELECT_CONVERSATIONS = select(
+    ConversationRow.id,
+    ConversationRow.user_id,
+    ConversationRow.title,
+    ConversationRow.persona_id,
+    ConversationRow.memory_enabled,
+    ConversationRow.active_leaf_id,
+    ConversationRow.revision,
+    ConversationRow.created_at,
+    ConversationRow.updated_at,
+    _PREVIEW_SOURCE.label("preview_source"),
+    _PERSONA_NAME.label("persona_name"),
+    _BRANCH_COUNT.label("branch_count"),
+).where(ConversationRow.user_id == bindparam("user_id"), ConversationRow.deleted_at.is_(None))
+
+_SELECT_ONE = _SELECT_CONVERSATIONS.where(ConversationRow.id == bindparam("conversation_id"))
+_SELECT_PAGE = _SELECT_CONVERSATIONS.order_by(
+    ConversationRow.updated_at.desc(), ConversationRow.id.desc()
+).limit(PAGE_SIZE + 1)
+
+
+async def get_conversation(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
+) -> Conversation:
+    parameters = {"user_id": user_id, "conversation_id": conversation_id}
+    row = (await session.execute(_SELECT_ONE, parameters)).first()
+    if row is None:
+        raise NotFoundError("Conversation")
+    return _convert_row(row)
+
+
+async def list_conversations(
+    session: AsyncSession, *, user_id: UUID, title_query: str, cursor: str | None
+) -> ConversationPage:
+    statement = _SELECT_PAGE
+    if title_query:
+        statement = statement.where(ConversationRow.title.icontains(title_query, autoescape=True))
+    if cursor is not None:
+        position = TimeCursor.decode(cursor)
+        statement = statement.where(
+            tuple_(ConversationRow.updated_at, ConversationRow.id) < (position.time, position.id)
+        )
+    rows = (await session.execute(statement, {"user_id": user_id})).all()
+    page = ConversationPage(items=[_convert_row(row) for row in rows[:PAGE_SIZE]])
+    if len(rows) > PAGE_SIZE:
+        page.next_cursor = TimeCursor(time=page.items[-1].updated_at, id=page.items[-1].id).encode()
+    return page
+
+
+def _convert_row(row: Row[*tuple[Any, ...]]) -> Conversation:
+    return Conversation(**row._asdict(), preview=create_preview(row.preview_source or ""))

@@ -1,0 +1,82 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.conversations.models import BranchRow, ConversationRow
+from branchlight.conversations.naming import DEFAULT_TITLE, ROOT_BRANCH_NAME
+from branchlight.conversations.schemas import ConversationEdit
+from branchlight.conversations.tree import get_message, lock_conversation
+from branchlight.database import get_current_time
+from branchlight.edits import apply_edit
+from branchlight.errors import NotFoundError
+from branchlight.personas.models import PersonaRow
+from branchlight.replies.cancellation import request_cancellation
+from branchlight.replies.models import ReplyAttemptRow
+
+
+async def create_conversation(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    conversation_id: UUID,
+    persona_id: UUID | None = None,
+    memory_enabled: bool = True,
+) -> None:
+    """Create a conversation with an empty root branch, unless any user has `conversation_id`."""
+    await _check_persona(session, user_id=user_id, persona_id=persona_id)
+    inserted_id = await session.scalar(
+        insert(ConversationRow)
+        .values(
+            id=conversation_id,
+            user_id=user_id,
+            title=DEFAULT_TITLE,
+            persona_id=persona_id,
+            memory_enabled=memory_enabled,
+        )
+        .on_conflict_do_nothing()
+        .returning(ConversationRow.id)
+    )
+    if inserted_id is not None:
+        session.add(
+            BranchRow(
+                conversation_id=conversation_id, name=ROOT_BRANCH_NAME, is_root=True, color_index=0
+            )
+        )
+
+
+async def edit_conversation(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID, edit: ConversationEdit
+) -> None:
+    """Apply `edit`. Only a rename moves the conversation in the list."""
+    conversation = await lock_conversation(
+        session, user_id=user_id, conversation_id=conversation_id
+    )
+    await _check_persona(session, user_id=user_id, persona_id=edit.persona_id)
+    if edit.active_leaf_id is not None:
+        await get_message(session, conversation_id=conversation_id, message_id=edit.active_leaf_id)
+        conversation.active_leaf_id = edit.active_leaf_id
+    if "title" in apply_edit(conversation, edit):
+        conversation.updated_at = max(conversation.updated_at, edit.get_edit_time())
+
+
+async def delete_conversation(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
+) -> None:
+    """Hide the conversation and stop its replies. `purge_deleted_conversations` removes it."""
+    conversation = await lock_conversation(
+        session, user_id=user_id, conversation_id=conversation_id
+    )
+    conversation.deleted_at = get_current_time()
+    await request_cancellation(
+        session, condition=ReplyAttemptRow.conversation_id == conversation_id
+    )
+
+
+async def _check_persona(session: AsyncSession, *, user_id: UUID, persona_id: UUID | None) -> None:
+    if persona_id is None:
+        return
+    is_owned = exists().where(PersonaRow.id == persona_id, PersonaRow.user_id == user_id)
+    if not await session.scalar(select(is_owned)):
+        raise NotFoundError("Persona")

@@ -1,0 +1,41 @@
+"""The dependencies that route functions declare."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.accounts.schemas import User
+from branchlight.auth.sessions import authenticate_session
+from branchlight.context import ServerContext
+
+
+async def get_context(request: Request) -> ServerContext:
+    context: ServerContext = request.app.state.context
+    return context
+
+
+Context = Annotated[ServerContext, Depends(get_context)]
+
+
+async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# Commits when the route function returns, which is before the response is sent or streamed.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+BearerToken = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_current_user(context: Context, token: BearerToken) -> User:
+    async with context.autocommit_engine.connect() as connection:
+        return await authenticate_session(connection, session_token=token.credentials)
+
+
+# A snapshot from the start of the request. Lock the user's row to act on the credit balance.
+CurrentUser = Annotated[User, Depends(get_current_user)]

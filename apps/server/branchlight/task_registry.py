@@ -1,0 +1,53 @@
+"""The background tasks and their schedule."""
+
+import asyncio
+from contextlib import aclosing
+from datetime import timedelta
+
+from celery import Celery
+from structlog.contextvars import bound_contextvars
+
+from branchlight.auth.tasks import purge_expired_sessions
+from branchlight.celery_queue import create_celery
+from branchlight.context import ServerContext
+from branchlight.conversations.tasks import purge_deleted_conversations
+from branchlight.external_services import ExternalServices
+from branchlight.settings import Settings
+from branchlight.task_queue import Task
+
+# A task without an interval runs only when it is queued.
+TASK_INTERVALS: dict[Task, timedelta | None] = {
+    purge_deleted_conversations: timedelta(minutes=10),
+    purge_expired_sessions: timedelta(hours=1),
+}
+
+
+def create_worker(settings: Settings, services: ExternalServices) -> Celery:
+    celery = create_celery(settings)
+    for task in TASK_INTERVALS:
+        _register_task(celery, task, settings, services)
+    celery.conf.beat_schedule = {
+        # Runs that were scheduled while no worker was up expire instead of accumulating.
+        task.__name__: {
+            "task": task.__name__,
+            "schedule": interval,
+            "options": {"expires": interval.total_seconds()},
+        }
+        for task, interval in TASK_INTERVALS.items()
+        if interval is not None
+    }
+    return celery
+
+
+def _register_task(
+    celery: Celery, task: Task, settings: Settings, services: ExternalServices
+) -> None:
+    # Each run has its own event loop, and therefore its own database connections.
+    async def run_with_context(arguments: dict[str, str]) -> None:
+        async with aclosing(ServerContext(settings, services)) as context:
+            await task(context, **arguments)
+
+    @celery.task(name=task.__name__, shared=False)
+    def run_task(**arguments: str) -> None:
+        with bound_contextvars(task=task.__name__):
+            asyncio.run(run_with_context(arguments))
