@@ -12,6 +12,8 @@ from branchlight.errors import ErrorBody
 from branchlight.external_services import ExternalServices
 from branchlight.health import router as health_router
 from branchlight.logs import RequestLogMiddleware
+from branchlight.memories.router import router as memories_router
+from branchlight.personas.router import router as personas_router
 from branchlight.settings import Settings
 
 ROUTERS = [
@@ -19,6 +21,8 @@ ROUTERS = [
     auth_router,
     accounts_router,
     conversations_router,
+    personas_router,
+    memories_router,
 ]
 
 
