@@ -1,0 +1,18 @@
+import { typesetFormula } from './typesetFormula';
+
+test.each([
+  'x^2',
+  '\\begin{pmatrix} a & b \\\\ c & d \\end{pmatrix}',
+  '\\begin{align} a &= b \\\\ c &= d \\end{align}',
+  '\\boxed{\\text{cost\\_per\\_write} \\approx \\$5}',
+  'E = mc^2 \\tag{1}',
+])('gives %s a size', (tex) => {
+  const formula = typesetFormula(tex, true);
+
+  expect(formula?.svg).toMatch(/^<svg [^>]*width="[\d.]+ex" height="[\d.]+ex"/);
+  expect(formula?.depth).not.toBeNaN();
+});
+
+test('returns null for invalid TeX', () => {
+  expect(typesetFormula('\\frac{1', true)).toBeNull();
+});

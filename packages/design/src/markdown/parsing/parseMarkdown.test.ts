@@ -1,0 +1,168 @@
+import type { Block } from './nodes';
+import { createIncrementalParser, parseMarkdown } from './parseMarkdown';
+
+const RICH_SOURCE = `# Choosing a database
+
+**Start with Postgres.** It is *boring*, ~~slow~~ and \`ACID\`.[^1] See [the docs](https://example.com/a).
+
+1. First step
+   - nested **bold** item
+   - another
+
+   \`\`\`sql
+   SELECT 1;
+   \`\`\`
+1. Second step
+1. Third step
+
+- [x] Done
+- [ ] To do
+
+> A quote
+> on two lines
+
+Costs:
+| Option | Cost |
+|:--|--:|
+| **Postgres** | low |
+| DynamoDB | high |
+
+Inline $x^2 + y$ and \\(a_i\\), then:
+
+$$
+\\frac{a}{b}
+$$
+
+\\[ c = d \\]
+
+---
+
+\`\`\`python
+def main():
+
+    return 1
+\`\`\`
+The end.`;
+
+function getPrefixes(source: string, step = 1) {
+  const prefixCount = Math.ceil(source.length / step);
+  return Array.from({ length: prefixCount }, (_, index) => source.slice(0, (index + 1) * step));
+}
+
+function parseAsStream(source: string, step = 1) {
+  const parseBlocks = createIncrementalParser();
+  getPrefixes(source, step).forEach((prefix) => parseBlocks(prefix, true));
+  return parseBlocks(source, false);
+}
+
+function getVisibleText(blocks: Block[]): string {
+  const texts = blocks.flatMap((block) => {
+    if ('children' in block) return getVisibleText(block.children);
+    if ('code' in block) return block.code;
+    const spans = 'rows' in block ? block.rows.flat(2) : 'spans' in block ? block.spans : [];
+    return spans.map((span) => (span.type === 'text' ? span.text : ''));
+  });
+  return texts.join('').replace(/\s/g, '');
+}
+
+describe('blocks', () => {
+  test('reads a fence whose language has punctuation', () => {
+    expect(parseMarkdown('```c++\nint x;\n```').blocks).toEqual([
+      { type: 'code', language: 'c++', code: 'int x;' },
+    ]);
+  });
+
+  test('reads an unclosed fence as code', () => {
+    expect(parseMarkdown('```js\nlet a = **b').blocks).toEqual([
+      { type: 'code', language: 'js', code: 'let a = **b' },
+    ]);
+  });
+
+  test('numbers list items from the first number', () => {
+    expect(parseMarkdown('3. a\n3. b').blocks).toMatchObject([{ ordinal: 3 }, { ordinal: 4 }]);
+  });
+
+  test('reads the state of task items', () => {
+    expect(parseMarkdown('- [x] a\n- [ ] b\n- c').blocks).toMatchObject([
+      { isChecked: true },
+      { isChecked: false },
+      { isChecked: null },
+    ]);
+  });
+
+  test('reads a display formula whose lines resemble Markdown', () => {
+    expect(parseMarkdown('So:\n\\[\na\n=\n- b\n\\]').blocks[1]).toEqual({
+      type: 'formula',
+      tex: 'a\n=\n- b',
+    });
+  });
+
+  test('keeps the text after an unclosed display formula', () => {
+    expect(getVisibleText(parseMarkdown('$$ x\n\nNext').blocks)).toBe('$$xNext');
+  });
+
+  test('keeps a footnote definition visible', () => {
+    expect(getVisibleText(parseMarkdown('[^1]: Knuth').blocks)).toContain('Knuth');
+  });
+});
+
+describe('streaming', () => {
+  test.each([1, 3, 17, 200])('matches a single parse after chunks of %i characters', (step) => {
+    expect(parseAsStream(RICH_SOURCE, step)).toEqual(parseMarkdown(RICH_SOURCE).blocks);
+  });
+
+  test('matches a single parse with Windows line ends', () => {
+    const source = RICH_SOURCE.replaceAll('\n', '\r\n');
+
+    expect(parseAsStream(source)).toEqual(parseMarkdown(RICH_SOURCE).blocks);
+  });
+
+  test('never shows the syntax of half-written Markdown', () => {
+    const parseBlocks = createIncrementalParser();
+
+    for (const prefix of getPrefixes(RICH_SOURCE)) {
+      expect(getVisibleText(parseBlocks(prefix, true))).not.toMatch(/[*`~#|$\\[\]^>]/);
+    }
+  });
+
+  test('never withdraws text that it has shown', () => {
+    const parseBlocks = createIncrementalParser();
+    let previousText = '';
+
+    for (const prefix of getPrefixes(RICH_SOURCE)) {
+      const text = getVisibleText(parseBlocks(prefix, true));
+      expect(text.slice(0, previousText.length)).toBe(previousText);
+      previousText = text;
+    }
+  });
+
+  test('does not turn a paragraph into a heading when a list starts under it', () => {
+    expect(parseMarkdown('Options:\n-', { isStreaming: true }).blocks).toMatchObject([
+      { type: 'paragraph' },
+    ]);
+  });
+
+  test('reuses the blocks before the last one', () => {
+    const parseBlocks = createIncrementalParser();
+    const [firstItem] = parseBlocks('- one\n- tw', true);
+
+    expect(parseBlocks('- one\n- two', true)[0]).toBe(firstItem);
+  });
+
+  test('starts again when the text is replaced', () => {
+    const parseBlocks = createIncrementalParser();
+    parseBlocks('1. one\n2. two', true);
+
+    expect(parseBlocks('5. five', true)).toEqual(parseMarkdown('5. five').blocks);
+  });
+
+  test('shows withheld text when the stream ends', () => {
+    expect(getVisibleText(parseAsStream('The answer:\n\n42'))).toBe('Theanswer:42');
+  });
+
+  test('resolves a link whose definition arrives last', () => {
+    const [paragraph] = parseAsStream('[docs][1]\n\nMore\n\n[1]: https://example.com/');
+
+    expect(paragraph).toMatchObject({ spans: [{ text: 'docs', url: 'https://example.com/' }] });
+  });
+});
