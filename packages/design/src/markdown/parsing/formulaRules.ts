@@ -40,6 +40,7 @@ export function tokenizeInlineFormula(state: StateInline, isSilent: boolean): bo
 
   const tex = state.src.slice(texIndex, closeIndex).trim();
   if (delimiter.open === '$' && !isDollarFormula(state.src, state.pos, closeIndex)) return false;
+  if (delimiter.open === '$$' && state.src.startsWith('$$$', closeIndex)) return false;
   // Within a sentence, `\[1\]` is a pair of escaped brackets.
   if (delimiter.open === '\\[' && !TEX_SYNTAX.test(tex)) return false;
 

@@ -8,8 +8,11 @@ const FENCE_START = /^[\s>]*(```|~~~)/;
 /** A table's header row, which is a paragraph until the row under it is complete. */
 const PARTIAL_TABLE = /(^|\n)\|[^\n]*$/;
 const PARTIAL_CITATION = /\[\^?\d*$/;
+/** The bracket that ends a link's label, while the address has not begun. */
+const LINK_LABEL_END = /(?<!\[\^\d+)\]$/;
+const OPENING_MARKERS = /(^|\s)[*_~`]+$/;
 const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$|\\$/;
-const CODE_OR_DOLLAR_FORMULA = /`[^`]*`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
+const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
 
@@ -26,6 +29,8 @@ function removeUnclosedSyntax(source: string): string {
   const offsets = [
     PARTIAL_TABLE,
     PARTIAL_CITATION,
+    LINK_LABEL_END,
+    OPENING_MARKERS,
     UNCLOSED_BRACKET_FORMULA,
     UNCLOSED_DOLLAR_FORMULA,
   ].map((pattern) => pattern.exec(maskedSource)?.index ?? source.length);
