@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import { areItemsIdentical } from './areItemsIdentical';
 
-type BatchedListProps<Item> = {
+interface BatchedListProps<Item> {
   items: Item[];
   /** Must be stable between renders, and must give its element a key. */
   renderItem: (item: Item, index: number, previousItem: Item | undefined) => ReactNode;
-};
+}
 
 type BatchProps<Item> = BatchedListProps<Item> & { startIndex: number; previousItem?: Item };
 
 const BATCH_SIZE = 16;
 
-function Batch<Item>({ items, renderItem, startIndex, previousItem }: BatchProps<Item>) {
+function Batch<Item>({ items, renderItem, startIndex, previousItem }: BatchProps<Item>): ReactNode {
   return (
     <View>
       {items.map((item, index) =>
@@ -32,7 +32,7 @@ const MemoizedBatch = memo(
 ) as typeof Batch;
 
 /** Renders items in memoized batches, so that a change to one costs the same in a long list. */
-export function BatchedList<Item>({ items, renderItem }: BatchedListProps<Item>) {
+export function BatchedList<Item>({ items, renderItem }: BatchedListProps<Item>): ReactNode {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) => {
     const startIndex = batchIndex * BATCH_SIZE;
     return (

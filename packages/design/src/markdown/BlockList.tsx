@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '../layout/Divider';
@@ -14,18 +14,27 @@ import type { Block } from './parsing/nodes';
 import { RichText } from './RichText';
 import { Table } from './Table';
 
-type Nesting = { listDepth: number; color: ColorName };
+interface Nesting {
+  listDepth: number;
+  color: ColorName;
+}
 type BlockListProps = Nesting & { blocks: Block[] };
 type BlockContentProps = Nesting & { block: Block };
 
 function getTopMargin(block: Block, previousBlock: Block | undefined): number {
-  if (!previousBlock) return 0;
-  if (block.type === 'heading') return spacing.lg + spacing.xs;
-  if (block.type === 'listItem') return previousBlock.type === 'listItem' ? spacing.xs : spacing.sm;
+  if (!previousBlock) {
+    return 0;
+  }
+  if (block.type === 'heading') {
+    return spacing.lg + spacing.xs;
+  }
+  if (block.type === 'listItem') {
+    return previousBlock.type === 'listItem' ? spacing.xs : spacing.sm;
+  }
   return previousBlock.type === 'heading' ? spacing.sm : spacing.md;
 }
 
-function BlockContent({ block, listDepth, color }: BlockContentProps) {
+function BlockContent({ block, listDepth, color }: BlockContentProps): ReactNode {
   const styles = useStyles();
 
   switch (block.type) {
@@ -63,7 +72,7 @@ function BlockContent({ block, listDepth, color }: BlockContentProps) {
 const BlockView = memo(function BlockView({
   marginTop,
   ...contentProps
-}: BlockContentProps & { marginTop: number }) {
+}: BlockContentProps & { marginTop: number }): ReactNode {
   return (
     <View style={{ marginTop }}>
       <BlockContent {...contentProps} />
@@ -71,7 +80,7 @@ const BlockView = memo(function BlockView({
   );
 });
 
-export function BlockList({ blocks, listDepth, color }: BlockListProps) {
+export function BlockList({ blocks, listDepth, color }: BlockListProps): ReactNode {
   const renderBlock = useCallback(
     (block: Block, index: number, previousBlock: Block | undefined) => (
       <BlockView

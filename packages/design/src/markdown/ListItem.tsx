@@ -7,9 +7,12 @@ import { spacing } from '../theme/tokens';
 import type { ListItemNode } from './parsing/nodes';
 import { isRightToLeft } from './textDirection';
 
-type ListMarkerProps = { item: ListItemNode; listDepth: number };
+interface ListMarkerProps {
+  item: ListItemNode;
+  listDepth: number;
+}
 
-function ListMarker({ item: { ordinal, isChecked }, listDepth }: ListMarkerProps) {
+function ListMarker({ item: { ordinal, isChecked }, listDepth }: ListMarkerProps): ReactNode {
   if (isChecked !== null) {
     return (
       <View accessible role="img" aria-label={isChecked ? 'Done' : 'To do'} style={styles.checkbox}>
@@ -29,7 +32,11 @@ function ListMarker({ item: { ordinal, isChecked }, listDepth }: ListMarkerProps
   );
 }
 
-export function ListItem({ item, listDepth, children }: ListMarkerProps & { children: ReactNode }) {
+export function ListItem({
+  item,
+  listDepth,
+  children,
+}: ListMarkerProps & { children: ReactNode }): ReactNode {
   const [firstBlock] = item.children;
   const isReversed = firstBlock?.type === 'paragraph' && isRightToLeft(firstBlock.spans);
 

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BlockList } from './BlockList';
@@ -18,7 +18,7 @@ export const Markdown = memo(function Markdown({
   onLinkPress,
   onCopyCode,
   renderCitation,
-}: MarkdownProps) {
+}: MarkdownProps): ReactNode {
   const [parseBlocks] = useState(createIncrementalParser);
   const blocks = useMemo(() => parseBlocks(text, isStreaming), [parseBlocks, text, isStreaming]);
   const handlers = useMemo(

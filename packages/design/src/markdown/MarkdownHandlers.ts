@@ -1,13 +1,13 @@
 import { createContext, useContext, type ReactNode } from 'react';
 
-export type MarkdownHandlers = {
+export interface MarkdownHandlers {
   /** Receives only http, https and mailto addresses. Without it, links are not controls. */
   onLinkPress?: (url: string) => void;
   /** Without it, code blocks have no Copy button. */
   onCopyCode?: (code: string) => void;
   /** Returns the inline element for `[^n]`. Without it, a citation is shown as `[n]`. */
   renderCitation?: (citationNumber: number) => ReactNode;
-};
+}
 
 export const MarkdownHandlersContext = createContext<MarkdownHandlers>({});
 

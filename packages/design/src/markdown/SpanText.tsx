@@ -9,18 +9,20 @@ import { useMarkdownHandlers } from './MarkdownHandlers';
 import type { ColumnAlignment, FormulaSpan, Span, TextSpan } from './parsing/nodes';
 import { isRightToLeft } from './textDirection';
 
-export type SpanTextProps = {
+export interface SpanTextProps {
   spans: Span[];
   variant?: TextVariant;
   color?: ColorName;
   alignment?: ColumnAlignment;
   role?: 'heading';
   renderFormula?: (span: FormulaSpan) => ReactNode;
-};
+}
 
 function getFontFamily(span: TextSpan, baseFontFamily: string): string {
   const isBold = span.isBold ?? baseFontFamily !== fonts.regular;
-  if (span.isItalic) return isBold ? fonts.semiBoldItalic : fonts.italic;
+  if (span.isItalic) {
+    return isBold ? fonts.semiBoldItalic : fonts.italic;
+  }
   return span.isBold ? fonts.semiBold : baseFontFamily;
 }
 
@@ -32,18 +34,22 @@ export function SpanText({
   alignment = 'left',
   role,
   renderFormula,
-}: SpanTextProps) {
+}: SpanTextProps): ReactNode {
   const styles = useStyles();
   const { onLinkPress, renderCitation } = useMarkdownHandlers();
 
   function renderSpan(span: Span): ReactNode {
-    if (span.type === 'formula') return renderFormula?.(span) ?? span.tex;
+    if (span.type === 'formula') {
+      return renderFormula?.(span) ?? span.tex;
+    }
     if (span.type === 'citation') {
       return renderCitation ? renderCitation(span.citationNumber) : `[${span.citationNumber}]`;
     }
 
     const { text, isBold, isItalic, isStrikethrough, isCode, url } = span;
-    if (!isBold && !isItalic && !isStrikethrough && !isCode && !url) return text;
+    if (!isBold && !isItalic && !isStrikethrough && !isCode && !url) {
+      return text;
+    }
 
     const openLink = url && onLinkPress ? () => onLinkPress(url) : undefined;
     return (

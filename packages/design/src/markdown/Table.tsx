@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -9,12 +9,12 @@ import type { ColumnAlignment, Span, TableNode } from './parsing/nodes';
 import { RichText } from './RichText';
 import { getSpanText } from './text/convertToPlainText';
 
-type TableRowProps = {
+interface TableRowProps {
   cells: Span[][];
   isHeader: boolean;
   alignments: ColumnAlignment[];
   columnWidths: number[];
-};
+}
 
 const CHARACTER_WIDTH = 9;
 const MAX_UNWRAPPED_LENGTH = 10;
@@ -47,7 +47,7 @@ function calculateColumnWidths({ alignments, rows }: TableNode, fontScale: numbe
 }
 
 const TableRow = memo(
-  function TableRow({ cells, isHeader, alignments, columnWidths }: TableRowProps) {
+  function TableRow({ cells, isHeader, alignments, columnWidths }: TableRowProps): ReactNode {
     const styles = useStyles();
 
     return (
@@ -74,7 +74,7 @@ const TableRow = memo(
     areItemsIdentical(previous.columnWidths, next.columnWidths),
 );
 
-export function Table({ table }: { table: TableNode }) {
+export function Table({ table }: { table: TableNode }): ReactNode {
   const styles = useStyles();
   const columnWidths = calculateColumnWidths(table, useWindowDimensions().fontScale);
 

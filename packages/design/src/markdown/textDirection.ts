@@ -8,7 +8,9 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 export function isRightToLeft(spans: Span[]): boolean {
   for (const span of spans) {
     const letter = span.type === 'text' && !span.isCode ? LETTER.exec(span.text) : null;
-    if (letter) return RIGHT_TO_LEFT_LETTER.test(letter[0]);
+    if (letter) {
+      return RIGHT_TO_LEFT_LETTER.test(letter[0]);
+    }
   }
   return false;
 }

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { Text } from '../../content/Text';
@@ -11,7 +11,10 @@ import { useMarkdownHandlers } from '../MarkdownHandlers';
 import { CopyCodeButton } from './CopyCodeButton';
 import { createIncrementalHighlighter, type CodeChunk } from './highlightCode';
 
-type CodeBlockProps = { code: string; language: string };
+interface CodeBlockProps {
+  code: string;
+  language: string;
+}
 
 const SCOPE_COLORS: Record<string, ColorName> = {
   keyword: 'purple',
@@ -39,14 +42,16 @@ const SCOPE_COLORS: Record<string, ColorName> = {
   comment: 'textTertiary',
 };
 
-const CodeLines = memo(function CodeLines({ chunk }: { chunk: CodeChunk }) {
+const CodeLines = memo(function CodeLines({ chunk }: { chunk: CodeChunk }): ReactNode {
   const { colors } = useTheme();
 
   return (
     <Text variant="code">
       {chunk.map(({ text, scope = '' }, index) => {
         const colorName = SCOPE_COLORS[scope];
-        if (!colorName) return text;
+        if (!colorName) {
+          return text;
+        }
         return (
           <NativeText key={index} style={{ color: colors[colorName] }}>
             {text}
@@ -57,7 +62,7 @@ const CodeLines = memo(function CodeLines({ chunk }: { chunk: CodeChunk }) {
   );
 });
 
-export function CodeBlock({ code, language }: CodeBlockProps) {
+export function CodeBlock({ code, language }: CodeBlockProps): ReactNode {
   const styles = useStyles();
   const { onCopyCode } = useMarkdownHandlers();
   const [highlightCode] = useState(createIncrementalHighlighter);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../content/Icon';
@@ -8,12 +8,14 @@ import { spacing } from '../../theme/tokens';
 
 const CONFIRMATION_DURATION_MS = 2000;
 
-export function CopyCodeButton({ onPress }: { onPress: () => void }) {
+export function CopyCodeButton({ onPress }: { onPress: () => void }): ReactNode {
   const [isCopied, setIsCopied] = useState(false);
   const color = isCopied ? 'accent' : 'textSecondary';
 
   useEffect(() => {
-    if (!isCopied) return;
+    if (!isCopied) {
+      return;
+    }
     const timer = setTimeout(() => setIsCopied(false), CONFIRMATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isCopied]);

@@ -1,17 +1,20 @@
 import { getHighlighter } from './highlighter';
 
 /** `scope` is a highlight.js scope name such as `keyword`, or `undefined` for unstyled text. */
-type CodeToken = { text: string; scope: string | undefined };
+interface CodeToken {
+  text: string;
+  scope: string | undefined;
+}
 
 /** Consecutive lines that are drawn as one text view. */
 export type CodeChunk = CodeToken[];
 
-type HighlightedCode = {
+interface HighlightedCode {
   language: string;
   chunks: CodeChunk[];
   /** The code before the last chunk. Its chunks are reused when more code is appended. */
   stableCode: string;
-};
+}
 
 const MIN_CHUNK_LENGTH = 400;
 const HTML_PART = /<span class="(?:hljs-)?([^" ]*)[^>]*>|(<\/span>)|\n|[^<\n]+/g;
@@ -35,9 +38,11 @@ function tokenizeCode(code: string, language: string): CodeToken[] {
   const tokens: CodeToken[] = [];
   const openScopes: string[] = [];
   for (const [part, openedScope, closingTag] of html.matchAll(HTML_PART)) {
-    if (openedScope !== undefined) openScopes.push(openedScope);
-    else if (closingTag !== undefined) openScopes.pop();
-    else {
+    if (openedScope !== undefined) {
+      openScopes.push(openedScope);
+    } else if (closingTag !== undefined) {
+      openScopes.pop();
+    } else {
       const text = part.replace(/&[^;]+;/g, (entity) => HTML_ENTITIES[entity] ?? entity);
       tokens.push({ text, scope: openScopes.at(-1) });
     }

@@ -70,7 +70,9 @@ export function getHighlighter(): HLJSApi {
       xml,
       yaml,
     };
-    for (const [name, grammar] of Object.entries(grammars)) hljs.registerLanguage(name, grammar);
+    for (const [name, grammar] of Object.entries(grammars)) {
+      hljs.registerLanguage(name, grammar);
+    }
     hljs.registerAliases(['postgres', 'postgresql', 'mysql', 'sqlite'], { languageName: 'sql' });
   }
   return hljs;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../content/Text';
@@ -7,7 +8,7 @@ import { FormulaImage, usePointsPerEx } from './FormulaImage';
 import { useTypesetter } from './useTypesetter';
 
 /** A formula on its own line. Invalid TeX is shown as it was written. */
-export function DisplayFormula({ tex }: { tex: string }) {
+export function DisplayFormula({ tex }: { tex: string }): ReactNode {
   const formula = useTypesetter()?.(tex, true);
   const pointsPerEx = usePointsPerEx();
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -7,14 +7,14 @@ import type { ColorName } from '../../theme/themes';
 import { typography, type TextVariant } from '../../theme/typography';
 import type { TypesetFormula } from './typesetFormula';
 
-type FormulaImageProps = {
+interface FormulaImageProps {
   formula: TypesetFormula;
   tex: string;
   pointsPerEx: number;
   color?: ColorName;
   /** Lowers the image, whose bottom edge a text view places on the baseline. */
   isInline?: boolean;
-};
+}
 
 const EX_PER_EM = 0.5;
 
@@ -28,7 +28,7 @@ export const FormulaImage = memo(function FormulaImage({
   pointsPerEx,
   color = 'textPrimary',
   isInline = false,
-}: FormulaImageProps) {
+}: FormulaImageProps): ReactNode {
   const { colors } = useTheme();
   const size = { width: formula.width * pointsPerEx, height: formula.height * pointsPerEx };
   const depth = isInline ? formula.depth * pointsPerEx : 0;

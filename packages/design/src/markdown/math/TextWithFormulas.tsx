@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FormulaSpan, Span } from '../parsing/nodes';
@@ -19,28 +20,37 @@ function splitAtFormulas(
   const parts: (Span[] | FormulaSpan)[] = [];
   for (const span of spans) {
     const lastPart = parts.at(-1);
-    if (span.type === 'formula' && needsOwnLine(span)) parts.push(span);
-    else if (Array.isArray(lastPart)) lastPart.push(span);
-    else if (span.type !== 'text') parts.push([span]);
-    else if (span.text.trim()) parts.push([{ ...span, text: span.text.trimStart() }]);
+    if (span.type === 'formula' && needsOwnLine(span)) {
+      parts.push(span);
+    } else if (Array.isArray(lastPart)) {
+      lastPart.push(span);
+    } else if (span.type !== 'text') {
+      parts.push([span]);
+    } else if (span.text.trim()) {
+      parts.push([{ ...span, text: span.text.trimStart() }]);
+    }
   }
   return parts;
 }
 
 /** A view inside text can neither wrap nor scroll, so a large formula moves to its own line. */
-export function TextWithFormulas({ spans, ...textProps }: SpanTextProps) {
+export function TextWithFormulas({ spans, ...textProps }: SpanTextProps): ReactNode {
   const typeset = useTypesetter();
   const pointsPerEx = usePointsPerEx(textProps.variant);
 
   function needsOwnLine({ tex, isDisplay }: FormulaSpan): boolean {
-    if (isDisplay) return true;
+    if (isDisplay) {
+      return true;
+    }
     const { width = 0, height = 0 } = typeset?.(tex, false) ?? {};
     return width * pointsPerEx > MAX_INLINE_WIDTH || height > MAX_INLINE_HEIGHT;
   }
 
-  function renderFormula({ tex }: FormulaSpan) {
+  function renderFormula({ tex }: FormulaSpan): ReactNode {
     const formula = typeset?.(tex, false);
-    if (!formula) return null;
+    if (!formula) {
+      return null;
+    }
     return (
       <FormulaImage
         isInline

@@ -12,13 +12,13 @@ import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
 /** Dimensions are in `ex`, the height of a lowercase letter in the surrounding text. */
-export type TypesetFormula = {
+export interface TypesetFormula {
   svg: string;
   width: number;
   height: number;
   /** The distance from the baseline down to the formula's lower edge. */
   depth: number;
-};
+}
 
 const MAX_CACHE_SIZE = 300;
 
@@ -68,7 +68,9 @@ export function typesetFormula(tex: string, isDisplay: boolean): TypesetFormula 
   const cacheKey = `${String(isDisplay)}:${tex}`;
   let formula = formulaCache.get(cacheKey);
   if (formula === undefined) {
-    if (formulaCache.size >= MAX_CACHE_SIZE) formulaCache.clear();
+    if (formulaCache.size >= MAX_CACHE_SIZE) {
+      formulaCache.clear();
+    }
     formula = convertTex(tex, isDisplay);
     formulaCache.set(cacheKey, formula);
   }

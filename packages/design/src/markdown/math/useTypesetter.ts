@@ -16,7 +16,9 @@ export function useTypesetter(): Typesetter | null {
   const [typesetter, setTypesetter] = useState(() => loadedTypesetter);
 
   useEffect(() => {
-    if (!typesetter) void loadTypesetter().then((loaded) => setTypesetter(() => loaded));
+    if (!typesetter) {
+      void loadTypesetter().then((loaded) => setTypesetter(() => loaded));
+    }
   }, [typesetter]);
 
   return typesetter;

@@ -11,8 +11,12 @@ const TASK_MARKER = /^\[([ xX])\]\s+/;
 /** Replaces each list with its items. `firstOrdinal` continues a list that began before `nodes`. */
 export function flattenLists(nodes: TokenNode[], firstOrdinal?: number): BlockTokenNode[] {
   return nodes.flatMap((node, nodeIndex) => {
-    if (node.token.type === 'bullet_list_open') return node.children;
-    if (node.token.type !== 'ordered_list_open') return [node];
+    if (node.token.type === 'bullet_list_open') {
+      return node.children;
+    }
+    if (node.token.type !== 'ordered_list_open') {
+      return [node];
+    }
 
     const continuedOrdinal = nodeIndex === 0 ? firstOrdinal : undefined;
     const startOrdinal = continuedOrdinal ?? Number(node.token.attrGet('start') ?? 1);
@@ -26,7 +30,9 @@ function getInlineSource(node: TokenNode): string {
 
 function getAlignment(cell: TokenNode): ColumnAlignment {
   const style = cell.token.attrGet('style');
-  if (style === 'text-align:center') return 'center';
+  if (style === 'text-align:center') {
+    return 'center';
+  }
   return style === 'text-align:right' ? 'right' : 'left';
 }
 

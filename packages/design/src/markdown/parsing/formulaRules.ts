@@ -25,24 +25,38 @@ function isDollarFormula(source: string, openIndex: number, closeIndex: number):
   const tex = source.slice(openIndex + 1, closeIndex);
   const isAfterWord = /[a-z\d]/i.test(source.charAt(openIndex - 1));
   const isBeforeWord = /^(?!th\b)[a-z\d{]/i.test(source.slice(closeIndex + 1, closeIndex + 4));
-  if (isAfterWord || isBeforeWord || /[`\n]/.test(tex)) return false;
-  if (tex !== tex.trim()) return tex.startsWith(' ') && tex.endsWith(' ') && TEX_SYNTAX.test(tex);
+  if (isAfterWord || isBeforeWord || /[`\n]/.test(tex)) {
+    return false;
+  }
+  if (tex !== tex.trim()) {
+    return tex.startsWith(' ') && tex.endsWith(' ') && TEX_SYNTAX.test(tex);
+  }
   return TEX_SYNTAX.test(tex) || !AMOUNT_THEN_PROSE.test(tex);
 }
 
 export function tokenizeInlineFormula(state: StateInline, isSilent: boolean): boolean {
   const delimiter = FORMULA_DELIMITERS.find(({ open }) => state.src.startsWith(open, state.pos));
-  if (!delimiter) return false;
+  if (!delimiter) {
+    return false;
+  }
 
   const texIndex = state.pos + delimiter.open.length;
   const closeIndex = findClosingIndex(state.src, delimiter.close, texIndex);
-  if (closeIndex <= texIndex || closeIndex >= state.posMax) return false;
+  if (closeIndex <= texIndex || closeIndex >= state.posMax) {
+    return false;
+  }
 
   const tex = state.src.slice(texIndex, closeIndex).trim();
-  if (delimiter.open === '$' && !isDollarFormula(state.src, state.pos, closeIndex)) return false;
-  if (delimiter.open === '$$' && state.src.startsWith('$$$', closeIndex)) return false;
+  if (delimiter.open === '$' && !isDollarFormula(state.src, state.pos, closeIndex)) {
+    return false;
+  }
+  if (delimiter.open === '$$' && state.src.startsWith('$$$', closeIndex)) {
+    return false;
+  }
   // Within a sentence, `\[1\]` is a pair of escaped brackets.
-  if (delimiter.open === '\\[' && !TEX_SYNTAX.test(tex)) return false;
+  if (delimiter.open === '\\[' && !TEX_SYNTAX.test(tex)) {
+    return false;
+  }
 
   if (!isSilent) {
     state.push(delimiter.isDisplay ? 'display_formula' : 'inline_formula', '', 0).content = tex;
@@ -64,7 +78,9 @@ export function tokenizeBlockFormula(
 ): boolean {
   const firstLine = getLineText(state, startLine);
   const delimiter = FORMULA_DELIMITERS.find(({ open }) => firstLine.startsWith(open));
-  if (!delimiter?.isDisplay) return false;
+  if (!delimiter?.isDisplay) {
+    return false;
+  }
 
   let body = firstLine.slice(delimiter.open.length);
   let nextLine = startLine + 1;
@@ -76,8 +92,12 @@ export function tokenizeBlockFormula(
   const [tex = '', ...trailingTexts] = body.split(delimiter.close);
   const isClosed = trailingTexts.length === 1 && trailingTexts[0] === '';
   const isPending = trailingTexts.length === 0 && nextLine === endLine && state.env.isStreaming;
-  if (!isClosed && !isPending) return false;
-  if (isSilent) return true;
+  if (!isClosed && !isPending) {
+    return false;
+  }
+  if (isSilent) {
+    return true;
+  }
 
   const token = state.push(isClosed ? 'display_formula' : 'pending_formula', '', 0);
   token.content = tex.trim();

@@ -1,34 +1,38 @@
-export type TextFormat = {
+export interface TextFormat {
   isBold?: boolean;
   isItalic?: boolean;
   isStrikethrough?: boolean;
   isCode?: boolean;
   /** Set only for http, https and mailto links. */
   url?: string;
-};
+}
 
 export type TextSpan = { type: 'text'; text: string } & TextFormat;
-export type FormulaSpan = { type: 'formula'; tex: string; isDisplay: boolean };
+export interface FormulaSpan {
+  type: 'formula';
+  tex: string;
+  isDisplay: boolean;
+}
 export type Span = TextSpan | FormulaSpan | { type: 'citation'; citationNumber: number };
 
 export type ColumnAlignment = 'left' | 'center' | 'right';
 
-export type TableNode = {
+export interface TableNode {
   type: 'table';
   alignments: ColumnAlignment[];
   /** The first row is the header. */
   rows: Span[][][];
-};
+}
 
 /** Lists have no node of their own, so that each item of a long list is parsed only once. */
-export type ListItemNode = {
+export interface ListItemNode {
   type: 'listItem';
   /** `null` in a bulleted list. */
   ordinal: number | null;
   /** `null` unless the item is a task. */
   isChecked: boolean | null;
   children: Block[];
-};
+}
 
 export type Block =
   | { type: 'paragraph'; spans: Span[] }

@@ -57,9 +57,14 @@ function parseAsStream(source: string, step = 1) {
 
 function getVisibleText(blocks: Block[]): string {
   const texts = blocks.flatMap((block) => {
-    if ('children' in block) return getVisibleText(block.children);
-    if ('code' in block) return block.code;
-    const spans = 'rows' in block ? block.rows.flat(2) : 'spans' in block ? block.spans : [];
+    if ('children' in block) {
+      return getVisibleText(block.children);
+    }
+    if ('code' in block) {
+      return block.code;
+    }
+    if (!('rows' in block || 'spans' in block)) return [];
+    const spans = 'rows' in block ? block.rows.flat(2) : block.spans;
     return spans.map((span) => (span.type === 'text' ? span.text : ''));
   });
   return texts.join('').replace(/\s/g, '');

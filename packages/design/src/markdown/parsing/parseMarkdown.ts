@@ -6,7 +6,7 @@ import type { Block, Span } from './nodes';
 import { parseSpans } from './parseSpans';
 import { buildTokenTree, splitLines, tokenizeBlocks } from './tokenizer';
 
-type MarkdownDocument = {
+interface MarkdownDocument {
   blocks: Block[];
   /** The source before the last block. Appended text cannot change the blocks parsed from it. */
   stableSource: string;
@@ -16,14 +16,14 @@ type MarkdownDocument = {
   /** The spans of the last block, so that a table's finished cells are not parsed again. */
   spansBySource: Map<string, Span[]>;
   hasLinkDefinitions: boolean;
-};
+}
 
-type ParseOptions = {
+interface ParseOptions {
   /** Whether more text may follow, in which case half-written syntax is completed or withheld. */
   isStreaming?: boolean;
   /** The result for an earlier version of the source, whose finished blocks are reused. */
   previous?: MarkdownDocument;
-};
+}
 
 const EMPTY_DOCUMENT: MarkdownDocument = {
   blocks: [],
@@ -45,7 +45,9 @@ function getReusableDocument(source: string, options: ParseOptions): MarkdownDoc
 function tokenizeIncompleteSource(source: string, env: Env): Token[] {
   const tokens = tokenizeBlocks(removeAmbiguousLine(source), env);
   const lastLeaf = tokens.findLast((token) => token.content !== '');
-  if (lastLeaf?.type === 'inline') lastLeaf.content = completeInlineSyntax(lastLeaf.content);
+  if (lastLeaf?.type === 'inline') {
+    lastLeaf.content = completeInlineSyntax(lastLeaf.content);
+  }
   return tokens;
 }
 

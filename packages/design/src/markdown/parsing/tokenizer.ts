@@ -17,7 +17,10 @@ const inlineTokenizer = createMarkdownIt({ linkify: true }).use(cjkFriendlyEmpha
 inlineTokenizer.inline.ruler.before('escape', 'formula', tokenizeInlineFormula);
 inlineTokenizer.inline.ruler.before('link', 'citation', tokenizeCitation);
 
-export type TokenNode = { token: Token; children: TokenNode[] };
+export interface TokenNode {
+  token: Token;
+  children: TokenNode[];
+}
 
 /** Returns block tokens. Each `inline` token has its source in `content` and no children. */
 export function tokenizeBlocks(source: string, env: Env = {}): Token[] {
@@ -39,7 +42,9 @@ export function buildTokenTree(tokens: Token[]): TokenNode[] {
     }
     const node: TokenNode = { token, children: [] };
     (openNodes.at(-1)?.children ?? roots).push(node);
-    if (token.nesting === 1) openNodes.push(node);
+    if (token.nesting === 1) {
+      openNodes.push(node);
+    }
   }
   return roots;
 }

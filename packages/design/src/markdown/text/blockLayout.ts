@@ -6,7 +6,9 @@ type BlockFormatter = (block: Block) => string;
 export function joinBlocks(blocks: Block[], formatBlock: BlockFormatter): string {
   return blocks.reduce((joinedText, block, index) => {
     const text = formatBlock(block);
-    if (joinedText === '' || text === '') return joinedText + text;
+    if (joinedText === '' || text === '') {
+      return joinedText + text;
+    }
     // Markdown needs a blank line before a list that starts at a number other than 1.
     const isTight =
       block.type === 'listItem' &&

@@ -3,14 +3,18 @@ import { parseMarkdown } from '../parsing/parseMarkdown';
 import { formatListItem, joinBlocks } from './blockLayout';
 
 export function getSpanText(span: Span): string {
-  if (span.type === 'citation') return `[^${span.citationNumber}]`;
+  if (span.type === 'citation') {
+    return `[^${span.citationNumber}]`;
+  }
   return span.type === 'formula' ? span.tex : span.text;
 }
 
 /** Follows each link with its address, unless the link's text already is that address. */
 function formatSpans(spans: Span[]): string {
   const texts = spans.map((span, index) => {
-    if (span.type !== 'text' || !span.url) return getSpanText(span);
+    if (span.type !== 'text' || !span.url) {
+      return getSpanText(span);
+    }
     const nextSpan = spans[index + 1];
     const isEndOfLink = nextSpan?.type !== 'text' || nextSpan.url !== span.url;
     const isAddress = /^https?:\/\//i.test(span.text) || span.url === `mailto:${span.text}`;

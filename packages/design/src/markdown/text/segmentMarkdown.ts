@@ -4,24 +4,30 @@ import { serializeBlocks, serializeSpans } from './serializeMarkdown';
 import { splitSentences } from './splitSentences';
 
 /** The smallest selectable unit: a sentence, or the whole of a block that is not a paragraph. */
-export type MarkdownFragment = { id: string; markdown: string };
+export interface MarkdownFragment {
+  id: string;
+  markdown: string;
+}
 
 /** A paragraph, list item, heading, code block, formula or table. */
-export type MarkdownSegment = {
+export interface MarkdownSegment {
   id: string;
   markdown: string;
   /** The number of list items that contain the segment. */
   listDepth: number;
   fragments: MarkdownFragment[];
-};
+}
 
-export type SegmentedMarkdown = {
+export interface SegmentedMarkdown {
   segments: MarkdownSegment[];
   /** Returns the selected fragments as Markdown, in source order and inside their lists. */
   joinFragments: (selectedIds: ReadonlySet<string>) => string;
-};
+}
 
-type Leaf = { segment: MarkdownSegment; sentences: Span[][] };
+interface Leaf {
+  segment: MarkdownSegment;
+  sentences: Span[][];
+}
 
 function createLeaf(block: Block, id: string, listDepth: number): Leaf {
   const markdown = serializeBlocks([block]);
@@ -33,9 +39,11 @@ function createLeaf(block: Block, id: string, listDepth: number): Leaf {
 
 function collectLeaves(blocks: Block[], listDepth: number, leaves: Map<Block, Leaf>): void {
   for (const block of blocks) {
-    if (block.type === 'listItem') collectLeaves(block.children, listDepth + 1, leaves);
-    else if (block.type === 'quote') collectLeaves(block.children, listDepth, leaves);
-    else if (block.type !== 'divider') {
+    if (block.type === 'listItem') {
+      collectLeaves(block.children, listDepth + 1, leaves);
+    } else if (block.type === 'quote') {
+      collectLeaves(block.children, listDepth, leaves);
+    } else if (block.type !== 'divider') {
       leaves.set(block, createLeaf(block, String(leaves.size), listDepth));
     }
   }
@@ -54,8 +62,12 @@ function selectBlocks(
 
     const leaf = leaves.get(block);
     const selectionMask = leaf?.segment.fragments.map(({ id }) => selectedIds.has(id)) ?? [];
-    if (!leaf || !selectionMask.includes(true)) return [];
-    if (!selectionMask.includes(false)) return [block];
+    if (!leaf || !selectionMask.includes(true)) {
+      return [];
+    }
+    if (!selectionMask.includes(false)) {
+      return [block];
+    }
     const spans = leaf.sentences.filter((_, index) => selectionMask[index]).flat();
     return [{ type: 'paragraph', spans }];
   });

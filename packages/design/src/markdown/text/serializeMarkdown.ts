@@ -24,18 +24,30 @@ function escapeText(text: string): string {
 }
 
 function serializeTextSpan(span: TextSpan): string {
-  if (span.url === span.text) return span.text;
+  if (span.url === span.text) {
+    return span.text;
+  }
 
   let markdown = span.isCode ? serializeCodeSpan(span.text) : escapeText(span.text);
-  if (span.isStrikethrough) markdown = wrapText(markdown, '~~');
-  if (span.isItalic && !span.isCode) markdown = wrapText(markdown, '*');
-  if (span.isBold && !span.isCode) markdown = wrapText(markdown, '**');
+  if (span.isStrikethrough) {
+    markdown = wrapText(markdown, '~~');
+  }
+  if (span.isItalic && !span.isCode) {
+    markdown = wrapText(markdown, '*');
+  }
+  if (span.isBold && !span.isCode) {
+    markdown = wrapText(markdown, '**');
+  }
   return span.url ? `[${markdown}](${span.url})` : markdown;
 }
 
 function serializeSpan(span: Span): string {
-  if (span.type === 'text') return serializeTextSpan(span);
-  if (span.type === 'citation') return `[^${span.citationNumber}]`;
+  if (span.type === 'text') {
+    return serializeTextSpan(span);
+  }
+  if (span.type === 'citation') {
+    return `[^${span.citationNumber}]`;
+  }
   return span.isDisplay ? `$$${span.tex}$$` : `\\(${span.tex}\\)`;
 }
 

@@ -6,7 +6,9 @@ import type { Span } from '../parsing/nodes';
 const ATOMIC_SPAN_TEXT = 'Word';
 
 function getSplittableText(span: Span): string {
-  if (span.type === 'citation') return ' ';
+  if (span.type === 'citation') {
+    return ' ';
+  }
   return span.type === 'text' && !span.isCode && !span.url ? span.text : ATOMIC_SPAN_TEXT;
 }
 
@@ -16,8 +18,12 @@ function sliceSpans(spans: Span[], startOffset: number, endOffset: number): Span
     const text = getSplittableText(span);
     const spanOffset = nextOffset;
     nextOffset += text.length;
-    if (nextOffset <= startOffset || spanOffset >= endOffset) return [];
-    if (span.type !== 'text' || span.text !== text) return [span];
+    if (nextOffset <= startOffset || spanOffset >= endOffset) {
+      return [];
+    }
+    if (span.type !== 'text' || span.text !== text) {
+      return [span];
+    }
     const sliceStart = Math.max(startOffset - spanOffset, 0);
     return [{ ...span, text: text.slice(sliceStart, endOffset - spanOffset) }];
   });

@@ -1,0 +1,67 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Markdown, type MarkdownProps } from './Markdown';
+
+function renderMarkdown(props: MarkdownProps) {
+  render(<Markdown {...props} />, { wrapper: GestureHandlerRootView });
+}
+
+test('marks a heading for screen readers', () => {
+  renderMarkdown({ text: '## Decision' });
+
+  expect(screen.getByRole('heading', { name: 'Decision' })).toBeOnTheScreen();
+});
+
+test('reports the address of a pressed link', async () => {
+  const onLinkPress = jest.fn();
+  renderMarkdown({ text: 'Read [the docs](https://example.com/docs).', onLinkPress });
+
+  await userEvent.press(screen.getByRole('link', { name: 'the docs' }));
+
+  expect(onLinkPress).toHaveBeenCalledWith('https://example.com/docs');
+});
+
+test('copies code without its fence', async () => {
+  const onCopyCode = jest.fn();
+  renderMarkdown({ text: '```sql\nSELECT 1;\n```', onCopyCode });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Copy code' }));
+
+  expect(onCopyCode).toHaveBeenCalledWith('SELECT 1;');
+});
+
+test('lays out an Arabic paragraph from right to left', () => {
+  renderMarkdown({ text: 'مرحبا بالعالم' });
+
+  expect(screen.getByText('مرحبا بالعالم')).toHaveStyle({
+    writingDirection: 'rtl',
+    textAlign: 'right',
+  });
+});
+
+test('draws a formula with its TeX as the label', async () => {
+  renderMarkdown({ text: 'Area: $x^2$' });
+
+  expect(await screen.findByRole('img', { name: 'x^2' })).toBeOnTheScreen();
+});
+
+test('renders citations outside code only', async () => {
+  const renderCitation = (citationNumber: number) => <Text>Source {citationNumber}</Text>;
+
+  renderMarkdown({ text: 'Fact.[^1] `[^2]`\n\n```\n[^3]\n```', renderCitation });
+
+  expect(await screen.findByText(/^Source \d$/)).toHaveTextContent('Source 1');
+});
+
+test('renders only the last block when a token arrives', () => {
+  const renderCitation = jest.fn(() => null);
+  const text = 'First.[^1]\n\n- Second.[^2]\n- Third.[^3] More';
+  renderMarkdown({ text, isStreaming: true, renderCitation });
+  renderCitation.mockClear();
+
+  screen.rerender(<Markdown text={`${text} text`} isStreaming renderCitation={renderCitation} />);
+
+  expect(renderCitation.mock.calls).toEqual([[3]]);
+});
