@@ -1,0 +1,48 @@
+"""Credits each verified purchase exactly once."""
+
+import hashlib
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.accounts.service import lock_user
+from branchlight.catalog.catalog import Catalog, Pack
+from branchlight.credits.ledger import record_purchase
+from branchlight.credits.models import CreditReason, CreditTxnRow
+from branchlight.credits.purchase_verifier import Store
+from branchlight.credits.schemas import PurchaseResult
+from branchlight.errors import ConflictError, ErrorCode, InvalidRequestError
+
+
+def get_pack(catalog: Catalog, *, pack_id: str) -> Pack:
+    for pack in catalog.packs:
+        if pack.id == pack_id:
+            return pack
+    raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "packId is not in the catalogue.")
+
+
+async def credit_purchase(
+    session: AsyncSession, *, user_id: UUID, store: Store, transaction_id: str, credit_amount: int
+) -> PurchaseResult:
+    """Add `credit_amount` to the balance, unless `transaction_id` has been credited before."""
+    # A Google Play token can exceed the size limit of an index entry; its hash cannot.
+    reference = f"{store}:{hashlib.sha256(transaction_id.encode()).hexdigest()}"
+    user = await lock_user(session, user_id=user_id)
+    earlier_transaction_id = await session.scalar(
+        select(CreditTxnRow.id).filter_by(
+            user_id=user_id, reason=CreditReason.PURCHASE, reference=reference
+        )
+    )
+    if earlier_transaction_id is not None:
+        return PurchaseResult(credits_added=0, credit_balance=user.credit_balance)
+
+    record_purchase(session, user=user, credit_amount=credit_amount, reference=reference)
+    try:
+        await session.flush()
+    except IntegrityError:
+        raise ConflictError(
+            ErrorCode.PURCHASE_ACCOUNT_MISMATCH, "The receipt was credited to another account."
+        ) from None
+    return PurchaseResult(credits_added=credit_amount, credit_balance=user.credit_balance)
