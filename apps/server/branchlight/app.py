@@ -7,6 +7,7 @@ from branchlight.accounts.router import router as accounts_router
 from branchlight.auth.router import router as auth_router
 from branchlight.context import ServerContext
 from branchlight.conversations.router import router as conversations_router
+from branchlight.credits.router import router as credits_router
 from branchlight.error_handling import add_error_handler
 from branchlight.errors import ErrorBody
 from branchlight.external_services import ExternalServices
@@ -14,6 +15,7 @@ from branchlight.health import router as health_router
 from branchlight.logs import RequestLogMiddleware
 from branchlight.memories.router import router as memories_router
 from branchlight.personas.router import router as personas_router
+from branchlight.provider_keys.router import router as provider_keys_router
 from branchlight.settings import Settings
 
 ROUTERS = [
@@ -23,6 +25,8 @@ ROUTERS = [
     conversations_router,
     personas_router,
     memories_router,
+    credits_router,
+    provider_keys_router,
 ]
 
 
