@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -13,8 +13,15 @@ export function readAppFile(relativePath: string): string {
   return readFileSync(path.resolve(APP_DIRECTORY, relativePath), 'utf8');
 }
 
+/** Unlike `require.resolve`, also finds paths that the package does not export. */
 export function resolvePackagePath(packageName: string, relativePath = ''): string {
-  return path.join(APP_DIRECTORY, '../../node_modules', packageName, relativePath);
+  const packageDirectory = module.paths
+    .map((directory) => path.join(directory, packageName))
+    .find(existsSync);
+  if (packageDirectory === undefined) {
+    throw new Error(`Package ${packageName} is not installed. Run npm ci.`);
+  }
+  return path.join(packageDirectory, relativePath);
 }
 
 /** Runs `command` in the app's directory and returns its standard output. */

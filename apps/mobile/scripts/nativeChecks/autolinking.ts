@@ -11,7 +11,9 @@ interface CliConfig {
 /** Checks that the CLI finds both projects, and links every dependency that has native code. */
 export async function checkAutolinking(): Promise<string[]> {
   const config = JSON.parse(await runReactNativeScript('cli.js', ['config'])) as CliConfig;
-  const nativePackages = Object.keys(dependencies).filter(hasNativeCode);
+  const nativePackages = Object.keys(dependencies).filter(
+    (packageName) => packageName !== 'react-native' && hasNativeCode(packageName),
+  );
 
   return PLATFORMS.flatMap((platform) => {
     if (!config.project[platform]) {
