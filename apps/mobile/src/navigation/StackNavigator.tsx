@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AttachmentScreen } from '../screens/AttachmentScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +11,7 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Attachment" component={AttachmentScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Attachment } from '../api/schema';
+
 export type TabParamList = {
   Chats: undefined;
   Personas: undefined;
@@ -21,6 +23,7 @@ export type StackParamList = {
   Compare: { conversationId: string };
   ExcerptPicker: { conversationId: string; messageId: string };
   MergeTray: { conversationId: string };
+  Attachment: { attachment: Attachment };
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
