@@ -15,6 +15,8 @@ interface Fixtures {
   apiPort: number;
   /** Whether the account starts with one purchased pack. */
   hasCredits: boolean;
+  /** Whether the account has already agreed to share prompts with the providers. */
+  hasConsent: boolean;
   /** A new account for each test. */
   account: Account;
   /** Returns the preview's URL for this account. `query` selects fake device outcomes. */
@@ -36,8 +38,9 @@ async function purchaseFirstPack(apiClient: AxiosInstance): Promise<void> {
 export const test = baseTest.extend<Fixtures>({
   apiPort: [API_PORT, { option: true }],
   hasCredits: [true, { option: true }],
+  hasConsent: [true, { option: true }],
 
-  account: async ({ apiPort, hasCredits }, use) => {
+  account: async ({ apiPort, hasCredits, hasConsent }, use) => {
     const userName = `tester-${randomUUID().slice(0, 8)}`;
     const apiClient = axios.create({
       baseURL: `http://127.0.0.1:${apiPort}`,
@@ -52,6 +55,9 @@ export const test = baseTest.extend<Fixtures>({
     apiClient.defaults.headers.common.Authorization = `Bearer ${data.sessionToken}`;
     if (hasCredits) {
       await purchaseFirstPack(apiClient);
+    }
+    if (hasConsent) {
+      await apiClient.post('/me/consent');
     }
     await use({ userName, apiClient });
   },

@@ -9,6 +9,7 @@ const LAYERS = [
   'auth',
   'billing',
   'models',
+  'consent',
   'messages',
   'attachments',
   'voice',

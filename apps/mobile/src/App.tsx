@@ -40,7 +40,7 @@ function SessionContent(): ReactNode {
     case 'signedIn':
       return (
         <AccountProvider key={session.account.userId} account={session.account}>
-          <SignedInApp />
+          <SignedInApp account={session.account} />
         </AccountProvider>
       );
   }

@@ -1,15 +1,22 @@
 import { ScreenBannerContext } from '@branchlight/design';
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import type { Account } from './auth/account';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { ConnectionBanner } from './offline/ConnectionBanner';
+import { startEditSync } from './offline/editSync';
+
+interface SignedInAppProps {
+  account: Account;
+}
 
 const CONNECTION_BANNER = <ConnectionBanner />;
 
-export function SignedInApp(): ReactElement {
+export function SignedInApp({ account }: SignedInAppProps): ReactElement {
   const navigationTheme = useNavigationTheme();
+  useEffect(() => startEditSync(account), [account]);
 
   return (
     <NavigationContainer theme={navigationTheme}>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConversationListScreen } from '../screens/ConversationListScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Chats" component={ConversationListScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export type StackParamList = {
   Compare: { conversationId: string };
   ExcerptPicker: { conversationId: string; messageId: string };
   MergeTray: { conversationId: string };
+  Feedback: undefined;
   Attachment: { attachment: Attachment };
 };
 

@@ -2,8 +2,15 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import type { Query, QueryCacheNotifyEvent, QueryPersister } from '@tanstack/react-query';
+import {
+  hashKey,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryKey,
+  type QueryPersister,
+} from '@tanstack/react-query';
 
+import { hasErrorCode } from '../api/apiError';
 import type { AccountStorage } from './accountStorage';
 
 declare module '@tanstack/react-query' {
@@ -14,17 +21,22 @@ declare module '@tanstack/react-query' {
 }
 
 const CACHE_FORMAT_VERSION = '1';
+const NAME_PREFIX = 'query';
 const WRITE_DELAY_MS = 250;
 
 interface QueryPersistence {
   /** Restores a query from storage before its first fetch. */
   persister: QueryPersister;
-  /** Saves the changes that bypass `persister`, such as `setQueryData`. */
+  /** Saves `setQueryData` changes, which bypass `persister`, and erases deleted records. */
   handleCacheEvent: (event: QueryCacheNotifyEvent) => void;
 }
 
 function isPersistedQuery(query: Pick<Query, 'meta'>): boolean {
   return query.meta?.isPersisted === true;
+}
+
+export function removePersistedQuery(storage: AccountStorage, queryKey: QueryKey): Promise<void> {
+  return storage.removeItem(`${NAME_PREFIX}-${hashKey(queryKey)}`);
 }
 
 export function createQueryPersistence(storage: AccountStorage): QueryPersistence {
@@ -56,7 +68,7 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
     storage: { getItem: readQuery, setItem: scheduleWrite, removeItem: storage.removeItem },
     serialize: (persistedQuery) => persistedQuery,
     deserialize: (persistedQuery) => persistedQuery,
-    prefix: 'query',
+    prefix: NAME_PREFIX,
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     refetchOnRestore: 'always',
@@ -66,10 +78,15 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
   return {
     persister: persisterFn,
     handleCacheEvent(event) {
-      const isManualUpdate =
-        event.type === 'updated' && event.action.type === 'success' && event.action.manual === true;
-      if (isManualUpdate && isPersistedQuery(event.query)) {
-        void persistQuery(event.query as Query);
+      if (event.type !== 'updated' || !isPersistedQuery(event.query)) {
+        return;
+      }
+      const { action } = event;
+      const query = event.query as Query;
+      if (action.type === 'success' && action.manual) {
+        void persistQuery(query);
+      } else if (action.type === 'error' && hasErrorCode(action.error, 'not_found')) {
+        void removePersistedQuery(storage, query.queryKey);
       }
     },
   };

@@ -1,0 +1,59 @@
+import { formatCount, Icon, spacing, Text } from '@branchlight/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Conversation } from '../api/schema';
+import { BranchGlyph } from './BranchGlyph';
+
+interface ConversationSummaryProps {
+  conversation: Conversation;
+  updateTime: string;
+}
+
+export function ConversationSummary({
+  conversation,
+  updateTime,
+}: ConversationSummaryProps): ReactElement {
+  const { title, preview, branchCount, personaName } = conversation;
+  const details = [formatCount(branchCount, 'branch', 'branches'), personaName].filter(Boolean);
+
+  return (
+    <View style={styles.summary}>
+      <BranchGlyph branchCount={branchCount} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="rowStrong" numberOfLines={1} style={styles.fill}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textTertiary">
+            {updateTime}
+          </Text>
+        </View>
+        {preview ? (
+          <Text variant="row" color="textSecondary" numberOfLines={1}>
+            {preview}
+          </Text>
+        ) : null}
+        <View style={styles.detailLine}>
+          <Icon name="source-branch" size={14} color="textTertiary" />
+          <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.fill}>
+            {details.join(' · ')}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { differenceInCalendarDays, isSameYear } from 'date-fns';
+
+const DAYS_IN_WEEK = 7;
+
+// The device's locale decides the order of day and month, and the 12- or 24-hour clock.
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
+const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'long' });
+const monthAndYearFormat = new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' });
+
+export function formatUpdateTime(updatedAt: Date, now: Date): string {
+  const ageInDays = differenceInCalendarDays(now, updatedAt);
+  if (ageInDays <= 1) {
+    return timeFormat.format(updatedAt);
+  }
+  return (ageInDays < DAYS_IN_WEEK ? weekdayFormat : dayFormat).format(updatedAt);
+}
+
+export function formatUpdatePeriod(updatedAt: Date, now: Date): string {
+  const ageInDays = differenceInCalendarDays(now, updatedAt);
+  if (ageInDays <= 0) {
+    return 'Today';
+  }
+  if (ageInDays === 1) {
+    return 'Yesterday';
+  }
+  if (ageInDays < DAYS_IN_WEEK) {
+    return 'Past week';
+  }
+  return (isSameYear(now, updatedAt) ? monthFormat : monthAndYearFormat).format(updatedAt);
+}
