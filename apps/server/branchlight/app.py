@@ -11,7 +11,9 @@ from branchlight.credits.router import router as credits_router
 from branchlight.error_handling import add_error_handler
 from branchlight.errors import ErrorBody
 from branchlight.external_services import ExternalServices
+from branchlight.feedback.router import router as feedback_router
 from branchlight.health import router as health_router
+from branchlight.limits import BodyLimitMiddleware
 from branchlight.logs import RequestLogMiddleware
 from branchlight.memories.router import router as memories_router
 from branchlight.personas.router import router as personas_router
@@ -23,6 +25,7 @@ ROUTERS = [
     auth_router,
     accounts_router,
     conversations_router,
+    feedback_router,
     personas_router,
     memories_router,
     credits_router,
@@ -34,6 +37,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> FastA
     app = declare_api()
     app.state.context = ServerContext(settings, external_services)
     add_error_handler(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
+from structlog.contextvars import bind_contextvars
 
 from branchlight.accounts.schemas import User
 from branchlight.auth.sessions import authenticate_session
@@ -34,7 +35,10 @@ BearerToken = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 async def get_current_user(context: Context, token: BearerToken) -> User:
     async with context.autocommit_engine.connect() as connection:
-        return await authenticate_session(connection, session_token=token.credentials)
+        user = await authenticate_session(connection, session_token=token.credentials)
+    bind_contextvars(user_id=str(user.id))
+    context.user_rate_limiter.record_request(user.id)
+    return user
 
 
 # A snapshot from the start of the request. Lock the user's row to act on the credit balance.

@@ -9,7 +9,9 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
+from branchlight.attachments.storage import StorageError
 from branchlight.errors import ApiError, ErrorCode
 
 logger = structlog.get_logger()
@@ -23,6 +25,8 @@ HANDLED_EXCEPTION_CLASSES = (
     IntegrityError,
     OperationalError,
     PoolTimeoutError,
+    StorageError,
+    ClientDisconnect,
     Exception,
 )
 
@@ -66,6 +70,12 @@ def _describe_error(error: Exception) -> tuple[int, ErrorCode, str]:
             logger.error("database_unavailable", reason=str(error).partition("\n")[0])
             message = "The database (PostgreSQL) is unavailable."
             return HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, message
+        case StorageError():
+            logger.error("storage_unavailable", reason=str(error))
+            message = "The attachment storage is unavailable."
+            return HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, message
+        case ClientDisconnect():
+            return HTTPStatus.BAD_REQUEST, ErrorCode.INVALID_REQUEST, "The body is incomplete."
         case _:
             return HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR, "Internal error."
 

@@ -8,7 +8,7 @@ from uuid import uuid4
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.contextvars import bind_contextvars, merge_contextvars
+from structlog.contextvars import bind_contextvars, clear_contextvars, merge_contextvars
 from structlog.stdlib import ProcessorFormatter
 from structlog.typing import Processor
 
@@ -58,6 +58,7 @@ class RequestLogMiddleware:
             return
 
         request_id = uuid4().hex
+        clear_contextvars()
         bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()
         status: int = HTTPStatus.INTERNAL_SERVER_ERROR

@@ -34,6 +34,8 @@ class Settings(EnvironmentSettings):
     database_url: str = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
     redis_url: str = Field(repr=False)
+    requests_per_user_per_minute: int = Field(default=6_000, ge=1)
+    sign_ins_per_address_per_minute: int = Field(default=600, ge=1)
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
     # Fernet keys, newest first.
     provider_key_master_keys: CommaSeparated[SecretStr]

@@ -7,11 +7,13 @@ from datetime import timedelta
 from celery import Celery
 from structlog.contextvars import bound_contextvars
 
+from branchlight.accounts.tasks import purge_account, retry_account_purges
 from branchlight.auth.tasks import purge_expired_sessions
 from branchlight.celery_queue import create_celery
 from branchlight.context import ServerContext
 from branchlight.conversations.tasks import purge_deleted_conversations
 from branchlight.external_services import ExternalServices
+from branchlight.feedback.tasks import retry_feedback_mail, send_feedback_mail
 from branchlight.settings import Settings
 from branchlight.task_queue import Task
 
@@ -19,6 +21,10 @@ from branchlight.task_queue import Task
 TASK_INTERVALS: dict[Task, timedelta | None] = {
     purge_deleted_conversations: timedelta(minutes=10),
     purge_expired_sessions: timedelta(hours=1),
+    purge_account: None,
+    retry_account_purges: timedelta(minutes=5),
+    send_feedback_mail: None,
+    retry_feedback_mail: timedelta(minutes=15),
 }
 
 
