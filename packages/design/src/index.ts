@@ -39,6 +39,7 @@ export { StackHeader } from './layout/StackHeader';
 
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { ConfirmationDialog } from './overlays/ConfirmationDialog';
+export { DiscardChangesDialog } from './overlays/DiscardChangesDialog';
 export { Sheet } from './overlays/Sheet';
 export { TextInputDialog } from './overlays/TextInputDialog';
 export { showToast, ToastHost } from './overlays/ToastHost';

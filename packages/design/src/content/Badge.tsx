@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -6,14 +7,14 @@ import { radius, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type BadgeProps = {
+interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
-};
+}
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
   const { tints } = useTheme();
 
   return (

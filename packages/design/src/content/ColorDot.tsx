@@ -1,14 +1,15 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../theme/themes';
 
-type ColorDotProps = {
+interface ColorDotProps {
   tone: Tone;
   size?: number;
-};
+}
 
-export function ColorDot({ tone, size = 8 }: ColorDotProps) {
+export function ColorDot({ tone, size = 8 }: ColorDotProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View

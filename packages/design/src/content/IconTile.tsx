@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -18,7 +19,11 @@ const TILE_SIZES = {
 } as const;
 
 /** A tinted square that holds an icon, an initial or a number. */
-export function IconTile({ tone = 'neutral', size = 'medium', ...content }: IconTileProps) {
+export function IconTile({
+  tone = 'neutral',
+  size = 'medium',
+  ...content
+}: IconTileProps): ReactElement {
   const { tints } = useTheme();
   const { side, borderRadius, iconSize, textVariant } = TILE_SIZES[size];
 

@@ -1,13 +1,14 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '../theme/ThemeProvider';
 
-type LogoProps = {
+interface LogoProps {
   size?: number;
-};
+}
 
-export function Logo({ size = 64 }: LogoProps) {
+export function Logo({ size = 64 }: LogoProps): ReactElement {
   const { colors } = useTheme();
 
   return (

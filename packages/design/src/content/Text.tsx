@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -16,7 +17,7 @@ export function Text({
   align,
   style,
   ...textProps
-}: TextProps) {
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   const isTitle = typography[variant].fontSize >= typography.sectionTitle.fontSize;
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
@@ -38,7 +39,7 @@ export function Button({
   disabled,
   style,
   ...touchableProps
-}: ButtonProps) {
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = VARIANT_COLORS[variant];
   const shapeStyle = fill ? [styles[size], { backgroundColor: colors[fill] }] : styles.unfilled;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
@@ -30,7 +30,7 @@ export function Chip({
   trailingIcon,
   style,
   ...touchableProps
-}: ChipProps) {
+}: ChipProps): ReactElement {
   const { tints } = useTheme();
   const currentTone = isSelected === false ? 'neutral' : tone;
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
@@ -26,7 +27,7 @@ export function IconButton({
   isChecked,
   style,
   ...touchableProps
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const { colors, tints } = useTheme();
   const appearances = {
     plain: { backgroundColor: undefined, iconColor: color },

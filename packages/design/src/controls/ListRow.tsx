@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../content/Icon';
@@ -34,7 +34,7 @@ export function ListRow({
   isSelected,
   style,
   ...touchableProps
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { ListRow, type ListRowProps } from './ListRow';
 import { SwitchIndicator } from './SwitchIndicator';
 
@@ -7,7 +9,11 @@ type PreferenceRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 
 };
 
 /** An on/off setting. The whole row is the switch, for touch and for screen readers. */
-export function PreferenceRow({ value, onValueChange, ...rowProps }: PreferenceRowProps) {
+export function PreferenceRow({
+  value,
+  onValueChange,
+  ...rowProps
+}: PreferenceRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '../content/Text';
@@ -5,7 +6,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
-type SegmentedControlProps<Value extends string> = {
+interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -13,7 +14,7 @@ type SegmentedControlProps<Value extends string> = {
   onChange: (value: Value) => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 const TRACK_PADDING = 3;
 
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   disabled,
   style,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -5,15 +6,15 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { timings } from '../theme/motion';
 import { radius } from '../theme/tokens';
 
-type SwitchIndicatorProps = {
+interface SwitchIndicatorProps {
   isOn: boolean;
-};
+}
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 18;
 const TRACK_PADDING = 2;
 
-export function SwitchIndicator({ isOn }: SwitchIndicatorProps) {
+export function SwitchIndicator({ isOn }: SwitchIndicatorProps): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, timings.fast) }],

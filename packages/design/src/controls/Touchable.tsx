@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -13,7 +14,7 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** The base of every control: a button of the minimum target size, with its two dimmed states. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"

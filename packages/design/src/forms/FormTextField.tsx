@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   useController,
   type Control,
@@ -17,7 +18,7 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   ...fieldProps
-}: FormTextFieldProps<Values>) {
+}: FormTextFieldProps<Values>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

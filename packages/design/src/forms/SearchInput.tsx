@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../content/Icon';
@@ -6,16 +7,16 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { TextInput } from './TextInput';
 
-type SearchInputProps = {
+interface SearchInputProps {
   /** Also the accessible name. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
   maxLength?: number;
   style?: StyleProp<ViewStyle>;
-};
+}
 
-export function SearchInput({ style, ...inputProps }: SearchInputProps) {
+export function SearchInput({ style, ...inputProps }: SearchInputProps): ReactElement {
   const styles = useStyles();
 
   return (

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../content/Text';
 import { countCharacters, formatNumber } from '../content/formatting';
+import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -25,7 +25,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value);

@@ -1,4 +1,4 @@
-import type { ComponentPropsWithRef } from 'react';
+import type { ReactElement, ComponentPropsWithRef } from 'react';
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -7,7 +7,7 @@ import { typography } from '../theme/typography';
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
 
 /** A text input with the theme's font, colours and keyboard, and no frame of its own. */
-export function TextInput({ style, ...inputProps }: TextInputProps) {
+export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
   const { name, colors } = useTheme();
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes, spacing } from '../theme/tokens';
 
-type BottomBarProps = {
+interface BottomBarProps {
   children: ReactNode;
-};
+}
 
 /** Holds a stack screen's main action above the home indicator, or above the keyboard. */
-export function BottomBar({ children }: BottomBarProps) {
+export function BottomBar({ children }: BottomBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 

@@ -1,9 +1,10 @@
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 
-export function Card({ style, ...viewProps }: ViewProps) {
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   return <View {...viewProps} style={[styles.card, style]} />;
 }

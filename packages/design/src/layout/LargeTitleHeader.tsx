@@ -1,15 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../content/Text';
 import { sizes, spacing } from '../theme/tokens';
 
-type LargeTitleHeaderProps = {
+interface LargeTitleHeaderProps {
   title: string;
   actions?: ReactNode;
-};
+}
 
-export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps) {
+export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="pageTitle" style={styles.title}>

@@ -1,11 +1,11 @@
-import { Children, Fragment, isValidElement } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
 
 /** A card of rows, with a divider between its children. */
-export function RowGroup({ children, style, ...viewProps }: ViewProps) {
+export function RowGroup({ children, style, ...viewProps }: ViewProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (

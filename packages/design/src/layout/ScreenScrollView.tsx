@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,10 @@ import { spacing } from '../theme/tokens';
 const CARET_OFFSET = 120;
 
 /** A screen's padded, scrolling body. It keeps the focused field above the keyboard. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollProps }: ScrollViewProps) {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (

@@ -1,24 +1,24 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '../content/Text';
 import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
 
-type SectionHeaderProps = {
+interface SectionHeaderProps {
   title: string;
   color?: ColorName;
   /** A text `Button` at the end of the line. */
   action?: ReactNode;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function SectionHeader({
   title,
   color = 'textTertiary',
   action,
   style,
-}: SectionHeaderProps) {
+}: SectionHeaderProps): ReactElement {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" variant="labelStrong" color={color} style={styles.title}>

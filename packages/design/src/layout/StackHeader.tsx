@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ColorDot } from '../content/ColorDot';
@@ -11,7 +11,7 @@ import type { Tone } from '../theme/themes';
 import { sizes, spacing } from '../theme/tokens';
 import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 
-type StackHeaderProps = {
+interface StackHeaderProps {
   title: string;
   subtitle?: string;
   /** Shows a dot of this tone before the subtitle. */
@@ -21,7 +21,7 @@ type StackHeaderProps = {
   backVariant?: keyof typeof BACK_BUTTONS;
   onBack: () => void;
   actions?: ReactNode;
-};
+}
 
 const BACK_BUTTONS = {
   back: { icon: 'chevron-left', label: 'Back', iconSize: 28 },
@@ -38,7 +38,7 @@ export function StackHeader({
   backVariant = 'back',
   onBack,
   actions,
-}: StackHeaderProps) {
+}: StackHeaderProps): ReactElement {
   const styles = useStyles();
   const titles = (
     <>

@@ -1,36 +1,36 @@
-import { useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '../content/Icon';
 import { ListRow } from '../controls/ListRow';
 import { Sheet } from './Sheet';
 
-export type SheetAction = {
+export interface SheetAction {
   label: string;
   icon: IconName;
   description?: string;
   isDestructive?: boolean;
   disabled?: boolean;
   onPress: () => void;
-};
+}
 
-type ActionSheetProps = {
+interface ActionSheetProps {
   isOpen: boolean;
   title: string;
   subtitle?: string;
   actions: SheetAction[];
   onClose: () => void;
-};
+}
 
 /** A menu. The chosen action runs after the sheet has closed, so that it can open system UI. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   const selectedActionRef = useRef<SheetAction | null>(null);
 
-  function selectAction(action: SheetAction) {
+  function selectAction(action: SheetAction): void {
     selectedActionRef.current = action;
     sheetProps.onClose();
   }
 
-  function runSelectedAction() {
+  function runSelectedAction(): void {
     selectedActionRef.current?.onPress();
     selectedActionRef.current = null;
   }

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { Text } from '../content/Text';
 import { DialogFrame, type DialogFrameProps } from './DialogFrame';
 
@@ -6,7 +8,10 @@ type ConfirmationDialogProps = Omit<DialogFrameProps, 'children'> & {
   message: string;
 };
 
-export function ConfirmationDialog({ message, ...frameProps }: ConfirmationDialogProps) {
+export function ConfirmationDialog({
+  message,
+  ...frameProps
+}: ConfirmationDialogProps): ReactElement {
   return (
     <DialogFrame {...frameProps}>
       <Text variant="row" color="textSecondary">

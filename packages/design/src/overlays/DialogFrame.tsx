@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
 
-export type DialogFrameProps = {
+export interface DialogFrameProps {
   isOpen: boolean;
   title: string;
   confirmLabel: string;
@@ -20,7 +20,7 @@ export type DialogFrameProps = {
   onConfirm: () => void;
   onClose: () => void;
   children: ReactNode;
-};
+}
 
 export function DialogFrame({
   isOpen,
@@ -32,7 +32,7 @@ export function DialogFrame({
   onConfirm,
   onClose,
   children,
-}: DialogFrameProps) {
+}: DialogFrameProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const progress = useSharedValue(0);

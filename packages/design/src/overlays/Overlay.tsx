@@ -1,15 +1,16 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { timings } from '../theme/motion';
-import { createOverlayQueue, OverlayQueueContext, useIsFirstInOverlayQueue } from './overlayQueue';
+import { createOverlayQueue, PresenterContext, useIsFirstInOverlayQueue } from './overlayQueue';
 import { ToastHost } from './ToastHost';
 
-type OverlayProps = {
+interface OverlayProps {
   isOpen: boolean;
   /** The accessible name. */
   label: string;
@@ -19,19 +20,24 @@ type OverlayProps = {
   /** Called once the native modal is gone, when iOS can present a picker or a share sheet. */
   onClosed?: () => void;
   children: ReactElement;
-};
+}
 
 /** The modal layer under sheets and dialogs. It stays mounted until its exit transition ends. */
-export function Overlay({ onClosed, children, ...modalProps }: OverlayProps) {
-  const { isOpen } = modalProps;
+export function Overlay({ onClosed, children, ...modalProps }: OverlayProps): ReactElement | null {
+  const isOpen = useContext(PresenterContext).isOpen && modalProps.isOpen;
+  const [queue] = useState(createOverlayQueue);
+  const presenter = useMemo(() => ({ queue, isOpen }), [queue, isOpen]);
+
   // Callers clear their selection on close, so the exit transition shows the last open content.
   const [mountedContent, setMountedContent] = useState<ReactElement | null>(null);
   if (isOpen && mountedContent !== children) {
     setMountedContent(children);
   }
 
+  // On iOS, dismissing a modal that presents another dismisses only the inner one.
+  const hasNestedOverlay = useStore(queue, ({ overlayIds }) => overlayIds.length > 0);
+  const isClosing = mountedContent !== null && !isOpen && !hasNestedOverlay;
   const notifyClosed = useEffectEvent(() => onClosed?.());
-  const isClosing = mountedContent !== null && !isOpen;
   useEffect(() => {
     if (!isClosing) {
       return undefined;
@@ -44,12 +50,18 @@ export function Overlay({ onClosed, children, ...modalProps }: OverlayProps) {
     };
   }, [isClosing]);
 
-  return mountedContent && <OverlayModal {...modalProps}>{mountedContent}</OverlayModal>;
+  if (mountedContent === null) {
+    return null;
+  }
+  return (
+    <OverlayModal {...modalProps} isOpen={isOpen}>
+      <PresenterContext value={presenter}>{mountedContent}</PresenterContext>
+    </OverlayModal>
+  );
 }
 
-function OverlayModal({ isOpen, label, progress, onClose, children }: OverlayProps) {
+function OverlayModal({ isOpen, label, progress, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
-  const [nestedQueue] = useState(createOverlayQueue);
   const isPresented = useIsFirstInOverlayQueue();
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -82,7 +94,7 @@ function OverlayModal({ isOpen, label, progress, onClose, children }: OverlayPro
               style={styles.scrimTarget}
             />
           </Animated.View>
-          <OverlayQueueContext value={nestedQueue}>{children}</OverlayQueueContext>
+          {children}
         </KeyboardAvoidingView>
         {isOpen && <ToastHost />}
       </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Overlay } from './Overlay';
@@ -10,7 +11,7 @@ type SheetProps = SheetContentProps & {
 };
 
 /** A scrolling bottom sheet. Its children are mounted only while it is shown. */
-export function Sheet({ isOpen, onClosed, ...contentProps }: SheetProps) {
+export function Sheet({ isOpen, onClosed, ...contentProps }: SheetProps): ReactElement {
   const progress = useSharedValue(0);
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -16,7 +16,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { timings } from '../theme/motion';
 import { radius, spacing } from '../theme/tokens';
 
-export type SheetContentProps = {
+export interface SheetContentProps {
   title: string;
   subtitle?: string;
   /** Removes the body's padding and gaps, for `ListRow`s, which have their own. */
@@ -25,7 +25,7 @@ export type SheetContentProps = {
   footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
-};
+}
 
 type SheetPanelProps = SheetContentProps & {
   progress: SharedValue<number>;
@@ -42,7 +42,7 @@ export function SheetPanel({
   onClose,
   progress,
   children,
-}: SheetPanelProps) {
+}: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const panelHeight = useSharedValue(useWindowDimensions().height);

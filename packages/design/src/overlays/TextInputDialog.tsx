@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { createRequiredTextSchema } from '../forms/createRequiredTextSchema';
 import { TextField } from '../forms/TextField';
 import { DialogFrame } from './DialogFrame';
 
-type TextInputDialogProps = {
+interface TextInputDialogProps {
   isOpen: boolean;
   title: string;
   label: string;
@@ -13,7 +13,7 @@ type TextInputDialogProps = {
   /** Receives trimmed, valid text. `onClose` is called after it. */
   onSubmit: (text: string) => void;
   onClose: () => void;
-};
+}
 
 /** Asks for one required line of text, such as a new name. */
 export function TextInputDialog({
@@ -24,16 +24,16 @@ export function TextInputDialog({
   characterLimit,
   onSubmit,
   onClose,
-}: TextInputDialogProps) {
+}: TextInputDialogProps): ReactElement {
   const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null);
   const text = draft?.text ?? initialValue;
 
-  function closeDialog() {
+  function closeDialog(): void {
     setDraft(null);
     onClose();
   }
 
-  function submitText() {
+  function submitText(): void {
     const schema = createRequiredTextSchema(`${label} can’t be empty`, characterLimit);
     const result = schema.safeParse(text);
     if (result.success) {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
@@ -40,7 +40,7 @@ function restoreVisibleToast(): void {
  * Displays toasts. A native modal covers the app's host, so each overlay mounts its own; when that
  * one unmounts, its toast moves to the host below.
  */
-export function ToastHost() {
+export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   useEffect(() => restoreVisibleToast, []);
   return <Toast config={toastConfig} topOffset={top + spacing.sm} />;

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../content/Icon';
@@ -5,11 +6,11 @@ import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 
-export type ToastContent = {
+export interface ToastContent {
   type: keyof typeof TOAST_ICONS;
   title: string;
   message?: string;
-};
+}
 
 const TOAST_ICONS = {
   success: { name: 'check-circle', color: 'accent' },
@@ -17,7 +18,7 @@ const TOAST_ICONS = {
   error: { name: 'alert-circle', color: 'danger' },
 } as const;
 
-export function ToastView({ type, title, message }: ToastContent) {
+export function ToastView({ type, title, message }: ToastContent): ReactElement | null {
   const styles = useStyles();
 
   // The library renders an empty toast off screen until the first one is shown.

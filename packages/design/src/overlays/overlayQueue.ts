@@ -8,14 +8,14 @@ export function createOverlayQueue(): OverlayQueue {
 }
 
 /**
- * An iOS view controller presents one modal at a time and ignores a second request. Sibling
- * overlays therefore share a queue, and each overlay provides a new queue to those inside it.
+ * The enclosing overlay, or the app. An iOS view controller presents one modal at a time and
+ * ignores a second request, so overlays with the same presenter wait in its queue.
  */
-export const OverlayQueueContext = createContext(createOverlayQueue());
+export const PresenterContext = createContext({ queue: createOverlayQueue(), isOpen: true });
 
 /** Holds a position in the queue while the caller is mounted. */
 export function useIsFirstInOverlayQueue(): boolean {
-  const queue = useContext(OverlayQueueContext);
+  const { queue } = useContext(PresenterContext);
   const overlayId = useId();
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
@@ -7,7 +8,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../theme/themes';
 import { radius, spacing } from '../theme/tokens';
 
-type BannerProps = {
+interface BannerProps {
   title?: string;
   message?: string;
   tone?: Tone;
@@ -16,7 +17,7 @@ type BannerProps = {
   variant?: 'inline' | 'strip';
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** Reports a lasting condition. A passing event is a toast. */
 export function Banner({
@@ -27,7 +28,7 @@ export function Banner({
   variant = 'inline',
   action,
   style,
-}: BannerProps) {
+}: BannerProps): ReactElement {
   const { tints } = useTheme();
   const isStrip = variant === 'strip';
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../content/Icon';
@@ -7,15 +8,21 @@ import { Button } from '../controls/Button';
 import type { Tone } from '../theme/themes';
 import { spacing } from '../theme/tokens';
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
-};
+}
 
-export function EmptyState({ icon, tone = 'accent', title, message, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size="large" />

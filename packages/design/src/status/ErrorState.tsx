@@ -1,12 +1,14 @@
+import type { ReactElement } from 'react';
+
 import { EmptyState } from './EmptyState';
 
-type ErrorStateProps = {
+interface ErrorStateProps {
   title: string;
   message: string;
   onRetry: () => void;
-};
+}
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       icon="alert-circle-outline"

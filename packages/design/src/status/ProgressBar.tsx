@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -7,15 +8,15 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../theme/themes';
 import { radius } from '../theme/tokens';
 
-type ProgressBarProps = {
+interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
   /** The accessible name. */
   label: string;
   tone?: Tone;
-};
+}
 
-export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps) {
+export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const fraction = Math.min(progress, 1);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -12,7 +12,7 @@ const MIN_OPACITY = 0.45;
 const FADE_DURATION_MS = 800;
 
 /** A view that fades in and out to show work in progress. It is still under reduced motion. */
-export function Pulse({ style, ...viewProps }: ViewProps) {
+export function Pulse({ style, ...viewProps }: ViewProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

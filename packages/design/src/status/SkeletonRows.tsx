@@ -1,17 +1,22 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../theme/tokens';
 import { Skeleton } from './Skeleton';
 
-type SkeletonRowsProps = {
+interface SkeletonRowsProps {
   /** The accessible name, such as "Loading personas". */
   label: string;
   rowCount?: number;
   hasTile?: boolean;
-};
+}
 
 /** The loading state of a list of `ListRow`s. */
-export function SkeletonRows({ label, rowCount = 4, hasTile = true }: SkeletonRowsProps) {
+export function SkeletonRows({
+  label,
+  rowCount = 4,
+  hasTile = true,
+}: SkeletonRowsProps): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -1,18 +1,18 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 
 import { themes, type Theme, type ThemeName } from './themes';
 
 export type ThemePreference = ThemeName | 'system';
 
-type ThemeProviderProps = {
+interface ThemeProviderProps {
   preference: ThemePreference;
   children: ReactNode;
-};
+}
 
 const ThemeContext = createContext(themes.dark);
 
-export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[preference === 'system' ? systemThemeName : preference];
 

@@ -20,12 +20,12 @@ export type ColorName =
 
 export type ThemeName = 'light' | 'dark';
 
-export type Theme = {
+export interface Theme {
   name: ThemeName;
   colors: Record<ColorName, string>;
   /** Opaque, so that a tinted chip has the same contrast on every surface. */
   tints: Record<Tone, string>;
-};
+}
 
 export const themes: Record<ThemeName, Theme> = {
   dark: {
