@@ -1,0 +1,77 @@
+import { createFakeNativeServices } from '../../test/createFakeNativeServices';
+import { createAccountStorage, eraseAccountStorage } from './accountStorage';
+
+const LARGE_TEXT = `a${'🌳語'.repeat(500_000)}`;
+
+function createStorage() {
+  const { keyValueStorage } = createFakeNativeServices();
+  return { keyValueStorage, storage: createAccountStorage(keyValueStorage, 'user-1') };
+}
+
+async function readAllValues(keyValueStorage) {
+  return Object.values(await keyValueStorage.getMany(await keyValueStorage.getAllKeys()));
+}
+
+test('a value of several megabytes reads back whole', async () => {
+  const { storage } = createStorage();
+
+  await storage.setItem('chat', LARGE_TEXT);
+
+  expect(await storage.getItem('chat')).toBe(LARGE_TEXT);
+});
+
+test('each stored chunk is under 1 MB', async () => {
+  const { keyValueStorage, storage } = createStorage();
+
+  await storage.setItem('chat', '語'.repeat(1_000_000));
+
+  const byteLengths = (await readAllValues(keyValueStorage)).map((value) =>
+    Buffer.byteLength(value),
+  );
+  expect(Math.max(...byteLengths)).toBeLessThan(1_000_000);
+});
+
+test('no chunk ends inside a surrogate pair', async () => {
+  const { keyValueStorage, storage } = createStorage();
+
+  await storage.setItem('chat', `a${'🌳'.repeat(400_000)}`);
+
+  const values = await readAllValues(keyValueStorage);
+  expect(values.filter((value) => !value.isWellFormed())).toHaveLength(0);
+});
+
+test('a shorter value leaves no chunk of the previous one', async () => {
+  const { keyValueStorage, storage } = createStorage();
+  await storage.setItem('chat', LARGE_TEXT);
+
+  await storage.setItem('chat', 'short');
+
+  expect(await readAllValues(keyValueStorage)).toEqual(['1', 'short']);
+});
+
+test('another account cannot read a value', async () => {
+  const { keyValueStorage, storage } = createStorage();
+
+  await storage.setItem('chat', 'private');
+
+  expect(await createAccountStorage(keyValueStorage, 'user-2').getItem('chat')).toBeNull();
+});
+
+test('a write after close stores nothing', async () => {
+  const { keyValueStorage, storage } = createStorage();
+  await storage.close();
+
+  await storage.setItem('chat', 'late');
+
+  expect(await keyValueStorage.getAllKeys()).toEqual([]);
+});
+
+test('erasing keeps only the retained account', async () => {
+  const { keyValueStorage, storage } = createStorage();
+  await storage.setItem('chat', 'retained');
+  await createAccountStorage(keyValueStorage, 'user-10').setItem('chat', 'erased');
+
+  await eraseAccountStorage(keyValueStorage, 'user-1');
+
+  expect(await readAllValues(keyValueStorage)).toEqual(['1', 'retained']);
+});
