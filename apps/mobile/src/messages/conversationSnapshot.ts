@@ -1,0 +1,57 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { Message, MessagePage } from '../api/schema';
+
+/** Everything that the device holds of one conversation. It is persisted, so it is plain JSON. */
+export type ConversationSnapshot = Pick<
+  MessagePage,
+  'conversation' | 'branches' | 'compareGroups' | 'mergeJobs'
+> & {
+  messages: Message[];
+  /** The leaf that this device shows. `conversation.activeLeafId` is the server's. */
+  activeLeafId: string | null;
+  /** `messages` has every change up to this revision. Null until the first download ends. */
+  revision: number | null;
+};
+
+/** Adds one page. The caller advances `revision` after the last page. */
+export function mergeMessagePage(
+  snapshot: ConversationSnapshot | undefined,
+  page: MessagePage,
+): ConversationSnapshot {
+  const branchIds = new Set(page.branches.map((branch) => branch.id));
+  const merged = mergeMessages(snapshot?.messages ?? [], page.items);
+  const surviving = merged.filter((message) => branchIds.has(message.branchId));
+  const messages = surviving.length === merged.length ? merged : surviving;
+
+  // A branch that was selected offline stays selected until the server's leaf moves.
+  const keepsLocalLeaf =
+    snapshot?.conversation.activeLeafId === page.activeLeafId &&
+    messages.some((message) => message.id === snapshot.activeLeafId);
+
+  return {
+    conversation: replaceEqualDeep(snapshot?.conversation, page.conversation),
+    branches: replaceEqualDeep(snapshot?.branches, page.branches),
+    compareGroups: replaceEqualDeep(snapshot?.compareGroups, page.compareGroups),
+    mergeJobs: replaceEqualDeep(snapshot?.mergeJobs, page.mergeJobs),
+    messages,
+    activeLeafId: keepsLocalLeaf ? snapshot.activeLeafId : page.activeLeafId,
+    revision: snapshot?.revision ?? null,
+  };
+}
+
+/**
+ * Pages and stream events can arrive in either order, so the higher `revision` wins. Unchanged
+ * messages keep their identity, which lets their rows skip rendering.
+ */
+export function mergeMessages(current: Message[], incoming: Message[]): Message[] {
+  if (incoming.length === 0) {
+    return current;
+  }
+  const messagesById = new Map(current.map((message) => [message.id, message]));
+  const changed = incoming.filter(
+    (message) => message.revision > (messagesById.get(message.id)?.revision ?? -1),
+  );
+  changed.forEach((message) => messagesById.set(message.id, message));
+  return changed.length === 0 ? current : [...messagesById.values()];
+}

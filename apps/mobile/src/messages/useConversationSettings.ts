@@ -1,0 +1,58 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient } from '../api/apiClient';
+import { editConversation } from '../api/conversationApi';
+import { queryKeys } from '../api/queryKeys';
+import { useAccountStoreApi } from '../offline/accountStores';
+import { updateSnapshot } from './conversationQuery';
+import {
+  DEFAULT_SETTINGS,
+  newConversationStore,
+  useNewConversation,
+  type ConversationSettings,
+} from './newConversationStore';
+import { useConversationTree } from './useConversationTree';
+
+interface ConversationSettingsResult extends ConversationSettings {
+  isNew: boolean;
+  updateSettings: (changes: Partial<ConversationSettings>) => void;
+}
+
+/** Reads and changes a conversation's persona and memory switch, before or after its first prompt. */
+export function useConversationSettings(conversationId: string): ConversationSettingsResult {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  const newConversations = useAccountStoreApi(newConversationStore);
+  const newConversation = useNewConversation(conversationId);
+  const { tree } = useConversationTree(conversationId);
+
+  const mutation = useMutation({
+    scope: { id: `conversationSettings/${conversationId}` },
+    mutationFn: (changes: Partial<ConversationSettings>) =>
+      editConversation(apiClient, conversationId, changes),
+    onSuccess({ personaId, personaName, memoryEnabled }) {
+      updateSnapshot(queryClient, conversationId, ({ conversation }) => ({
+        conversation: { ...conversation, personaId, personaName, memoryEnabled },
+      }));
+      void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
+    },
+  });
+
+  if (newConversation) {
+    return {
+      ...newConversation,
+      isNew: true,
+      updateSettings: (changes) =>
+        newConversations.setState({ settings: { ...newConversation, ...changes } }),
+    };
+  }
+  const { personaId, memoryEnabled } = tree?.conversation ?? DEFAULT_SETTINGS;
+  const unsavedChanges = mutation.isPending ? mutation.variables : undefined;
+  return {
+    personaId,
+    memoryEnabled,
+    ...unsavedChanges,
+    isNew: false,
+    updateSettings: mutation.mutate,
+  };
+}
