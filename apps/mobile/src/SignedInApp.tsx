@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import type { Account } from './auth/account';
+import { BillingHost } from './billing/BillingHost';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { ConnectionBanner } from './offline/ConnectionBanner';
@@ -22,6 +23,7 @@ export function SignedInApp({ account }: SignedInAppProps): ReactElement {
     <NavigationContainer theme={navigationTheme}>
       <ScreenBannerContext value={CONNECTION_BANNER}>
         <StackNavigator />
+        <BillingHost />
       </ScreenBannerContext>
     </NavigationContainer>
   );

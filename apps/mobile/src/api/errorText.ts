@@ -33,6 +33,9 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   quota_exhausted: 'Your key has run out of quota',
   purchase_refused: 'The purchase couldn’t be verified',
   purchase_pending: 'The purchase is waiting for approval',
+  purchase_revoked: 'The store refunded this purchase',
+  purchase_account_mismatch: 'A purchase belongs to another account',
+  store_unavailable: 'Couldn’t reach the store. Try again.',
 
   attachment_unsupported: 'That kind of file isn’t supported',
   attachment_unreadable: 'That file couldn’t be read',
@@ -45,4 +48,9 @@ export function getErrorCodeText(code: ApiErrorCode): string {
 
 export function getErrorText(error: unknown): string {
   return getErrorCodeText(error instanceof ApiError ? error.code : 'internal_error');
+}
+
+/** Explains why a query has no data. A query that is paused offline has no `error`. */
+export function getQueryErrorText(error: Error | null): string {
+  return error ? getErrorText(error) : ERROR_TEXTS.network_error;
 }

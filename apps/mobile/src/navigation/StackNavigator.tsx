@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AttachmentScreen } from '../screens/AttachmentScreen';
+import { CreditHistoryScreen } from '../screens/CreditHistoryScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -13,6 +14,7 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Attachment" component={AttachmentScreen} />
+      <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
     </Stack.Navigator>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BillingScreen } from '../screens/BillingScreen';
 import { ConversationListScreen } from '../screens/ConversationListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabParamList } from './routes';
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Chats" component={ConversationListScreen} />
+      <Tab.Screen name="Billing" component={BillingScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

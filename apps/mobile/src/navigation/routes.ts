@@ -19,6 +19,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Conversation: { conversationId: string; focusMessageId?: string };
+  CreditHistory: undefined;
   Tree: { conversationId: string };
   Compare: { conversationId: string };
   ExcerptPicker: { conversationId: string; messageId: string };
