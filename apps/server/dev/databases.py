@@ -1,7 +1,7 @@
 """Creates, migrates and drops databases on the PostgreSQL server that a URL names."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from urllib.parse import unquote
 from uuid import uuid4
 
@@ -10,8 +10,9 @@ from alembic import command
 from alembic.config import Config
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.database import CONNECT_TIMEOUT_SECONDS
+from branchlight.database import CONNECT_TIMEOUT_SECONDS, create_database_engine
 from branchlight.settings import SERVER_DIRECTORY
 
 
@@ -44,6 +45,16 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
         with _connect_to_server(server_url) as connection:
             statement = SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
             connection.execute(statement.format(Identifier(name)))
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    engine = create_database_engine(database_url, pool_size=1)
+    try:
+        async with AsyncSession(engine) as session, session.begin():
+            yield session
+    finally:
+        await engine.dispose()
 
 
 def _connect_to_server(database_url: str) -> psycopg.Connection:

@@ -5,7 +5,7 @@ from branchlight.catalog.catalog import load_catalog
 from branchlight.celery_queue import CeleryTaskQueue
 from branchlight.external_services import ExternalServices
 from branchlight.providers.gateway import ModelGateway
-from dev.identity import DevIdentityVerifier
+from dev.developer_account import CreditingIdentityVerifier
 from dev.mail import LoggingMailSender
 from dev.purchase_verifier import DevPurchaseVerifier
 from dev.settings import DevSettings
@@ -24,7 +24,7 @@ def create_dev_services(
 ) -> ExternalServices:
     """Return the stand-ins. The environment chooses the gateway and storage that are not given."""
     return ExternalServices(
-        identity_verifier=DevIdentityVerifier(),
+        identity_verifier=CreditingIdentityVerifier(settings),
         apple_token_client=FakeAppleTokenClient(),
         purchase_verifier=DevPurchaseVerifier(),
         mail_sender=LoggingMailSender(),

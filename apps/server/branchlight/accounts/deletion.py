@@ -27,10 +27,10 @@ REVOCATION_RETRY_PERIOD = timedelta(days=3)
 
 async def close_account(session: AsyncSession, *, user_id: UUID) -> None:
     """End the user's sessions and replies, and mark the account for `purge_account`."""
-    await request_cancellation(session, condition=ReplyAttemptRow.user_id == user_id)
-    await session.execute(delete(UserSessionRow).where(UserSessionRow.user_id == user_id))
     user = await lock_user(session, user_id=user_id)
     user.deleted_at = get_current_time()
+    await request_cancellation(session, condition=ReplyAttemptRow.user_id == user_id)
+    await session.execute(delete(UserSessionRow).where(UserSessionRow.user_id == user_id))
 
 
 async def purge_closed_account(context: ServerContext, *, user_id: UUID) -> None:

@@ -3,7 +3,7 @@
 import asyncio
 from collections.abc import Mapping
 from functools import partial
-from typing import Any
+from typing import Any, cast
 
 import jwt
 import requests
@@ -32,8 +32,9 @@ class PlatformIdentityVerifier:
     def __init__(self, settings: SignInSettings) -> None:
         self._settings = settings
         # google-auth fetches the certificates for every token, so its session caches them.
-        self._google_request = partial(
-            GoogleRequest(CacheControl(requests.Session())), timeout=REQUEST_TIMEOUT_SECONDS
+        caching_request = GoogleRequest(CacheControl(requests.Session()))
+        self._google_request = cast(
+            GoogleRequest, partial(caching_request, timeout=REQUEST_TIMEOUT_SECONDS)
         )
         self._apple_keys = jwt.PyJWKClient(
             f"{settings.apple_sign_in_url}/auth/keys", timeout=REQUEST_TIMEOUT_SECONDS
