@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AttachmentScreen } from '../screens/AttachmentScreen';
 import { CreditHistoryScreen } from '../screens/CreditHistoryScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
+import { TreeScreen } from '../screens/TreeScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -16,6 +17,12 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Attachment" component={AttachmentScreen} />
       <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      {/* iOS 26 starts a back swipe anywhere on the screen, which would interrupt panning. */}
+      <Stack.Screen
+        name="Tree"
+        component={TreeScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import type { Branch, Message } from '../api/schema';
+import type { ConversationTree } from '../messages/conversationTree';
+import { useNativeServices } from '../native/NativeServicesProvider';
+import { BranchMenu } from './BranchMenu';
+import { TreeGraph } from './graph/TreeGraph';
+import { TreeOutline } from './outline/TreeOutline';
+import { buildTreeModel, type TreeActions } from './treeModel';
+
+type TreeExplorerProps = {
+  /** Has at least one message. */
+  tree: ConversationTree;
+  isOutline: boolean;
+  onOpenMessage: (message: Message) => void;
+};
+
+export function TreeExplorer({ tree, isOutline, onOpenMessage }: TreeExplorerProps): ReactElement {
+  const { haptics } = useNativeServices();
+  const model = useMemo(() => buildTreeModel(tree), [tree]);
+  const [menu, setMenu] = useState<{ branch: Branch; isOpen: boolean }>();
+
+  function showBranchMenu(branchId: string): void {
+    const branch = tree.branchesById.get(branchId);
+    haptics.playEffect('longPress');
+    setMenu(branch && { branch, isOpen: true });
+  }
+
+  function openBranch(branch: Branch): void {
+    const leaf = model.leavesByBranchId.get(branch.id);
+    if (leaf) {
+      onOpenMessage(leaf);
+    }
+  }
+
+  const actions: TreeActions = { onOpenMessage, onShowBranchMenu: showBranchMenu };
+
+  return (
+    <>
+      {isOutline ? (
+        <TreeOutline model={model} actions={actions} />
+      ) : (
+        <TreeGraph model={model} actions={actions} />
+      )}
+      {menu && (
+        <BranchMenu
+          {...menu}
+          tree={tree}
+          onOpenBranch={() => openBranch(menu.branch)}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { timings } from '@branchlight/design';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import {
+  convertToGraphPoint,
+  createCameraAnimation,
+  framePoint,
+  getFitZoom,
+  getVisibleBounds,
+  zoomCamera,
+  type Camera,
+  type Scene,
+} from './camera';
+import { containsPoint, getCenter, type Point, type Size } from './geometry';
+import { findNearestNode, getNodesInBounds, type TreeLayout } from './treeLayout';
+
+export type CameraController = {
+  camera: SharedValue<Camera>;
+  initialCamera: Camera;
+  scene: Scene;
+  /** Moves to `target`, in graph coordinates, at a zoom where labels are readable. */
+  focusPoint: (target: Point) => void;
+  changeZoom: (factor: number) => void;
+  fitTree: () => void;
+  /** Moves to the nearest node if none is visible, as in an empty corner of the tree's bounds. */
+  ensureNodeVisible: () => void;
+};
+
+export function useCamera(
+  layout: TreeLayout,
+  viewport: Size,
+  initialTarget: Point,
+): CameraController {
+  // Nodes have a fixed size, so the system's text size scales the whole graph.
+  const defaultZoom = Math.max(useWindowDimensions().fontScale, 1);
+  const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
+  const [initialCamera] = useState(() => framePoint(initialTarget, defaultZoom, scene));
+  const camera = useSharedValue(initialCamera);
+
+  const animateCamera = useCallback(
+    (target: Camera) => camera.set(withTiming(target, timings.slow)),
+    [camera],
+  );
+
+  const ensureNodeVisible = useCallback(() => {
+    const current = camera.get();
+    const bounds = getVisibleBounds(current, scene.viewport);
+    if (!getNodesInBounds(layout, bounds).some((node) => containsPoint(bounds, node))) {
+      const center = convertToGraphPoint(current, getCenter(scene.viewport));
+      animateCamera(framePoint(findNearestNode(layout, center), current.zoom, scene));
+    }
+  }, [animateCamera, camera, layout, scene]);
+
+  // Deleting a branch or rotating the device can also empty the viewport.
+  useEffect(ensureNodeVisible, [ensureNodeVisible]);
+
+  return {
+    camera,
+    initialCamera,
+    scene,
+    ensureNodeVisible,
+    focusPoint: (target) => animateCamera(framePoint(target, defaultZoom, scene)),
+    changeZoom: (factor) => {
+      const target = zoomCamera(camera.get(), factor, getCenter(viewport), scene);
+      camera.set(createCameraAnimation(target, timings.normal, ensureNodeVisible));
+    },
+    fitTree: () =>
+      animateCamera(framePoint(initialTarget, Math.min(getFitZoom(scene), defaultZoom), scene)),
+  };
+}
