@@ -15,6 +15,7 @@ const LAYERS = [
   'voice',
   'personas',
   'memory',
+  'modelContext',
   'feedback',
   'transfer',
   'merge',

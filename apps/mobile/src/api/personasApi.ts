@@ -10,7 +10,11 @@ export async function createPersona(apiClient: ApiClient, persona: PersonaCreate
   await apiClient.post('/personas', persona);
 }
 
-export async function updatePersona(apiClient: ApiClient, personaId: string, edit: PersonaEdit): Promise<void> {
+export async function updatePersona(
+  apiClient: ApiClient,
+  personaId: string,
+  edit: PersonaEdit,
+): Promise<void> {
   await apiClient.patch(`/personas/${personaId}`, edit);
 }
 

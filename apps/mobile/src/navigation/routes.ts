@@ -23,6 +23,14 @@ export type StackParamList = {
   Tree: { conversationId: string };
   Compare: { conversationId: string };
   ExcerptPicker: { conversationId: string; messageId: string };
+  PersonaEditor: { personaId?: string; templateName?: string };
+  ContextPreview: {
+    conversationId: string;
+    parentId: string | null;
+    draftKey: string;
+    modelId: string | null;
+    generatesImage: boolean;
+  };
   MergeTray: { conversationId: string };
   Feedback: undefined;
   Attachment: { attachment: Attachment };
