@@ -73,7 +73,7 @@ export function AttachmentSourceSheet({
             ? `Up to ${MAX_ATTACHMENT_COUNT} files, ${MAX_ATTACHMENT_MEGABYTES} MB each`
             : `This message has ${MAX_ATTACHMENT_COUNT} files. Remove one to add another.`
         }
-        actions={actions.map((action) => ({ ...action, disabled: remainingCount === 0 }))}
+        actions={actions.map((action) => ({ ...action, disabled: remainingCount <= 0 }))}
         onClose={onClose}
       />
       <CameraPermissionDialog isOpen={isCameraDenied} onClose={() => setIsCameraDenied(false)} />

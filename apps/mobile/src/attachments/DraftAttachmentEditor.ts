@@ -74,12 +74,21 @@ export class DraftAttachmentEditor {
     this.setItems(this.getItems().filter((item) => item.id !== id));
   }
 
-  /** Replaces all items with `attachments`, which the server already stores. */
-  setAttachments(attachments: Attachment[]): void {
-    this.getItems().forEach((item) => this.dependencies.uploads.getState()[item.id]?.abort());
-    this.setItems(
-      attachments.map((attachment) => ({ id: attachment.id, uploadState: 'stored', attachment })),
+  removeAllItems(): void {
+    this.getItems().forEach((item) => this.removeItem(item.id));
+  }
+
+  /** Puts `attachments`, which the server already stores, before the draft's other items. */
+  restoreAttachments(attachments: Attachment[]): void {
+    const restoredItems = attachments.map((attachment): DraftAttachment => ({
+      id: attachment.id,
+      uploadState: 'stored',
+      attachment,
+    }));
+    const otherItems = this.getItems().filter(
+      (item) => !attachments.some(({ id }) => id === item.id),
     );
+    this.setItems([...restoredItems, ...otherItems]);
   }
 
   private async sendFile({ id, file }: UnstoredDraftAttachment): Promise<Attachment> {
@@ -91,6 +100,7 @@ export class DraftAttachmentEditor {
     reportProgress(0);
     try {
       const form = await filePicker.createUploadForm(file);
+      form.append('id', id);
       return await uploadAttachment(apiClient, form, {
         signal: controller.signal,
         onProgress: reportProgress,

@@ -1,7 +1,11 @@
 import { Button } from '@branchlight/design';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildAttachment, buildPickedFile } from '../../test/attachmentFixtures';
+import {
+  buildAttachment,
+  buildImageAttachment,
+  buildPickedFile,
+} from '../../test/attachmentFixtures';
 import { createTestApp } from '../../test/createTestApp';
 import { CameraError } from '../native/files';
 import { AttachButton } from './AttachButton';
@@ -10,12 +14,13 @@ import { DraftAttachmentList } from './DraftAttachmentList';
 import { useDraftAttachments } from './useDraftAttachments';
 
 function TestComposer({ draftKey, onSend }) {
-  const { isReady, storedAttachments } = useDraftAttachments(draftKey);
+  const { isReady, storedAttachments, restore } = useDraftAttachments(draftKey);
   return (
     <>
       <DraftAttachmentList draftKey={draftKey} />
       <AttachButton draftKey={draftKey} isDisabled={false} />
       <Button label="Send" disabled={!isReady} onPress={() => onSend(storedAttachments)} />
+      <Button label="Restore" onPress={() => restore([buildImageAttachment({ id: 'sent' })])} />
     </>
   );
 }
@@ -137,6 +142,14 @@ test('offers Settings when the camera permission is denied', async () => {
   await pressButton('Open Settings');
 
   expect(app.services.links.openAppSettings).toHaveBeenCalled();
+});
+
+test('keeps a newer file when the files of a refused prompt are restored', async () => {
+  await startPendingUpload(await renderComposer());
+
+  await pressButton('Restore');
+
+  expect(await screen.findAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
 });
 
 test('keeps an uploaded file after a restart', async () => {

@@ -26,8 +26,8 @@ export function useDraftAttachments(draftKey: string): DraftAttachments {
     storedAttachments,
     count: items.length,
     isReady: storedAttachments.length === items.length,
-    clear: () => editor.setAttachments([]),
-    restore: (attachments) => editor.setAttachments(attachments),
+    clear: () => editor.removeAllItems(),
+    restore: (attachments) => editor.restoreAttachments(attachments),
   };
 }
 
