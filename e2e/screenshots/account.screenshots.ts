@@ -1,0 +1,31 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openTab, pressButton, pressDialogButton } from '../support/navigation';
+
+test('Sign-in', async ({ page, getAppUrl }) => {
+  await page.goto(getAppUrl({ signIn: 'failed' }));
+  await captureScreen(page, 'sign-in');
+  await pressButton(page, 'Continue with Apple');
+  await captureScreen(page, 'sign-in-failed');
+});
+
+test('Settings', async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out');
+  await pressDialogButton(page, 'Cancel');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'settings-delete-account');
+});
+
+test('Feedback', async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Send feedback');
+  await captureScreen(page, 'feedback');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'feedback-invalid');
+});
