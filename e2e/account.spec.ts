@@ -57,7 +57,10 @@ test.describe('Settings', () => {
 
     await page.reload();
 
-    await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toHaveCSS('color', 'rgb(25, 25, 28)');
+    await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toHaveCSS(
+      'color',
+      'rgb(25, 25, 28)',
+    );
   });
 
   test('feedback is sent', async ({ page }) => {

@@ -1,22 +1,9 @@
-import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
+import { defineConfig } from '@playwright/test';
 
 import { findChromium, findPython, SERVER_DIRECTORY } from '../scripts/prerequisites';
-import { ADAPTER_API_PORT, API_PORT, PREVIEW_PORT } from './support/ports';
-
-type WebServer = Extract<PlaywrightTestConfig['webServer'], { command: string }>;
+import { API_PORT, PREVIEW_PORT } from './support/ports';
 
 const SERVER_START_TIMEOUT_MS = 300_000;
-
-function defineApiServer(port: number, ...flags: string[]): WebServer {
-  return {
-    command: `exec "${findPython()}" -m test.e2e_server --port ${port} ${flags.join(' ')}`,
-    cwd: SERVER_DIRECTORY,
-    url: `http://127.0.0.1:${port}/health`,
-    timeout: SERVER_START_TIMEOUT_MS,
-    // The server drops its temporary database on SIGTERM.
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
-  };
-}
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -53,7 +40,13 @@ export default defineConfig({
       port: PREVIEW_PORT,
       timeout: SERVER_START_TIMEOUT_MS,
     },
-    defineApiServer(API_PORT),
-    defineApiServer(ADAPTER_API_PORT, '--loopback-providers'),
+    {
+      command: `exec "${findPython()}" -m test.e2e_server --port ${API_PORT}`,
+      cwd: SERVER_DIRECTORY,
+      url: `http://127.0.0.1:${API_PORT}/health`,
+      timeout: SERVER_START_TIMEOUT_MS,
+      // The server drops its temporary database on SIGTERM.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+    },
   ],
 });

@@ -7,9 +7,4 @@ async function reservePort(variableName: string): Promise<number> {
 }
 
 export const PREVIEW_PORT = await reservePort('E2E_PREVIEW_PORT');
-
-/** The API with the fake gateway. */
 export const API_PORT = await reservePort('E2E_API_PORT');
-
-/** The API with the real provider adapters, which call loopback providers. */
-export const ADAPTER_API_PORT = await reservePort('E2E_ADAPTER_API_PORT');

@@ -53,3 +53,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,16 +1,25 @@
 import { IconButton, LargeTitleHeader, Screen } from '@branchlight/design';
 import type { ReactElement } from 'react';
-import { v4 as createUuid } from 'uuid';
 
+import { RecentConversations } from '../conversations/RecentConversations';
+import { useRecentDownloads } from '../conversations/useRecentDownloads';
+import { useStartConversation } from '../messages/newConversationStore';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>): ReactElement {
+  const startConversation = useStartConversation();
+  useRecentDownloads();
+
   function openNewConversation(): void {
-    navigation.navigate('Conversation', { conversationId: createUuid() });
+    navigation.navigate('Conversation', { conversationId: startConversation() });
   }
 
   const newButton = (
     <IconButton icon="plus" label="New chat" variant="primary" onPress={openNewConversation} />
   );
-  return <Screen header={<LargeTitleHeader title="Chats" actions={newButton} />}>{null}</Screen>;
+  return (
+    <Screen header={<LargeTitleHeader title="Chats" actions={newButton} />}>
+      <RecentConversations onStartConversation={openNewConversation} />
+    </Screen>
+  );
 }
