@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 from typing import Literal, Protocol
 
+MAX_TOKEN_COUNT = 100_000_000
+
 
 @dataclass(frozen=True, slots=True)
 class TextPart:
@@ -72,6 +74,12 @@ class Usage:
     tokens_in: int
     tokens_out: int
 
+    def __post_init__(self) -> None:
+        """Reject malformed counts, which would otherwise reach the credit ledger."""
+        for count in (self.tokens_in, self.tokens_out):
+            if not (isinstance(count, int) and 0 <= count <= MAX_TOKEN_COUNT):
+                raise ValueError(f"token count {count!r} is not in 0..{MAX_TOKEN_COUNT}")
+
 
 @dataclass(frozen=True, slots=True)
 class Finish:
@@ -108,7 +116,10 @@ class GatewayError(Exception):
 
 
 class ModelGateway(Protocol):
-    """Every call raises only `GatewayError`. `key=None` selects the operator's key."""
+    """Every call raises only `GatewayError`, and leaves the read timeout to the caller.
+
+    `key=None` selects the operator's key.
+    """
 
     def has_operator_key(self, provider_id: str) -> bool:
         """Return whether requests to `provider_id` can be paid with credits."""
@@ -116,11 +127,11 @@ class ModelGateway(Protocol):
     def stream(self, request: ChatRequest, key: str | None) -> AsyncGenerator[GatewayEvent, None]:
         """Yield non-empty deltas, then `Usage` if the provider reports it, then one `Finish`.
 
-        Applies no read timeout. Closing the generator closes the provider's connection.
+        Closing the generator closes the provider's connection.
         """
 
     async def generate_image(self, model_id: str, prompt: str, key: str | None) -> GeneratedImage:
-        """Return one image for `prompt`. Applies no read timeout."""
+        """Return one image for `prompt`."""
 
     async def check_key(self, provider_id: str, key: str) -> None:
         """Return normally if `provider_id` accepts `key`. Generates no tokens."""

@@ -1,6 +1,7 @@
+import tomllib
 from pathlib import Path
 
-from branchlight.catalog.catalog import load_catalog
+from branchlight.catalog.catalog import Catalog, load_catalog
 
 CATALOG_PATH = Path(__file__).parents[2] / "catalog.toml"
 CATALOG = load_catalog(CATALOG_PATH)
@@ -21,3 +22,7 @@ credit_per_1k_out = 0
 context_window_tokens = 32_000
 max_output_tokens = 8_000
 """
+
+CATALOG_WITH_LOCAL_PROVIDER = Catalog.model_validate(
+    tomllib.loads(CATALOG_PATH.read_text(encoding="utf-8") + LOCAL_PROVIDER_TOML)
+)

@@ -1,0 +1,119 @@
+"""Anthropic's Messages API."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager
+
+import anthropic
+import httpx2
+
+from branchlight.catalog.catalog import Model
+from branchlight.providers.adapters.base import (
+    UNSET_KEY,
+    Adapter,
+    JsonObject,
+    StreamDecoder,
+    encode_base64,
+)
+from branchlight.providers.gateway import (
+    AudioPart,
+    ChatRequest,
+    FailureKind,
+    Finish,
+    GatewayError,
+    ImagePart,
+    Part,
+    PdfPart,
+    ReasoningDelta,
+    TextDelta,
+    TextPart,
+    Usage,
+)
+
+_FINISHES_BY_STOP_REASON = {
+    "max_tokens": Finish("length"),
+    "model_context_window_exceeded": Finish("length"),
+    "refusal": Finish("refusal"),
+}
+_INPUT_COUNT_NAMES = ("input_tokens", "cache_creation_input_tokens", "cache_read_input_tokens")
+
+
+class MessagesDecoder(StreamDecoder):
+    def __init__(self) -> None:
+        self._counts: JsonObject = {}
+        self._stop_reason = ""
+
+    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
+        match event["type"]:
+            case "content_block_delta":
+                delta = event["delta"]
+                if delta["type"] == "text_delta":
+                    yield TextDelta(delta["text"])
+                elif delta["type"] == "thinking_delta":
+                    yield ReasoningDelta(delta["thinking"])
+            case "message_start":
+                self._update_usage(event["message"]["usage"])
+            case "message_delta":
+                self._update_usage(event["usage"])
+                self._stop_reason = event["delta"]["stop_reason"]
+            case "message_stop":
+                self.finish = _FINISHES_BY_STOP_REASON.get(self._stop_reason, Finish("stop"))
+
+    def _update_usage(self, counts: JsonObject) -> None:
+        """Counts are cumulative, and a later event can leave one out or set it to null."""
+        self._counts |= {name: count for name, count in counts.items() if count is not None}
+        tokens_in = sum(self._counts.get(name, 0) for name in _INPUT_COUNT_NAMES)
+        self.usage = Usage(tokens_in, self._counts.get("output_tokens", 0))
+
+
+class MessagesAdapter(Adapter):
+    decoder_class = MessagesDecoder
+    sdk_error_class = anthropic.APIError
+
+    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
+        self._client = anthropic.AsyncAnthropic(
+            api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
+        )
+
+    @asynccontextmanager
+    async def open_stream(
+        self, model: Model, request: ChatRequest, key: str
+    ) -> AsyncIterator[httpx2.Response]:
+        messages = [
+            {"role": turn.role, "content": [_encode_part(part) for part in turn.parts]}
+            for turn in request.turns
+        ]
+        async with self._client.with_options(api_key=key).messages.with_streaming_response.create(
+            model=model.id,
+            system=request.system_text or anthropic.omit,
+            messages=[],
+            max_tokens=request.max_output_tokens,
+            thinking=(
+                {"type": "adaptive", "display": "summarized"}
+                if model.has_reasoning
+                else anthropic.omit
+            ),
+            stream=True,
+            # Replaces `messages`, and skips the SDK's slow type-driven transform.
+            extra_body={"messages": messages},
+        ) as response:
+            yield response.http_response
+
+    async def check_key(self, key: str) -> None:
+        await self._client.with_options(api_key=key).models.list(limit=1)
+
+
+def _encode_part(part: Part) -> JsonObject:
+    match part:
+        case TextPart(text):
+            return {"type": "text", "text": text}
+        case ImagePart(mime, data):
+            return {"type": "image", "source": _encode_source(mime, data)}
+        case PdfPart(file_name, data):
+            source = _encode_source("application/pdf", data)
+            return {"type": "document", "title": file_name, "source": source}
+        case AudioPart():
+            raise GatewayError(FailureKind.PROVIDER_ERROR, "the Messages API accepts no audio")
+
+
+def _encode_source(mime: str, data: bytes) -> JsonObject:
+    return {"type": "base64", "media_type": mime, "data": encode_base64(data)}

@@ -1,0 +1,108 @@
+"""OpenAI's Responses API."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from functools import partial
+
+import httpx2
+import openai
+from openai.types.responses import EasyInputMessageParam, ResponseInputContentParam
+
+from branchlight.catalog.catalog import Model
+from branchlight.providers.adapters.base import JsonObject, StreamDecoder, encode_data_url
+from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
+from branchlight.providers.failures import classify_stream_failure
+from branchlight.providers.gateway import (
+    AudioPart,
+    ChatRequest,
+    FailureKind,
+    Finish,
+    GatewayError,
+    ImagePart,
+    Part,
+    PdfPart,
+    ReasoningDelta,
+    TextDelta,
+    TextPart,
+    Turn,
+    Usage,
+)
+
+
+class ResponsesDecoder(StreamDecoder):
+    _has_refused = False
+
+    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
+        match event["type"]:
+            case "response.output_text.delta":
+                yield TextDelta(event["delta"])
+            case "response.reasoning_summary_text.delta" | "response.reasoning_text.delta":
+                yield ReasoningDelta(event["delta"])
+            case "response.refusal.delta":
+                self._has_refused = True
+                yield TextDelta(event["delta"])
+            case "response.completed" | "response.incomplete":
+                self._read_final_response(event["response"])
+            case "response.failed":
+                raise classify_stream_failure(event["response"]["error"])
+            case "error":
+                raise classify_stream_failure(event)
+
+    def _read_final_response(self, response: JsonObject) -> None:
+        if usage := response.get("usage"):
+            self.usage = Usage(usage["input_tokens"], usage["output_tokens"])
+        incomplete_reason = (response.get("incomplete_details") or {}).get("reason")
+        if self._has_refused or incomplete_reason == "content_filter":
+            self.finish = Finish("refusal")
+        else:
+            self.finish = Finish("length" if incomplete_reason else "stop")
+
+
+class ResponsesAdapter(OpenAiSdkAdapter):
+    decoder_class = ResponsesDecoder
+
+    @asynccontextmanager
+    async def open_stream(
+        self, model: Model, request: ChatRequest, key: str
+    ) -> AsyncIterator[httpx2.Response]:
+        create_response = partial(
+            self._client.responses.with_streaming_response.create,
+            model=model.id,
+            instructions=request.system_text or openai.omit,
+            max_output_tokens=request.max_output_tokens,
+            reasoning={"summary": "auto"} if model.has_reasoning else openai.omit,
+            store=False,
+            stream=True,
+            extra_headers=build_key_headers(key),
+            # `extra_body` skips the SDK's type-driven transform, which is slow on a long chat.
+            extra_body={"input": [_encode_turn(turn) for turn in request.turns]},
+        )
+        async with AsyncExitStack() as stack:
+            try:
+                response = await stack.enter_async_context(create_response())
+            except openai.BadRequestError as error:
+                # Only a verified organisation may request summaries, and many users' are not.
+                if error.param != "reasoning.summary":
+                    raise
+                response = await stack.enter_async_context(create_response(reasoning=openai.omit))
+            yield response.http_response
+
+
+def _encode_turn(turn: Turn) -> EasyInputMessageParam:
+    if turn.role == "assistant":
+        return {"role": "assistant", "content": turn.text}
+    return {"role": "user", "content": [_encode_part(part) for part in turn.parts]}
+
+
+def _encode_part(part: Part) -> ResponseInputContentParam:
+    match part:
+        case TextPart(text):
+            return {"type": "input_text", "text": text}
+        case ImagePart(mime, data):
+            image_url = encode_data_url(mime, data)
+            return {"type": "input_image", "image_url": image_url, "detail": "auto"}
+        case PdfPart(file_name, data):
+            file_data = encode_data_url("application/pdf", data)
+            return {"type": "input_file", "filename": file_name, "file_data": file_data}
+        case AudioPart():
+            raise GatewayError(FailureKind.PROVIDER_ERROR, "the Responses API accepts no audio")

@@ -1,0 +1,51 @@
+"""The parts that the Responses and Chat Completions protocols share."""
+
+from base64 import b64decode
+
+import httpx2
+import openai
+
+from branchlight.catalog.catalog import Model
+from branchlight.providers.adapters.base import UNSET_KEY, Adapter
+from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
+
+
+class OpenAiSdkAdapter(Adapter):
+    sdk_error_class = openai.APIError
+
+    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
+        self._client = openai.AsyncOpenAI(
+            api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
+        )
+
+    async def check_key(self, key: str) -> None:
+        try:
+            await self._client.models.list(extra_headers=build_key_headers(key))
+        except openai.PermissionDeniedError as error:
+            # A restricted key can chat without the permission to list models.
+            if "api.model.read" not in error.message:
+                raise
+
+    async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
+        # The provider bills by size and quality, so fixed values keep `credit_per_image` accurate.
+        response = await self._client.images.generate(
+            model=model.id,
+            prompt=prompt,
+            size="1024x1024",
+            quality="medium",
+            extra_headers=build_key_headers(key),
+        )
+        if not response.data or not response.data[0].b64_json:
+            raise GatewayError(FailureKind.PROVIDER_ERROR, "response has no b64_json")
+        mime = f"image/{response.output_format or 'png'}"
+        return GeneratedImage(mime, b64decode(response.data[0].b64_json))
+
+
+def build_key_headers(key: str) -> dict[str, str | openai.Omit]:
+    # The SDK fills the omitted headers from OPENAI_ORG_ID and OPENAI_PROJECT_ID, with which the
+    # provider would reject a user's valid key.
+    return {
+        "Authorization": f"Bearer {key}",
+        "OpenAI-Organization": openai.omit,
+        "OpenAI-Project": openai.omit,
+    }

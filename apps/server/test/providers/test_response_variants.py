@@ -1,0 +1,137 @@
+"""Events and errors that only one provider sends."""
+
+import pytest
+
+from branchlight.providers.gateway import FailureKind, Finish, TextDelta, Usage
+from test.providers.streams import (
+    ANTHROPIC_MODEL,
+    GEMINI_MODEL,
+    LOCAL_MODEL,
+    OPENAI_MODEL,
+    build_request,
+    catch_failure,
+    collect_events,
+)
+
+
+async def test_gemini_output_count_includes_reasoning(gateway, providers):
+    counts = {"promptTokenCount": 7, "candidatesTokenCount": 20, "thoughtsTokenCount": 409}
+    providers.enqueue_events({"candidates": [{"finishReason": "STOP"}], "usageMetadata": counts})
+
+    events = await collect_events(gateway, build_request(GEMINI_MODEL))
+
+    assert events == [Usage(7, 429), Finish("stop")]
+
+
+async def test_gemini_blocked_prompt_is_a_refusal(gateway, providers):
+    providers.enqueue_events({"promptFeedback": {"blockReason": "PROHIBITED_CONTENT"}})
+
+    assert await collect_events(gateway, build_request(GEMINI_MODEL)) == [Finish("refusal")]
+
+
+async def test_anthropic_input_count_includes_cached_tokens(gateway, providers):
+    start_counts = {"input_tokens": 5, "cache_read_input_tokens": 100, "output_tokens": 1}
+    end_counts = {"input_tokens": None, "cache_creation_input_tokens": 20, "output_tokens": 9}
+    providers.enqueue_events(
+        {"type": "message_start", "message": {"usage": start_counts}},
+        {"type": "message_delta", "delta": {"stop_reason": "end_turn"}, "usage": end_counts},
+        {"type": "message_stop"},
+    )
+
+    events = await collect_events(gateway, build_request(ANTHROPIC_MODEL))
+
+    assert events == [Usage(125, 9), Finish("stop")]
+
+
+async def test_openai_refusal_keeps_its_explanation(gateway, providers):
+    providers.enqueue_events(
+        {"type": "response.refusal.delta", "delta": "I can't."},
+        {"type": "response.completed", "response": {}},
+    )
+
+    events = await collect_events(gateway, build_request(OPENAI_MODEL))
+
+    assert events == [TextDelta("I can't."), Finish("refusal")]
+
+
+async def test_chat_completions_server_may_omit_usage(gateway, providers):
+    providers.enqueue_events({"choices": [{"delta": {"content": "Hi"}, "finish_reason": "stop"}]})
+
+    events = await collect_events(gateway, build_request(LOCAL_MODEL))
+
+    assert events == [TextDelta("Hi"), Finish("stop")]
+
+
+@pytest.mark.parametrize(
+    ("model_id", "event", "expected_kind"),
+    [
+        (OPENAI_MODEL, {"type": "error", "code": "server_is_overloaded"}, FailureKind.BUSY),
+        (
+            OPENAI_MODEL,
+            {"type": "response.failed", "response": {"error": {"code": "insufficient_quota"}}},
+            FailureKind.QUOTA_EXHAUSTED,
+        ),
+        (GEMINI_MODEL, {"candidates": [{"finishReason": "OTHER"}]}, FailureKind.PROVIDER_ERROR),
+        (LOCAL_MODEL, {"error": {"code": 429, "message": "Wait"}}, FailureKind.BUSY),
+        (LOCAL_MODEL, {"error": "Model crashed"}, FailureKind.PROVIDER_ERROR),
+    ],
+)
+async def test_failure_event_is_classified(gateway, providers, model_id, event, expected_kind):
+    providers.enqueue_events(event)
+
+    error = await catch_failure(collect_events(gateway, build_request(model_id)))
+
+    assert error.kind is expected_kind
+
+
+@pytest.mark.parametrize(
+    "event",
+    [
+        [],
+        {"type": "response.output_text.delta"},
+        {"type": "response.output_text.delta", "delta": 7},
+        {
+            "type": "response.completed",
+            "response": {"usage": {"input_tokens": -1, "output_tokens": 1}},
+        },
+    ],
+)
+async def test_event_of_the_wrong_shape_fails(gateway, providers, event):
+    providers.enqueue_events(event, {"type": "response.completed", "response": {}})
+
+    error = await catch_failure(collect_events(gateway, build_request(OPENAI_MODEL)))
+
+    assert error.kind is FailureKind.PROVIDER_ERROR
+
+
+@pytest.mark.parametrize(
+    ("model_id", "status", "error_body", "expected_kind"),
+    [
+        (ANTHROPIC_MODEL, 429, {"type": "rate_limit_error"}, FailureKind.BUSY),
+        (ANTHROPIC_MODEL, 402, {"type": "billing_error"}, FailureKind.QUOTA_EXHAUSTED),
+        (
+            ANTHROPIC_MODEL,
+            429,
+            {"type": "rate_limit_error", "details": {"error_code": "enforced_spend_limit_reached"}},
+            FailureKind.QUOTA_EXHAUSTED,
+        ),
+        (
+            ANTHROPIC_MODEL,
+            400,
+            {"message": "You have reached your specified workspace API usage limits."},
+            FailureKind.QUOTA_EXHAUSTED,
+        ),
+        (ANTHROPIC_MODEL, 403, {"type": "permission_error"}, FailureKind.PROVIDER_ERROR),
+        (GEMINI_MODEL, 402, {"status": "RESOURCE_EXHAUSTED"}, FailureKind.QUOTA_EXHAUSTED),
+        (GEMINI_MODEL, 503, {"status": "UNAVAILABLE"}, FailureKind.BUSY),
+        (LOCAL_MODEL, 401, "Unauthorized", FailureKind.INVALID_KEY),
+    ],
+)
+async def test_error_response_is_classified(
+    gateway, providers, model_id, status, error_body, expected_kind
+):
+    providers.enqueue_json(status, {"error": error_body})
+
+    error = await catch_failure(collect_events(gateway, build_request(model_id)))
+
+    assert error.kind is expected_kind

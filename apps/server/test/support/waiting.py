@@ -1,0 +1,16 @@
+import asyncio
+import inspect
+
+POLL_INTERVAL_SECONDS = 0.01
+
+
+async def wait_until(condition, *, timeout_seconds=60):
+    """Call `condition`, which may be async, until it returns a truthy value. Return that value."""
+    async with asyncio.timeout(timeout_seconds):
+        while True:
+            value = condition()
+            if inspect.isawaitable(value):
+                value = await value
+            if value:
+                return value
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
