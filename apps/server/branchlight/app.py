@@ -4,7 +4,9 @@ from contextlib import aclosing, asynccontextmanager
 from fastapi import FastAPI
 
 from branchlight.accounts.router import router as accounts_router
+from branchlight.attachments.router import router as attachments_router
 from branchlight.auth.router import router as auth_router
+from branchlight.catalog.router import router as catalog_router
 from branchlight.context import ServerContext
 from branchlight.conversations.router import router as conversations_router
 from branchlight.credits.router import router as credits_router
@@ -24,7 +26,9 @@ ROUTERS = [
     health_router,
     auth_router,
     accounts_router,
+    catalog_router,
     conversations_router,
+    attachments_router,
     feedback_router,
     personas_router,
     memories_router,

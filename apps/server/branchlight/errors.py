@@ -50,6 +50,9 @@ class ErrorCode(StrEnum):
     # Attachments
     ATTACHMENT_UNSUPPORTED = auto()
     ATTACHMENT_UNREADABLE = auto()
+    ATTACHMENT_EMPTY = auto()
+    ATTACHMENT_ENCRYPTED = auto()
+    ATTACHMENT_OVER_LIMIT = auto()
 
 
 class ErrorBody(Schema):

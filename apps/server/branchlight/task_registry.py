@@ -8,6 +8,7 @@ from celery import Celery
 from structlog.contextvars import bound_contextvars
 
 from branchlight.accounts.tasks import purge_account, retry_account_purges
+from branchlight.attachments.tasks import purge_unused_attachments
 from branchlight.auth.tasks import purge_expired_sessions
 from branchlight.celery_queue import create_celery
 from branchlight.context import ServerContext
@@ -20,6 +21,7 @@ from branchlight.task_queue import Task
 # A task without an interval runs only when it is queued.
 TASK_INTERVALS: dict[Task, timedelta | None] = {
     purge_deleted_conversations: timedelta(minutes=10),
+    purge_unused_attachments: timedelta(minutes=10),
     purge_expired_sessions: timedelta(hours=1),
     purge_account: None,
     retry_account_purges: timedelta(minutes=5),

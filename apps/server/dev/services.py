@@ -1,19 +1,17 @@
 """The external services of a development server."""
 
+from branchlight.attachments.settings import StorageSettings, create_storage
 from branchlight.attachments.storage import AttachmentStorage
-from branchlight.catalog.catalog import load_catalog
 from branchlight.celery_queue import CeleryTaskQueue
 from branchlight.external_services import ExternalServices
 from branchlight.providers.gateway import ModelGateway
+from branchlight.settings import load_settings
 from dev.developer_account import CreditingIdentityVerifier
+from dev.gateway import create_dev_gateway
 from dev.mail import LoggingMailSender
 from dev.purchase_verifier import DevPurchaseVerifier
 from dev.settings import DevSettings
 from test.fakes.apple_tokens import FakeAppleTokenClient
-from test.fakes.gateway import FakeGateway
-from test.fakes.storage import MemoryStorage
-
-FAKE_TOKEN_INTERVAL_SECONDS = 0.02
 
 
 def create_dev_services(
@@ -28,13 +26,7 @@ def create_dev_services(
         apple_token_client=FakeAppleTokenClient(),
         purchase_verifier=DevPurchaseVerifier(),
         mail_sender=LoggingMailSender(),
-        model_gateway=model_gateway or create_fake_gateway(settings),
-        attachment_storage=attachment_storage or MemoryStorage(),
+        model_gateway=model_gateway or create_dev_gateway(settings),
+        attachment_storage=attachment_storage or create_storage(load_settings(StorageSettings)),
         task_queue=CeleryTaskQueue(settings),
-    )
-
-
-def create_fake_gateway(settings: DevSettings) -> FakeGateway:
-    return FakeGateway(
-        load_catalog(settings.catalog_path), token_interval_seconds=FAKE_TOKEN_INTERVAL_SECONDS
     )

@@ -5,9 +5,13 @@ import multiprocessing
 import signal
 import sys
 from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
+from branchlight.attachments.disk_storage import DiskStorage
 from dev.api import run_api
-from dev.services import create_dev_services, create_fake_gateway
+from dev.gateway import create_fake_gateway
+from dev.services import create_dev_services
 from dev.worker import run_worker
 from test.support.settings import create_temporary_settings
 
@@ -21,8 +25,9 @@ def main():
         signal.signal(signal_number, exit_once)
     with (
         create_temporary_settings(api_port=arguments.port) as settings,
-        start_process(run_worker, settings),
-        start_process(run_api, settings) as api_process,
+        TemporaryDirectory() as attachment_directory,
+        start_process(run_worker, settings, attachment_directory),
+        start_process(run_api, settings, attachment_directory) as api_process,
     ):
         api_process.join()
     sys.exit(api_process.exitcode)
@@ -35,8 +40,8 @@ def exit_once(signal_number, _frame):
 
 
 @contextmanager
-def start_process(run_entry_point, settings):
-    process = multiprocessing.Process(target=run_with_services, args=(run_entry_point, settings))
+def start_process(*arguments):
+    process = multiprocessing.Process(target=run_with_services, args=arguments)
     process.start()
     try:
         yield process
@@ -46,8 +51,12 @@ def start_process(run_entry_point, settings):
         process.join()
 
 
-def run_with_services(run_entry_point, settings):
-    services = create_dev_services(settings, model_gateway=create_fake_gateway(settings))
+def run_with_services(run_entry_point, settings, attachment_directory):
+    services = create_dev_services(
+        settings,
+        model_gateway=create_fake_gateway(settings),
+        attachment_storage=DiskStorage(Path(attachment_directory)),
+    )
     run_entry_point(settings, services)
 
 

@@ -39,6 +39,9 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
 
   attachment_unsupported: 'That kind of file isn’t supported',
   attachment_unreadable: 'That file couldn’t be read',
+  attachment_empty: 'That file has nothing to read',
+  attachment_encrypted: 'That file is protected by a password',
+  attachment_over_limit: 'That file has too many pages or pixels',
 };
 
 /** Returns the user-facing text for `code`. A newer server can send a code that is not listed. */

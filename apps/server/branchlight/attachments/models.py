@@ -38,3 +38,11 @@ class AttachmentRow(Base):
     duration_seconds: Mapped[int | None]
     text_size_bytes: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def text_storage_key(self) -> str:
+        """The key of the file's text as UTF-8, which exists if `text_size_bytes` is set."""
+        return f"{self.storage_key}.txt"
+
+
+IS_MESSAGE_DELETED = AttachmentRow.message_id.is_(None) & AttachmentRow.position.is_not(None)

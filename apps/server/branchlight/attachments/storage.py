@@ -2,6 +2,7 @@
 
 from io import BytesIO
 from typing import BinaryIO, Protocol
+from uuid import uuid4
 
 
 class StorageError(Exception):
@@ -25,3 +26,9 @@ async def read_bytes(storage: AttachmentStorage, key: str) -> bytes:
     buffer = BytesIO()
     await storage.load(key, buffer)
     return buffer.getvalue()
+
+
+def generate_storage_key() -> str:
+    """Return a new key. Its prefix spreads the files on disk over 256 directories."""
+    name = uuid4().hex
+    return f"{name[:2]}/{name}"
