@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from branchlight.database import Base, get_current_time, references
@@ -50,3 +50,8 @@ class ReplyAttemptRow(Base):
     is_cancel_requested: Mapped[bool] = mapped_column(default=False)
     heartbeat_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+# Rendered inline, because the plan of a prepared statement cannot match the partial index on a
+# bound parameter.
+IS_RUNNING = ReplyAttemptRow.state == literal_column("'running'")

@@ -1,0 +1,111 @@
+"""Step 5 of a reply: store its result, and charge or refund its credits."""
+
+from dataclasses import replace
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.accounts.models import UserRow
+from branchlight.accounts.service import lock_user
+from branchlight.attachments.service import link_attachments
+from branchlight.comparisons.report_storage import finish_difference_report
+from branchlight.conversations.models import ConversationRow, MessageRow, MessageStatus
+from branchlight.conversations.tree import try_lock_conversation
+from branchlight.credits.ledger import record_usage
+from branchlight.credits.models import AttemptPhase
+from branchlight.errors import ErrorCode
+from branchlight.job_state import JobState
+from branchlight.merges.citations import remove_invalid_citations
+from branchlight.merges.models import MergeJobRow
+from branchlight.provider_keys.models import KeyStatus
+from branchlight.provider_keys.service import ActiveKey, set_key_status
+from branchlight.replies.models import AttemptKind, AttemptState, ReplyAttemptRow
+from branchlight.replies.outcomes import ReplyOutcome
+
+
+async def settle_reply(
+    session: AsyncSession,
+    *,
+    attempt: ReplyAttemptRow,
+    outcome: ReplyOutcome,
+    key: ActiveKey | None = None,
+) -> None:
+    """Settle `attempt` with `outcome`. Does nothing if it is settled already."""
+    conversation = None
+    if attempt.conversation_id is not None:
+        conversation = await try_lock_conversation(
+            session, user_id=attempt.user_id, conversation_id=attempt.conversation_id
+        )
+    # The user's lock also serialises concurrent settlements of one attempt.
+    user = await lock_user(session, user_id=attempt.user_id)
+    attempt = await session.get_one(ReplyAttemptRow, attempt.id, populate_existing=True)
+    if attempt.state is not AttemptState.RUNNING:
+        return
+
+    available_credits = attempt.reserved_credits + user.credit_balance
+    outcome = replace(outcome, charge=min(outcome.charge, available_credits))
+    if outcome.image is not None:
+        # Also without a message, so that the cleanup of unlinked attachments finds the file.
+        session.add(outcome.image)
+    if attempt.kind is AttemptKind.DIFFERENCES:
+        outcome = await finish_difference_report(session, report_id=attempt.id, outcome=outcome)
+    elif conversation is not None and attempt.message_id is not None:
+        await _finish_message(session, conversation, attempt, outcome)
+    if key is not None:
+        await _update_key_status(session, key, outcome)
+    _close_attempt(session, user, attempt, outcome)
+
+
+async def _finish_message(
+    session: AsyncSession,
+    conversation: ConversationRow,
+    attempt: ReplyAttemptRow,
+    outcome: ReplyOutcome,
+) -> None:
+    message = await session.get_one(MessageRow, attempt.message_id)
+    message.revision = conversation.revision
+    message.status = MessageStatus(outcome.state)
+    message.content = outcome.text
+    message.finish_reason = outcome.finish_reason
+    message.error_code = outcome.error_code
+    message.tokens_in = outcome.tokens_in
+    message.tokens_out = outcome.tokens_out
+    message.credits_charged = outcome.charge
+    message.duration_ms = (outcome.ended_at - attempt.created_at) // timedelta(milliseconds=1)
+    if outcome.image is not None:
+        await link_attachments(session, attachments=[outcome.image], message_id=message.id)
+    if attempt.kind is AttemptKind.MERGE:
+        await _finish_merge(session, message)
+
+
+async def _finish_merge(session: AsyncSession, message: MessageRow) -> None:
+    statement = select(MergeJobRow).where(MergeJobRow.result_message_id == message.id)
+    merge_job = (await session.scalars(statement)).one()
+    merge_job.state = JobState.FAILED if message.status is MessageStatus.FAILED else JobState.DONE
+    message.content = remove_invalid_citations(
+        message.content, excerpt_count=len(merge_job.excerpts)
+    )
+
+
+async def _update_key_status(session: AsyncSession, key: ActiveKey, outcome: ReplyOutcome) -> None:
+    if outcome.error_code is ErrorCode.INVALID_KEY:
+        await set_key_status(session, key_id=key.id, status=KeyStatus.INVALID)
+    elif outcome.state is AttemptState.COMPLETE and key.status is not KeyStatus.VALID:
+        await set_key_status(session, key_id=key.id, status=KeyStatus.VALID)
+
+
+def _close_attempt(
+    session: AsyncSession, user: UserRow, attempt: ReplyAttemptRow, outcome: ReplyOutcome
+) -> None:
+    attempt.state = outcome.state
+    attempt.credits_charged = outcome.charge
+    attempt.checkpoint_text = ""
+    record_usage(
+        session,
+        user=user,
+        attempt_id=attempt.id,
+        phase=AttemptPhase.SETTLEMENT,
+        delta=attempt.reserved_credits - outcome.charge,
+    )

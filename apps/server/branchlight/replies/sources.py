@@ -1,0 +1,138 @@
+"""Loads everything that a model could receive with a prompt. `build_context` selects from it."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from branchlight.accounts.schemas import User
+from branchlight.attachments.models import AttachmentRow
+from branchlight.attachments.service import get_owned_attachments
+from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow, MessageStatus
+from branchlight.conversations.paths import select_path
+from branchlight.errors import ErrorCode, InvalidRequestError, NotFoundError
+from branchlight.memories.models import MemoryItemRow
+from branchlight.merges.citations import strip_citations
+from branchlight.merges.models import MergeJobRow
+from branchlight.merges.prompts import format_instructions
+from branchlight.personas.models import PersonaRow
+from branchlight.replies.schemas import DraftPrompt, NewConversation
+
+MAX_MEMORY_ITEMS = 20
+GENERATED_IMAGE_TEXT = "I generated the requested image."
+
+
+@dataclass(frozen=True, slots=True)
+class SourceMessage:
+    role: Literal["user", "assistant"]
+    text: str
+    attachments: Sequence[AttachmentRow] = ()
+    message_id: UUID | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class ContextSources:
+    prompt: SourceMessage
+    history: Sequence[SourceMessage] = ()
+    persona: PersonaRow | None = None
+    memory_items: Sequence[MemoryItemRow] = ()
+
+
+_SELECT_PATH = select_path(
+    bindparam("leaf_id"),
+    MessageRow.id,
+    MessageRow.role,
+    MessageRow.content,
+    exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments"),
+    select(MergeJobRow.instructions)
+    .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
+    .label("merge_instructions"),
+).where(MessageRow.status != MessageStatus.FAILED)
+
+_SELECT_MEMORY_ITEMS = (
+    select(MemoryItemRow)
+    .where(MemoryItemRow.user_id == bindparam("user_id"))
+    .order_by(MemoryItemRow.created_at.desc(), MemoryItemRow.id.desc())
+    .limit(MAX_MEMORY_ITEMS)
+)
+
+
+async def load_sources(
+    session: AsyncSession,
+    *,
+    user: User,
+    conversation: ConversationRow | NewConversation,
+    parent: MessageRow | None,
+    prompt: DraftPrompt | None,
+) -> ContextSources:
+    """Load the sources for `prompt` under `parent`. If `prompt` is None, `parent` is the prompt."""
+    if prompt is None and (parent is None or parent.role is not MessageRole.USER):
+        raise InvalidRequestError(
+            ErrorCode.INVALID_REQUEST, "parentId must be a user message if prompt is null."
+        )
+    messages = await _load_path(session, leaf_id=parent.id) if parent else []
+    if prompt is not None:
+        attachments = await get_owned_attachments(
+            session, user_id=user.id, attachment_ids=prompt.attachment_ids
+        )
+        messages.append(SourceMessage("user", prompt.content, attachments))
+    is_memory_enabled = user.memory_enabled and conversation.memory_enabled
+    return ContextSources(
+        prompt=messages[-1],
+        history=messages[:-1],
+        persona=await _load_persona(session, user.id, conversation.persona_id),
+        memory_items=await _load_memory_items(session, user.id) if is_memory_enabled else (),
+    )
+
+
+async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
+    rows = (await session.execute(_SELECT_PATH, {"leaf_id": leaf_id})).all()
+    attachments_by_message_id = defaultdict(list)
+    if message_ids := [row.id for row in rows if row.has_attachments]:
+        for attachment in await session.scalars(
+            select(AttachmentRow)
+            .where(AttachmentRow.message_id.in_(message_ids))
+            .order_by(AttachmentRow.position)
+        ):
+            attachments_by_message_id[attachment.message_id].append(attachment)
+    return [
+        message for row in rows for message in _convert_row(row, attachments_by_message_id[row.id])
+    ]
+
+
+def _convert_row(
+    row: Row[*tuple[Any, ...]], attachments: Sequence[AttachmentRow]
+) -> list[SourceMessage]:
+    if row.role is not MessageRole.ASSISTANT:
+        return [SourceMessage("user", row.content, attachments, row.id)]
+    if row.merge_instructions is not None:
+        return [
+            SourceMessage("user", format_instructions(row.merge_instructions)),
+            SourceMessage("assistant", strip_citations(row.content), message_id=row.id),
+        ]
+    if attachments:
+        # Providers accept an image only in a user turn.
+        return [
+            SourceMessage("assistant", row.content or GENERATED_IMAGE_TEXT, message_id=row.id),
+            SourceMessage("user", "", attachments),
+        ]
+    return [SourceMessage("assistant", row.content, message_id=row.id)]
+
+
+async def _load_persona(
+    session: AsyncSession, user_id: UUID, persona_id: UUID | None
+) -> PersonaRow | None:
+    if persona_id is None:
+        return None
+    persona = await session.get(PersonaRow, persona_id)
+    if persona is None or persona.user_id != user_id:
+        raise NotFoundError("Persona")
+    return persona
+
+
+async def _load_memory_items(session: AsyncSession, user_id: UUID) -> Sequence[MemoryItemRow]:
+    return (await session.scalars(_SELECT_MEMORY_ITEMS, {"user_id": user_id})).all()
