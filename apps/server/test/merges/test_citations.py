@@ -1,0 +1,40 @@
+import pytest
+
+from branchlight.merges.citations import remove_invalid_citations, strip_citations
+
+
+def test_citations_are_stripped_with_their_leading_space():
+    assert strip_citations("Fast [^1], cheap.[^2][^10]\n- Safe [^3]") == "Fast, cheap.\n- Safe"
+
+
+def test_only_citations_of_existing_excerpts_remain():
+    text = "A[^0] B[^1] C[^2][^3]"
+
+    assert remove_invalid_citations(text, excerpt_count=2) == "A B[^1] C[^2]"
+
+
+@pytest.mark.parametrize(
+    "code",
+    [
+        "`[^1]`",
+        "``a`[^1]``",
+        "```csharp\nvar last = items[^1]\n```",
+        "~~~\nre.sub('[^0]', '', text)\n~~~",
+        "- item\n\n  ```\n  items[^1]\n  ```",
+        "    items[^1]",
+        "```\nunclosed[^1]",
+    ],
+)
+def test_code_that_resembles_a_citation_is_unchanged(code):
+    assert strip_citations(f"Text[^1]\n\n{code}") == f"Text\n\n{code}"
+
+
+@pytest.mark.parametrize("markers", [" [^1]", "[^1]", " [^1][^2]", " [^1] [^2]"])
+def test_citation_after_a_line_of_code_is_removed(markers):
+    text = f"```js\nconnect();{markers}\n```"
+
+    assert remove_invalid_citations(text, excerpt_count=2) == "```js\nconnect();\n```"
+
+
+def test_unmatched_backtick_does_not_start_code():
+    assert strip_citations("Press ` to open.[^1]") == "Press ` to open."
