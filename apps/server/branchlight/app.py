@@ -7,6 +7,7 @@ from branchlight.accounts.router import router as accounts_router
 from branchlight.attachments.router import router as attachments_router
 from branchlight.auth.router import router as auth_router
 from branchlight.catalog.router import router as catalog_router
+from branchlight.comparisons.router import router as comparisons_router
 from branchlight.context import ServerContext
 from branchlight.conversations.router import router as conversations_router
 from branchlight.credits.router import router as credits_router
@@ -18,8 +19,11 @@ from branchlight.health import router as health_router
 from branchlight.limits import BodyLimitMiddleware
 from branchlight.logs import RequestLogMiddleware
 from branchlight.memories.router import router as memories_router
+from branchlight.merges.router import router as merges_router
 from branchlight.personas.router import router as personas_router
 from branchlight.provider_keys.router import router as provider_keys_router
+from branchlight.replies.router import router as replies_router
+from branchlight.replies.runner import ReplyRunner
 from branchlight.settings import Settings
 
 ROUTERS = [
@@ -28,6 +32,9 @@ ROUTERS = [
     accounts_router,
     catalog_router,
     conversations_router,
+    replies_router,
+    comparisons_router,
+    merges_router,
     attachments_router,
     feedback_router,
     personas_router,
@@ -65,5 +72,10 @@ def declare_api() -> FastAPI:
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: ServerContext = app.state.context
-    async with aclosing(context), aclosing(context.services.model_gateway):
+    app.state.reply_runner = ReplyRunner(context)
+    async with (
+        aclosing(context),
+        aclosing(context.services.model_gateway),
+        app.state.reply_runner.run_in_background(),
+    ):
         yield

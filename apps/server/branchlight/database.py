@@ -5,6 +5,8 @@ from datetime import UTC, datetime
 from typing import Any, ClassVar, Literal
 
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -13,6 +15,9 @@ MAX_INTEGER = 2**31 - 1
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 15
 TCP_TIMEOUT_MILLISECONDS = 15_000
+
+# A lost connection, a deadlock or an exhausted pool. The same transaction can succeed later.
+TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
 
 
 class Base(DeclarativeBase):

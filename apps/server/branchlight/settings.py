@@ -36,6 +36,14 @@ class Settings(EnvironmentSettings):
     redis_url: str = Field(repr=False)
     requests_per_user_per_minute: int = Field(default=6_000, ge=1)
     sign_ins_per_address_per_minute: int = Field(default=600, ge=1)
+    max_concurrent_replies: int = Field(default=16, ge=1)
+    # Counted from a reply's last token, reasoning included.
+    reply_timeout_seconds: float = Field(default=60, gt=0)
+    image_timeout_seconds: float = Field(default=180, gt=0)
+    # A running reply without a checkpoint for this long belongs to a process that has died.
+    reply_heartbeat_expiry_seconds: float = Field(default=30, gt=0)
+    # The time that running replies have to finish after SIGTERM.
+    shutdown_grace_seconds: float = Field(default=120, ge=0)
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
     # Fernet keys, newest first.
     provider_key_master_keys: CommaSeparated[SecretStr]

@@ -15,13 +15,15 @@ from test.fakes.mail import FakeMailSender
 from test.fakes.storage import MemoryStorage
 from test.fakes.task_queue import FakeTaskQueue
 from test.support.catalog import CATALOG
+from test.support.chat import Chat
 from test.support.clients import create_client, get_json, sign_in
+from test.support.replies import INITIAL_BALANCE, set_credit_balance
 from test.support.settings import create_temporary_settings
 
 
 @pytest.fixture(scope="session")
 def base_settings():
-    with create_temporary_settings() as settings:
+    with create_temporary_settings(shutdown_grace_seconds=0) as settings:
         yield settings
 
 
@@ -97,3 +99,10 @@ async def other_api_client(app):
 @pytest.fixture
 async def user_id(api_client):
     return UUID((await get_json(api_client, "/me"))["id"])
+
+
+@pytest.fixture
+async def chat(api_client, context, user_id):
+    """A conversation of `api_client`, whose user is given `INITIAL_BALANCE` credits."""
+    await set_credit_balance(context, user_id, INITIAL_BALANCE)
+    return Chat(api_client)

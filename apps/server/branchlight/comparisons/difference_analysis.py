@@ -74,7 +74,8 @@ def _verify_quotes(
     quotes = [
         DifferenceQuote(message_id=answer.message_id, text=quote.text)
         for quote in point.quotes
-        if (answer := answers_by_number.get(quote.answer)) and _contains_quote(answer.text, quote.text)
+        if (answer := answers_by_number.get(quote.answer))
+        and _contains_quote(answer.text, quote.text)
     ]
     return DifferencePoint(kind=point.kind, title=point.title, quotes=quotes)
 

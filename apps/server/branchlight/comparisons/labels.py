@@ -31,7 +31,7 @@ async def relabel_answers(
     group: CompareGroupRow,
     answers: Sequence[MessageRow],
 ) -> None:
-    """Label `answers` as `group.is_blind` requires, and their branches unless the user named them."""
+    """Label `answers` by `group.is_blind`, and also their branches unless the user named them."""
     for answer in answers:
         answer.revision = conversation.revision
         answer.model_label = (

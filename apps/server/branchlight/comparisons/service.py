@@ -2,7 +2,6 @@
 
 import random
 from collections.abc import Sequence
-from string import ascii_uppercase
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -18,7 +17,6 @@ from branchlight.conversations.models import (
     MessageRow,
     MessageStatus,
 )
-from branchlight.conversations.naming import create_branch_name
 from branchlight.errors import ConflictError, ErrorCode, InvalidRequestError, NotFoundError
 
 

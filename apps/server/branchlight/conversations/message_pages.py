@@ -116,7 +116,7 @@ async def read_message_page(
     rows, next_cursor = await _fetch_message_rows(session, conversation, since_revision, cursor)
     parameters = {"conversation_id": conversation_id}
     return MessagePage(
-        items=await _convert_rows(session, rows),
+        items=await convert_message_rows(session, rows),
         next_cursor=next_cursor,
         conversation=conversation,
         branches=await list_branches(session, conversation_id=conversation_id),
@@ -152,7 +152,9 @@ async def _fetch_message_rows(
     return [*tail, *rows[:limit]], next_position.encode()
 
 
-async def _convert_rows(session: AsyncSession, rows: Sequence[MessageColumns]) -> list[Message]:
+async def convert_message_rows(
+    session: AsyncSession, rows: Sequence[MessageColumns | MessageRow]
+) -> list[Message]:
     """Return the messages with their attachments, oldest first."""
     messages_by_id = {
         row.id: Message.model_validate(row)

@@ -70,6 +70,15 @@ async def lock_branch(
     return await _lock_conversation_of(session, BranchRow, user_id=user_id, row_id=branch_id)
 
 
+async def find_conversation(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
+) -> ConversationRow | None:
+    """Read the conversation without locking it."""
+    return await session.scalar(
+        select(ConversationRow).filter_by(id=conversation_id, user_id=user_id, deleted_at=None)
+    )
+
+
 async def get_message(
     session: AsyncSession, *, conversation_id: UUID, message_id: UUID
 ) -> MessageRow:

@@ -30,7 +30,9 @@ async def resolve_excerpts(
         if source.conversation_id != conversation_id:
             raise NotFoundError("Message")
         if source.status in {MessageStatus.PENDING, MessageStatus.STREAMING}:
-            raise ConflictError(ErrorCode.REPLY_NOT_COMPLETE, "A source message is still streaming.")
+            raise ConflictError(
+                ErrorCode.REPLY_NOT_COMPLETE, "A source message is still streaming."
+            )
         is_merged_by_source_id[source.id] = is_source_merged
 
     remaining_excerpts = [

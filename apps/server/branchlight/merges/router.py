@@ -11,9 +11,13 @@ router = APIRouter(tags=["merges"])
 
 @router.post("/merges")
 async def create_merge(
-    body: MergeRequest, user: CurrentUser, session: DatabaseSession, context: Context, runner: Runner
+    body: MergeRequest,
+    user: CurrentUser,
+    session: DatabaseSession,
+    context: Context,
+    runner: Runner,
 ) -> MergeJob:
-    """Start a merge, whose `resultMessageId` streams. An excerpt with a deleted source is dropped."""
+    """Start a merge, whose `resultMessageId` streams. Excerpts of deleted sources are dropped."""
     merge_job, reply_job = await service.start_merge(session, context, user=user, request=body)
     await session.commit()
     if reply_job is not None:

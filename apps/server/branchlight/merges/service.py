@@ -1,9 +1,8 @@
 """Merge: one reply, on a new branch, that combines excerpts of several messages."""
 
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.schemas import User

@@ -7,7 +7,5 @@ from branchlight.replies.models import IS_RUNNING, ReplyAttemptRow
 async def request_cancellation(session: AsyncSession, *, condition: ColumnElement[bool]) -> None:
     """Flag the running attempts that match. Their process stops them at its next checkpoint."""
     await session.execute(
-        update(ReplyAttemptRow)
-        .where(condition, IS_RUNNING)
-        .values(is_cancel_requested=True)
+        update(ReplyAttemptRow).where(condition, IS_RUNNING).values(is_cancel_requested=True)
     )

@@ -88,7 +88,9 @@ async def load_stored_replies(
     return replies
 
 
-async def get_stored_reply(session: AsyncSession, *, user_id: UUID, message_id: UUID) -> StoredReply:
+async def get_stored_reply(
+    session: AsyncSession, *, user_id: UUID, message_id: UUID
+) -> StoredReply:
     replies = await load_stored_replies(session, user_id=user_id, message_ids=[message_id])
     if not replies:
         raise NotFoundError("Reply")

@@ -73,7 +73,9 @@ async def _stream_text(
     request = ChatRequest(
         model_id=job.plan.model.id,
         system_text=job.plan.model_context.system_text or None,
-        turns=await _load_turns(context.services.attachment_storage, job.plan.model_context.entries),
+        turns=await _load_turns(
+            context.services.attachment_storage, job.plan.model_context.entries
+        ),
         max_output_tokens=job.max_output_tokens,
     )
     loop = asyncio.get_running_loop()
@@ -107,7 +109,7 @@ async def _generate_image(context: ServerContext, job: ReplyJob, output: ModelOu
             job.plan.model.id, prompt, _get_api_key(job)
         )
     output.image = await store_generated_image(
-        context.services.attachment_storage, user_id=job.user_id, image=image
+        context.services.attachment_storage, user_id=job.attempt.user_id, image=image
     )
     output.finish = Finish("stop")
 

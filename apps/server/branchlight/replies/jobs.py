@@ -1,15 +1,9 @@
 """A model call before and after its credits are reserved."""
 
-from dataclasses import dataclass, field
-from datetime import datetime
-from uuid import UUID
+from dataclasses import dataclass
 
-from branchlight.attachments.models import AttachmentRow
 from branchlight.catalog.catalog import Capability, Model
-from branchlight.conversations.models import FinishReason
 from branchlight.credits.pricing import calculate_minimum_charge, calculate_typical_charge
-from branchlight.database import get_current_time
-from branchlight.errors import ErrorCode
 from branchlight.replies.model_context import ModelContext
 from branchlight.replies.model_selection import ModelSelection
 from branchlight.replies.models import ReplyAttemptRow

@@ -106,7 +106,9 @@ async def _plan_prompt(
     return sources, plans
 
 
-def _describe_messages(entries: Sequence[ContextEntry], *, is_trimmed: bool) -> list[ContextMessage]:
+def _describe_messages(
+    entries: Sequence[ContextEntry], *, is_trimmed: bool
+) -> list[ContextMessage]:
     return [
         ContextMessage(
             message_id=entry.message.message_id,

@@ -46,7 +46,7 @@ async def reserve_credits(
     if user.credit_balance < minimum_credits:
         raise PaymentRequiredError(
             ErrorCode.INSUFFICIENT_CREDITS,
-            f"The request requires {minimum_credits} credits; the balance is {user.credit_balance}.",
+            f"The minimum is {minimum_credits} credits; the balance is {user.credit_balance}.",
         )
     credit_paid_count = sum(not attempt.plan.is_key_paid for attempt in attempts)
     balance_share = (user.credit_balance - minimum_credits) // max(credit_paid_count, 1)

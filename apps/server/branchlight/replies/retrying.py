@@ -22,7 +22,7 @@ from branchlight.replies.models import AttemptKind, ReplyAttemptRow
 from branchlight.replies.pipeline import plan_replies
 from branchlight.replies.reply_rows import reset_reply
 from branchlight.replies.reservation import NewAttempt, reserve_credits
-from branchlight.replies.schemas import DraftPrompt, RetryRequest
+from branchlight.replies.schemas import RetryRequest
 from branchlight.replies.sending import StartedReplies
 from branchlight.replies.sources import load_sources
 

@@ -6,13 +6,12 @@ from sse_starlette import EventSourceResponse
 
 from branchlight.conversations.schemas import Message
 from branchlight.dependencies import Context, CurrentUser, DatabaseSession
-from branchlight.errors import NotFoundError
 from branchlight.replies import previews, retrying, sending
 from branchlight.replies.cancellation import request_cancellation
 from branchlight.replies.checkpoints import get_stored_reply
-from branchlight.replies.models import ReplyAttemptRow
 from branchlight.replies.dependencies import Runner
 from branchlight.replies.events import ReplyEvent
+from branchlight.replies.models import ReplyAttemptRow
 from branchlight.replies.schemas import (
     ContextPreview,
     ContextPreviewRequest,

@@ -23,7 +23,7 @@ from branchlight.replies.pipeline import plan_replies
 from branchlight.replies.reply_rows import create_reply
 from branchlight.replies.reservation import NewAttempt, reserve_credits
 from branchlight.replies.schemas import SendRequest
-from branchlight.replies.sources import ContextSources, load_sources
+from branchlight.replies.sources import load_sources
 
 _SELECT_MESSAGES = select(MessageRow).where(
     MessageRow.id == any_(bindparam("message_ids", type_=ARRAY(Uuid)))
@@ -71,10 +71,14 @@ async def send_prompt(
 
     messages = [create_reply(message_id=attempt.id, plan=attempt.plan) for attempt in attempts]
     if request.prompt is not None:
-        prompt = MessageRow(id=request.prompt.id, role=MessageRole.USER, content=sources.prompt.text)
+        prompt = MessageRow(
+            id=request.prompt.id, role=MessageRole.USER, content=sources.prompt.text
+        )
         await _add_message(session, conversation, request, parent, prompt, prompt.content)
         await _add_replies(session, conversation, request, prompt, messages)
-        await link_attachments(session, attachments=sources.prompt.attachments, message_id=prompt.id)
+        await link_attachments(
+            session, attachments=sources.prompt.attachments, message_id=prompt.id
+        )
         messages.insert(0, prompt)
     elif parent is not None:
         await _add_replies(session, conversation, request, parent, messages)

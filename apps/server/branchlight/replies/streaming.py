@@ -4,18 +4,14 @@ from collections.abc import AsyncIterator, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from branchlight.attachments.models import AttachmentRow
-from branchlight.attachments.schemas import Attachment
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.context import ServerContext
 from branchlight.conversations.listing import get_conversation
 from branchlight.conversations.message_pages import convert_message_rows
 from branchlight.conversations.models import BranchRow, MessageRole, MessageRow
-from branchlight.conversations.schemas import Message
 from branchlight.replies.events import ReplyEvent, StartEvent
 from branchlight.replies.runner import ReplyRunner
 from branchlight.replies.sending import StartedReplies
@@ -93,6 +89,8 @@ async def _create_start_event(
     return StartEvent(
         conversation=conversation,
         messages=await convert_message_rows(session, rows),
-        branches=[await session.get_one(BranchRow, row.branch_id) for row in rows if row.starts_branch],
+        branches=[
+            await session.get_one(BranchRow, row.branch_id) for row in rows if row.starts_branch
+        ],
         compare_group=await session.get_one(CompareGroupRow, group_id) if group_id else None,
     )

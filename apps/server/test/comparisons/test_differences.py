@@ -57,7 +57,9 @@ async def test_report_is_charged_as_estimated(api_client, group_path, fake_gatew
         (ReplyScript(text="They are all good."), "empty_reply"),
     ],
 )
-async def test_failed_report_is_refunded(api_client, group_path, fake_gateway, script, expected_code):
+async def test_failed_report_is_refunded(
+    api_client, group_path, fake_gateway, script, expected_code
+):
     fake_gateway.enqueue_script(script)
     balance = await get_credit_balance(api_client)
 

@@ -9,6 +9,7 @@ from branchlight.catalog.catalog import Capability, Catalog, PromptClass
 from branchlight.catalog.routing import classify_prompt
 from branchlight.providers.gateway import ChatRequest, TextPart
 from test.fakes.scripts import remove_triggers
+from test.fakes.task_samples import generate_task_sample
 
 SAMPLES: dict[str, list[str]] = tomllib.loads(
     Path(__file__).with_suffix(".toml").read_text(encoding="utf-8")
@@ -24,6 +25,8 @@ QUOTE_LENGTH = 60
 def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int = 1) -> str:
     """Return `section_count` samples, then a line that names the model and quotes the prompt."""
     texts = [part.text for part in request.turns[-1].parts if isinstance(part, TextPart)]
+    if texts and (task_sample := generate_task_sample(texts[-1])):
+        return task_sample
     prompt = remove_triggers(texts[-1]) if texts else ""
     variants = SAMPLES[_select_topic(catalog, request, prompt)]
     model = next(model for model in catalog.models if model.id == request.model_id)

@@ -37,7 +37,9 @@ def _generate_merge(excerpts: list[tuple[str, str]]) -> str:
     passages = []
     for number, text in excerpts:
         ends_with_block = text.rstrip().endswith(("```", "|", "$$"))
-        passages.append(f"For reference:[^{number}]\n\n{text}" if ends_with_block else f"{text}[^{number}]")
+        passages.append(
+            f"For reference:[^{number}]\n\n{text}" if ends_with_block else f"{text}[^{number}]"
+        )
     footer = f"*Sample merge of {len(excerpts)} excerpts*"
     return "\n\n".join(["## Combined answer", *passages, footer])
 

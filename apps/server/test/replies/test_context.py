@@ -126,7 +126,9 @@ async def test_preview_shows_the_turns_that_are_then_sent(chat, context, fake_ga
     preview = await chat.preview_context("Why", parent=leaf)
     await chat.send_prompt("Why", parent=leaf)
 
-    turns = [(item["role"], item["preview"]) for item in preview["messages"] if not item["isTrimmed"]]
+    turns = [
+        (item["role"], item["preview"]) for item in preview["messages"] if not item["isTrimmed"]
+    ]
     assert turns == list_turns(fake_gateway.requests[-1])
     assert (preview["trimmedMessageCount"], preview["tokenCount"]) == (2, 41)
 

@@ -26,7 +26,9 @@ async def failed_reply(chat, fake_gateway):
         (ReplyScript(text="\n"), "empty_reply"),
     ],
 )
-async def test_failure_is_reported_and_stored_with_its_code(chat, fake_gateway, script, expected_code):
+async def test_failure_is_reported_and_stored_with_its_code(
+    chat, fake_gateway, script, expected_code
+):
     fake_gateway.enqueue_script(script)
 
     [error] = (await chat.send_prompt()).list_data("error")
@@ -76,7 +78,9 @@ async def test_characters_that_postgresql_cannot_store_are_replaced(chat, fake_g
 
 @pytest.mark.settings(reply_timeout_seconds=0.2)
 @pytest.mark.parametrize("token_count", [0, 3])
-async def test_stalled_reply_times_out_and_closes_the_provider_stream(chat, fake_gateway, token_count):
+async def test_stalled_reply_times_out_and_closes_the_provider_stream(
+    chat, fake_gateway, token_count
+):
     fake_gateway.pause_after(token_count)
 
     assert (await chat.send_prompt()).reply["errorCode"] == "model_timeout"

@@ -15,7 +15,11 @@ async def test_reply_streams_between_a_start_and_a_done_event(chat, fake_gateway
 
     stream = await chat.send_prompt()
 
-    assert (stream.names[0], set(stream.names[1:-1]), stream.names[-1]) == ("start", {"token"}, "done")
+    assert (stream.names[0], set(stream.names[1:-1]), stream.names[-1]) == (
+        "start",
+        {"token"},
+        "done",
+    )
     assert stream.get_text() == stream.reply["content"] == "one two three"
 
 
@@ -201,5 +205,8 @@ async def test_concurrency_limit_applies_only_while_replies_run(chat, fake_gatew
     resume.set()
     await running.task
 
-    assert (refused_response.status_code, refused_response.json()["code"]) == (429, "too_many_replies")
+    assert (refused_response.status_code, refused_response.json()["code"]) == (
+        429,
+        "too_many_replies",
+    )
     assert (await chat.post_prompt()).status_code == 200
