@@ -4,7 +4,7 @@ import enum
 from datetime import UTC, datetime
 from typing import Any, ClassVar, Literal
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -54,6 +54,12 @@ def references(
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def list_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Return the rows as dictionaries, which Pydantic reads several times faster than objects."""
+    column_names = list(map(str, result.keys()))
+    return [dict(zip(column_names, row, strict=True)) for row in result]
 
 
 def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:

@@ -1,6 +1,7 @@
 """The base class and the text types of request and response bodies."""
 
 import re
+from collections.abc import Iterable
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints, model_validator
@@ -10,17 +11,22 @@ from pydantic.alias_generators import to_camel
 UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
 
 
-def _check_storable(value: object) -> object:
-    if isinstance(value, list):
-        for item in value:
-            _check_storable(item)
-    elif isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
+def _check_text(text: str) -> str:
+    if UNSTORABLE_CHARACTER_PATTERN.search(text):
         raise ValueError("text must not contain NUL or a lone surrogate")
-    return value
+    return text
+
+
+def _check_values(values: Iterable[object]) -> None:
+    for value in values:
+        if isinstance(value, str):
+            _check_text(value)
+        elif isinstance(value, list):
+            _check_values(value)
 
 
 # For path and query parameters. `Schema` checks its own fields.
-StorableText = Annotated[str, AfterValidator(_check_storable)]
+StorableText = Annotated[str, AfterValidator(_check_text)]
 
 TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 
@@ -39,5 +45,5 @@ class Schema(BaseModel):
     @classmethod
     def _refuse_unstorable_text(cls, data: object) -> object:
         if isinstance(data, dict):
-            _check_storable(list(data.values()))
+            _check_values(data.values())
         return data

@@ -20,7 +20,7 @@ class _TokenResponse(BaseModel):
 class HttpAppleTokenClient:
     def __init__(self, settings: SignInSettings) -> None:
         self._settings = settings
-        self._private_key = settings.apple_sign_in_key_path.read_text()
+        self._private_key = jwt.Key.load(settings.apple_sign_in_key_path.read_text(), "ES256")
 
     async def exchange_code(self, *, client_id: str, authorization_code: str) -> str:
         body = await self._post_form(

@@ -3,13 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import bindparam, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_preview
 from branchlight.conversations.schemas import Conversation, ConversationPage
+from branchlight.database import list_dicts
 from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor
 from branchlight.personas.models import PersonaRow
@@ -58,14 +59,14 @@ async def get_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> Conversation:
     parameters = {"user_id": user_id, "conversation_id": conversation_id}
-    row = (await session.execute(_SELECT_ONE, parameters)).first()
-    if row is None:
+    rows = list_dicts(await session.execute(_SELECT_ONE, parameters))
+    if not rows:
         raise NotFoundError("Conversation")
-    return _convert_row(row)
+    return _convert_row(rows[0])
 
 
 async def list_conversations(
-    session: AsyncSession, *, user_id: UUID, title_query: str, cursor: str | None
+    connection: AsyncConnection, *, user_id: UUID, title_query: str, cursor: str | None
 ) -> ConversationPage:
     statement = _SELECT_PAGE
     if title_query:
@@ -75,12 +76,12 @@ async def list_conversations(
         statement = statement.where(
             tuple_(ConversationRow.updated_at, ConversationRow.id) < (position.time, position.id)
         )
-    rows = (await session.execute(statement, {"user_id": user_id})).all()
+    rows = list_dicts(await connection.execute(statement, {"user_id": user_id}))
     page = ConversationPage(items=[_convert_row(row) for row in rows[:PAGE_SIZE]])
     if len(rows) > PAGE_SIZE:
         page.next_cursor = TimeCursor(time=page.items[-1].updated_at, id=page.items[-1].id).encode()
     return page
 
 
-def _convert_row(row: Row[*tuple[Any, ...]]) -> Conversation:
-    return Conversation(**row._asdict(), preview=create_preview(row.preview_source or ""))
+def _convert_row(row: dict[str, Any]) -> Conversation:
+    return Conversation(**row, preview=create_preview(row["preview_source"] or ""))

@@ -1,15 +1,16 @@
 """Reads all messages of a conversation, or those changed since a revision, in pages.
 
 The first page is small and starts with the tail of the active path, which is the first screen.
-All other messages follow, deepest first, so each page extends that path upwards.
+All other messages follow, deepest first, so each page extends that path upwards. Changes since a
+revision follow newest first instead, so that finding them reads no unchanged message.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Row, Uuid, any_, bindparam, select, true, tuple_
+from sqlalchemy import Select, Uuid, any_, bindparam, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,20 +19,20 @@ from branchlight.attachments.schemas import Attachment
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import get_conversation
-from branchlight.conversations.models import MessageRow
+from branchlight.conversations.models import BranchRow, MessageRow
 from branchlight.conversations.paths import select_path_segments
 from branchlight.conversations.schemas import Branch, Conversation, Message
-from branchlight.conversations.tree import list_branches
-from branchlight.database import MAX_INTEGER
+from branchlight.database import MAX_INTEGER, Base, list_dicts
 from branchlight.merges.models import MergeJobRow
 from branchlight.merges.schemas import MergeJob
 from branchlight.pagination import Cursor, Page
+from branchlight.schemas import Schema
 
 TAIL_LENGTH = 30
 FIRST_PAGE_SIZE = 50
 LATER_PAGE_SIZE = 400
 
-MessageColumns = Row[*tuple[Any, ...]]
+MessageValues = dict[str, Any]
 
 
 class MessagePage(Page[Message]):
@@ -48,8 +49,16 @@ class MessagePage(Page[Message]):
 class _MessageCursor(Cursor):
     # The active leaf at the time of the first page. Later pages leave out its tail.
     leaf_id: UUID | None
-    depth: int = Field(default=MAX_INTEGER, ge=0, le=MAX_INTEGER)
+    sort_key: int = Field(default=MAX_INTEGER, ge=0, le=MAX_INTEGER)
     id: UUID = UUID(int=0)
+
+
+def _select_fields(row_class: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
+    """Select the columns that `schema` has. Loading entities would cost several times as much."""
+    columns = row_class.__table__.columns
+    return select(*(column for column in columns if column.name in schema.model_fields)).where(
+        columns.conversation_id == bindparam("conversation_id")
+    )
 
 
 _segments = select_path_segments(bindparam("leaf_id"))
@@ -68,37 +77,29 @@ _IS_IN_TAIL = MessageRow.id.in_(
     .limit(TAIL_LENGTH)
 )
 
-# Columns, not entities, because loading an entity costs several times as much.
-_SELECT_CHANGED_MESSAGES = select(
-    MessageRow.depth,
-    *(column for column in MessageRow.__table__.columns if column.name in Message.model_fields),
-).where(
-    MessageRow.conversation_id == bindparam("conversation_id"),
-    MessageRow.revision > bindparam("since_revision"),
+_SELECT_CHANGED_MESSAGES = _select_fields(MessageRow, Message).where(
+    MessageRow.revision > bindparam("since_revision")
 )
 _SELECT_TAIL = _SELECT_CHANGED_MESSAGES.where(_IS_IN_TAIL)
-_SELECT_AFTER_CURSOR = (
-    _SELECT_CHANGED_MESSAGES.where(
+_SELECT_BY_DEPTH, _SELECT_BY_REVISION = (
+    _SELECT_CHANGED_MESSAGES.add_columns(sort_key.label("sort_key"))
+    .where(
         ~_IS_IN_TAIL,
-        tuple_(MessageRow.depth, MessageRow.id) < tuple_(bindparam("depth"), bindparam("id")),
+        tuple_(sort_key, MessageRow.id) < tuple_(bindparam("sort_key"), bindparam("id")),
     )
-    .order_by(MessageRow.depth.desc(), MessageRow.id.desc())
+    .order_by(sort_key.desc(), MessageRow.id.desc())
     .limit(bindparam("limit"))
+    for sort_key in (MessageRow.depth, MessageRow.revision)
 )
+_SELECT_BRANCHES = _select_fields(BranchRow, Branch).order_by(BranchRow.color_index)
+_SELECT_COMPARE_GROUPS = _select_fields(CompareGroupRow, CompareGroup).order_by(
+    CompareGroupRow.created_at
+)
+_SELECT_MERGE_JOBS = _select_fields(MergeJobRow, MergeJob).order_by(MergeJobRow.created_at)
 _SELECT_ATTACHMENTS = (
     select(AttachmentRow)
     .where(AttachmentRow.message_id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
     .order_by(AttachmentRow.position)
-)
-_SELECT_COMPARE_GROUPS = (
-    select(CompareGroupRow)
-    .where(CompareGroupRow.conversation_id == bindparam("conversation_id"))
-    .order_by(CompareGroupRow.created_at)
-)
-_SELECT_MERGE_JOBS = (
-    select(MergeJobRow)
-    .where(MergeJobRow.conversation_id == bindparam("conversation_id"))
-    .order_by(MergeJobRow.created_at)
 )
 
 
@@ -119,9 +120,9 @@ async def read_message_page(
         items=await convert_message_rows(session, rows),
         next_cursor=next_cursor,
         conversation=conversation,
-        branches=await list_branches(session, conversation_id=conversation_id),
-        compare_groups=(await session.scalars(_SELECT_COMPARE_GROUPS, parameters)).all(),
-        merge_jobs=(await session.scalars(_SELECT_MERGE_JOBS, parameters)).all(),
+        branches=list_dicts(await session.execute(_SELECT_BRANCHES, parameters)),
+        compare_groups=list_dicts(await session.execute(_SELECT_COMPARE_GROUPS, parameters)),
+        merge_jobs=list_dicts(await session.execute(_SELECT_MERGE_JOBS, parameters)),
         active_leaf_id=conversation.active_leaf_id,
         revision=conversation.revision,
     )
@@ -132,34 +133,30 @@ async def _fetch_message_rows(
     conversation: Conversation,
     since_revision: int | None,
     cursor: str | None,
-) -> tuple[list[MessageColumns], str | None]:
-    if cursor is None:
-        position = _MessageCursor(leaf_id=conversation.active_leaf_id)
-    else:
-        position = _MessageCursor.decode(cursor)
+) -> tuple[list[MessageValues], str | None]:
+    first_position = _MessageCursor(leaf_id=conversation.active_leaf_id)
+    position = _MessageCursor.decode(cursor) if cursor else first_position
     parameters = {
         "conversation_id": conversation.id,
         "since_revision": since_revision or -1,
         **position.model_dump(),
     }
-    tail = (await session.execute(_SELECT_TAIL, parameters)).all() if cursor is None else []
-    limit = FIRST_PAGE_SIZE - len(tail) if cursor is None else LATER_PAGE_SIZE
-    rows = (await session.execute(_SELECT_AFTER_CURSOR, {**parameters, "limit": limit + 1})).all()
+    tail = [] if cursor else list_dicts(await session.execute(_SELECT_TAIL, parameters))
+    limit = LATER_PAGE_SIZE if cursor else FIRST_PAGE_SIZE - len(tail)
+    statement = _SELECT_BY_REVISION if since_revision else _SELECT_BY_DEPTH
+    rows = list_dicts(await session.execute(statement, {**parameters, "limit": limit + 1}))
     if len(rows) <= limit:
-        return [*tail, *rows], None
-    last_row = rows[limit - 1]
-    next_position = _MessageCursor(leaf_id=position.leaf_id, depth=last_row.depth, id=last_row.id)
-    return [*tail, *rows[:limit]], next_position.encode()
+        return tail + rows, None
+    position.sort_key, position.id = rows[limit - 1]["sort_key"], rows[limit - 1]["id"]
+    return tail + rows[:limit], position.encode()
 
 
 async def convert_message_rows(
-    session: AsyncSession, rows: Sequence[MessageColumns | MessageRow]
+    session: AsyncSession, rows: Iterable[MessageValues | MessageRow]
 ) -> list[Message]:
     """Return the messages with their attachments, oldest first."""
-    messages_by_id = {
-        row.id: Message.model_validate(row)
-        for row in sorted(rows, key=lambda row: (row.created_at, row.depth))
-    }
+    messages = sorted(map(Message.model_validate, rows), key=lambda message: message.created_at)
+    messages_by_id: dict[UUID | None, Message] = {message.id: message for message in messages}
     for row in await session.scalars(_SELECT_ATTACHMENTS, {"message_ids": list(messages_by_id)}):
         messages_by_id[row.message_id].attachments.append(Attachment.model_validate(row))
-    return list(messages_by_id.values())
+    return messages

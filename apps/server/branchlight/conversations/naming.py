@@ -10,9 +10,9 @@ DEFAULT_TITLE = "New chat"
 ROOT_BRANCH_NAME = "Main"
 DEFAULT_BRANCH_NAME = "Branch"
 
-MAX_PREVIEW_LENGTH = 120
+MAX_PREVIEW_LENGTH = 100
 # The number of characters of a message from which a title, a name or a preview is made.
-SOURCE_PREFIX_LENGTH = 300
+SOURCE_PREFIX_LENGTH = 160
 
 # A prefix can end inside any Markdown construct, so markers are removed rather than parsed.
 _LINK_PATTERN = re.compile(r"!?\[([^\]]*)\]\([^)]*\)?")

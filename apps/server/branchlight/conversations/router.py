@@ -16,7 +16,7 @@ from branchlight.conversations.schemas import (
 )
 from branchlight.conversations.tree import lock_branch
 from branchlight.database import MAX_INTEGER
-from branchlight.dependencies import CurrentUser, DatabaseSession
+from branchlight.dependencies import Context, CurrentUser, DatabaseSession
 from branchlight.edits import apply_edit
 from branchlight.schemas import StorableText
 
@@ -40,14 +40,15 @@ async def create_conversation(
 @router.get("/conversations")
 async def list_conversations(
     user: CurrentUser,
-    session: DatabaseSession,
+    context: Context,
     query: Annotated[StorableText, Query(max_length=200, description="Part of the title.")] = "",
     cursor: str | None = None,
 ) -> ConversationPage:
     """List the user's conversations, last updated first."""
-    return await listing.list_conversations(
-        session, user_id=user.id, title_query=query.strip(), cursor=cursor
-    )
+    async with context.autocommit_engine.connect() as connection:
+        return await listing.list_conversations(
+            connection, user_id=user.id, title_query=query.strip(), cursor=cursor
+        )
 
 
 @router.get("/conversations/{conversation_id}")

@@ -33,8 +33,9 @@ async def test_client_secret_is_signed_by_the_team_for_the_client(token_client, 
     await token_client.revoke_token(client_id="bundle", refresh_token="refresh-token")
 
     [form] = platforms.received_forms
+    public_key = jwt.Key.load(CLIENT_SECRET_KEY.public_key(), "ES256")
     secret = jwt.decode_complete(
-        form["client_secret"], CLIENT_SECRET_KEY.public_key(), ["ES256"], audience=ISSUERS["apple"]
+        form["client_secret"], public_key, ["ES256"], audience=ISSUERS["apple"]
     )
     assert secret["header"]["kid"] == "CLIENT-KEY"
     assert (secret["payload"]["iss"], secret["payload"]["sub"]) == ("TEAM", "bundle")

@@ -63,6 +63,14 @@ async def test_since_revision_returns_only_later_changes(api_client, conversatio
     assert list_contents(*pages) == ["q3", "a3"]
 
 
+async def test_pages_since_a_revision_contain_each_change_once(api_client, long_conversation):
+    revision = long_conversation.messages["a2"].revision
+
+    pages = await get_message_pages(api_client, long_conversation.id, sinceRevision=revision)
+
+    assert sorted(list_contents(*pages)) == sorted(MAIN_CONTENTS + SIDE_CONTENTS)
+
+
 async def test_messages_carry_their_attachments_in_order(
     api_client, conversation, session, user_id
 ):

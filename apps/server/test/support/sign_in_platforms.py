@@ -32,7 +32,8 @@ def create_id_token(provider, *, key=SIGNING_KEY, key_id=KEY_ID, algorithm="RS25
         "iat": int(time.time()),
         "exp": int(time.time()) + 600,
     }
-    return jwt.encode({**default_claims, **claims}, key, algorithm, headers={"kid": key_id})
+    loaded_key = jwt.Key.load(key, algorithm) if key else None
+    return jwt.encode({**default_claims, **claims}, loaded_key, algorithm, headers={"kid": key_id})
 
 
 class LoopbackSignInPlatforms:
