@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import type { Account } from './auth/account';
 import { BillingHost } from './billing/BillingHost';
+import { ReplyStreamProvider } from './messages/ReplyStreamProvider';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { ConnectionBanner } from './offline/ConnectionBanner';
@@ -22,7 +23,9 @@ export function SignedInApp({ account }: SignedInAppProps): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <ScreenBannerContext value={CONNECTION_BANNER}>
-        <StackNavigator />
+        <ReplyStreamProvider>
+          <StackNavigator />
+        </ReplyStreamProvider>
         <BillingHost />
       </ScreenBannerContext>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import { createApiClient } from '../src/api/apiClient';
 import { openAccount } from '../src/auth/account';
 import { AccountProvider } from '../src/auth/AccountProvider';
 import { AppConfigContext, type AppConfig } from '../src/common/appConfig';
+import { ReplyStreamProvider } from '../src/messages/ReplyStreamProvider';
 import { NativeServicesProvider } from '../src/native/NativeServicesProvider';
 import type { StackParamList } from '../src/navigation/routes';
 import { ConnectionProvider } from '../src/offline/ConnectionProvider';
@@ -39,7 +40,9 @@ export async function createTestApp(services = createFakeNativeServices()) {
             <ThemeProvider preference="dark">
               <ConnectionProvider>
                 <AccountProvider account={account}>
-                  <NavigationContainer ref={navigation}>{children}</NavigationContainer>
+                  <NavigationContainer ref={navigation}>
+                    <ReplyStreamProvider>{children}</ReplyStreamProvider>
+                  </NavigationContainer>
                 </AccountProvider>
               </ConnectionProvider>
               <ToastHost />

@@ -1,0 +1,48 @@
+import { Markdown, type MarkdownProps } from '@branchlight/design/markdown';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Message } from '../api/schema';
+import { useNativeServices } from '../native/NativeServicesProvider';
+import { useOpenUrl } from '../native/useOpenUrl';
+import { useConnectionStatus } from '../offline/useConnectionStatus';
+import { useLiveReply, type LiveReply } from './liveReplies';
+import { isReplyRunning } from './replyStatus';
+import { StreamingIndicator, type StreamingPhase } from './StreamingIndicator';
+
+interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'> {
+  reply: Message;
+}
+
+/** A reply's text, live while it runs. This is the only component that a token renders. */
+export function ReplyBody({ reply, renderCitation }: ReplyBodyProps): ReactElement {
+  const { clipboard } = useNativeServices();
+  const openUrl = useOpenUrl();
+  const isOnline = useConnectionStatus() === 'online';
+  const liveReply = useLiveReply(reply.id);
+  const isRunning = isReplyRunning(reply);
+
+  return (
+    <View>
+      <Markdown
+        key={reply.id}
+        text={(isRunning && liveReply.text) || reply.content}
+        isStreaming={isRunning}
+        onLinkPress={openUrl}
+        onCopyCode={clipboard.copyText}
+        renderCitation={renderCitation}
+      />
+      {isRunning && <StreamingIndicator phase={isOnline ? getPhase(liveReply) : 'reconnecting'} />}
+    </View>
+  );
+}
+
+function getPhase({ text, isReasoning, isDisconnected }: LiveReply): StreamingPhase {
+  if (isDisconnected) {
+    return 'reconnecting';
+  }
+  if (isReasoning) {
+    return 'reasoning';
+  }
+  return text === '' ? 'waiting' : 'writing';
+}

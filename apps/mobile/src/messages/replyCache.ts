@@ -1,0 +1,88 @@
+import { notifyManager, type Query, type QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+
+import { hasErrorCode } from '../api/apiError';
+import type { ReplyEvent } from '../api/replyApi';
+import { queryKeys } from '../api/queryKeys';
+import { invalidateBillingQueries } from '../billing/billingQueries';
+import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
+import type { ConversationSnapshot } from './conversationSnapshot';
+import { mergeStartEvent } from './mergeStartEvent';
+import { applyReplyEvent, type LiveReplies, type LiveReplyEvent } from './liveReplies';
+import { isReplyRunning } from './replyStatus';
+
+/** Where stream events are stored: text in `liveReplies`, and records in the query cache. */
+export interface ReplyCache {
+  queryClient: QueryClient;
+  liveReplies: StoreApi<LiveReplies>;
+}
+
+export function storeReplyEvent(
+  { queryClient, liveReplies }: ReplyCache,
+  conversationId: string,
+  event: ReplyEvent | LiveReplyEvent,
+): void {
+  switch (event.type) {
+    case 'start':
+      setSnapshot(queryClient, mergeStartEvent(getSnapshot(queryClient, conversationId), event));
+      break;
+    case 'done':
+      cacheMessage(queryClient, event.message);
+      break;
+    case 'error':
+      if (event.reply) {
+        cacheMessage(queryClient, event.reply);
+      }
+      break;
+    default:
+      liveReplies.setState((replies) => applyReplyEvent(replies, event));
+      return;
+  }
+  void syncConversation(queryClient, conversationId);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
+  void invalidateBillingQueries(queryClient);
+}
+
+/** Drops the live text of the replies that `snapshot` holds in their final form. */
+export function releaseFinishedReplies(
+  { liveReplies }: ReplyCache,
+  snapshot: ConversationSnapshot,
+): void {
+  const replies = { ...liveReplies.getState() };
+  for (const message of snapshot.messages) {
+    if (!isReplyRunning(message)) {
+      delete replies[message.id];
+    }
+  }
+  liveReplies.setState(replies, true);
+}
+
+export function listSnapshots({ queryClient }: ReplyCache): ConversationSnapshot[] {
+  const queries = queryClient.getQueryCache().getAll();
+  return queries.flatMap((query) => readSnapshot(query) ?? []);
+}
+
+/** `listener` runs in the batch that notifies components, so both changes render in one frame. */
+export function subscribeToSnapshots(
+  { queryClient }: ReplyCache,
+  listener: (snapshot: ConversationSnapshot) => void,
+): () => void {
+  const notifyListener = notifyManager.batchCalls((query: Query) => {
+    const snapshot = readSnapshot(query);
+    if (snapshot) {
+      listener(snapshot);
+    }
+  });
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') {
+      notifyListener(event.query as Query);
+    }
+  });
+}
+
+/** Returns undefined for other kinds of query, and for a conversation that has been deleted. */
+function readSnapshot({ queryKey, state }: Query): ConversationSnapshot | undefined {
+  const [scope] = queryKeys.conversation('');
+  const isReadable = queryKey[0] === scope && !hasErrorCode(state.error, 'not_found');
+  return isReadable ? (state.data as ConversationSnapshot | undefined) : undefined;
+}
