@@ -29,6 +29,7 @@ export { TextInput } from './forms/TextInput';
 
 export { BottomBar } from './layout/BottomBar';
 export { Card } from './layout/Card';
+export { CardSegment } from './layout/CardSegment';
 export { Divider } from './layout/Divider';
 export { LargeTitleHeader } from './layout/LargeTitleHeader';
 export { RowGroup } from './layout/RowGroup';

@@ -1,17 +1,14 @@
 import {
   Badge,
-  createThemedStyles,
-  Divider,
+  CardSegment,
   Icon,
   IconButton,
-  radius,
-  sizes,
   spacing,
   Text,
   Touchable,
 } from '@branchlight/design';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MemoryItem } from '../api/schema';
 import { useStackNavigation } from '../navigation/routes';
@@ -25,7 +22,6 @@ interface MemoryRowProps {
   onDelete: () => void;
 }
 
-/** One row of the memory card. Rows draw the card's outline, because the list is virtualised. */
 export function MemoryRow({
   item,
   isInUse,
@@ -34,13 +30,11 @@ export function MemoryRow({
   onEdit,
   onDelete,
 }: MemoryRowProps): ReactElement {
-  const styles = useStyles();
   const navigation = useStackNavigation();
   const { text, sourceConversationId: conversationId, sourceConversationTitle } = item;
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {!isFirst && <Divider isInset />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <View style={styles.mainLine}>
         <Touchable accessibilityHint="Edits this item" onPress={onEdit} style={styles.text}>
           <Text variant="row" color={isInUse ? 'textPrimary' : 'textSecondary'}>
@@ -76,27 +70,11 @@ export function MemoryRow({
           <Icon name="chevron-right" size={15} color="textTertiary" />
         </Touchable>
       )}
-    </View>
+    </CardSegment>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    borderLeftWidth: sizes.border,
-    borderRightWidth: sizes.border,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: sizes.border,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: {
-    borderBottomWidth: sizes.border,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+const styles = StyleSheet.create({
   mainLine: { flexDirection: 'row', alignItems: 'flex-start' },
   text: {
     flex: 1,
@@ -117,4 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
   },
   sourceTitle: { flexShrink: 1 },
-}));
+});

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BillingScreen } from '../screens/BillingScreen';
 import { ConversationListScreen } from '../screens/ConversationListScreen';
 import { MemoryListScreen } from '../screens/MemoryListScreen';
+import { PersonaListScreen } from '../screens/PersonaListScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabParamList } from './routes';
 
@@ -47,6 +48,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Chats" component={ConversationListScreen} />
+      <Tab.Screen name="Personas" component={PersonaListScreen} />
       <Tab.Screen name="Memory" component={MemoryListScreen} />
       <Tab.Screen name="Billing" component={BillingScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -12,13 +12,13 @@ import type { ConversationTree } from '../messages/conversationTree';
 import { getBranchRemoval } from '../messages/treeTraversal';
 import { useQueueEdit } from '../offline/editQueue';
 
-type BranchMenuProps = {
+interface BranchMenuProps {
   tree: ConversationTree;
   branch: Branch;
   isOpen: boolean;
   onOpenBranch: () => void;
   onClose: () => void;
-};
+}
 
 const MAX_BRANCH_NAME_LENGTH = 40;
 

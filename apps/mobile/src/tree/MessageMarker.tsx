@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { MessageDescription } from './describeMessage';
 
-type MessageMarkerProps = {
+interface MessageMarkerProps {
   description: MessageDescription;
-};
+}
 
 export function MessageMarker({
   description: { marker, tone },

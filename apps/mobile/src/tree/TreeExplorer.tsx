@@ -8,12 +8,12 @@ import { TreeGraph } from './graph/TreeGraph';
 import { TreeOutline } from './outline/TreeOutline';
 import { buildTreeModel, type TreeActions } from './treeModel';
 
-type TreeExplorerProps = {
+interface TreeExplorerProps {
   /** Has at least one message. */
   tree: ConversationTree;
   isOutline: boolean;
   onOpenMessage: (message: Message) => void;
-};
+}
 
 export function TreeExplorer({ tree, isOutline, onOpenMessage }: TreeExplorerProps): ReactElement {
   const { haptics } = useNativeServices();

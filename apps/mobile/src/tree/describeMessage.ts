@@ -5,16 +5,21 @@ import { getMessagePreview } from '../messages/messageText';
 import { isReplyRunning } from '../messages/replyStatus';
 import { getMessageTone, type TreeModel } from './treeModel';
 
-export type MessageDescription = {
+export interface MessageDescription {
   title: string;
   preview: string;
   tone: Tone;
   marker: Marker | null;
   isOnActivePath: boolean;
   accessibleName: string;
-};
+}
 
-type Marker = { label: string; icon: IconName; tone?: Tone; isAnimated?: boolean };
+interface Marker {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  isAnimated?: boolean;
+}
 
 const MARKERS = {
   failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
@@ -28,7 +33,7 @@ const MARKERS = {
 export function describeMessage(model: TreeModel, message: Message): MessageDescription {
   const { tree } = model;
   const mergeJob = tree.mergeJobs.find((job) => job.resultMessageId === message.id);
-  const title = mergeJob ? `Merge of ${mergeJob.excerpts.length}` : getAuthor(message);
+  const title = mergeJob ? `Merged · ${mergeJob.excerpts.length} parts` : getAuthor(message);
   const marker = getMarker(message, mergeJob !== undefined);
   const preview = getNodePreview(message);
   const nameParts = [
@@ -59,10 +64,20 @@ function getAuthor(message: Message): string {
 }
 
 function getMarker(message: Message, isMergeResult: boolean): Marker | null {
-  if (message.status === 'failed') return MARKERS.failed;
-  if (isReplyRunning(message)) return MARKERS.running;
-  if (isMergeResult) return MARKERS.merged;
-  if (message.kept) return MARKERS.kept;
-  if (message.compareGroupId !== null) return MARKERS.compared;
+  if (message.status === 'failed') {
+    return MARKERS.failed;
+  }
+  if (isReplyRunning(message)) {
+    return MARKERS.running;
+  }
+  if (isMergeResult) {
+    return MARKERS.merged;
+  }
+  if (message.kept) {
+    return MARKERS.kept;
+  }
+  if (message.compareGroupId !== null) {
+    return MARKERS.compared;
+  }
   return message.status === 'cancelled' ? MARKERS.stopped : null;
 }

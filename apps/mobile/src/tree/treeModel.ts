@@ -5,17 +5,17 @@ import type { ConversationTree } from '../messages/conversationTree';
 import { getBranchLeaves, getPath } from '../messages/treeTraversal';
 
 /** A conversation, with the lookups that both the graph and the outline need. */
-export type TreeModel = {
+export interface TreeModel {
   tree: ConversationTree;
   activeBranchId: string | undefined;
   activePathIds: ReadonlySet<string>;
   leavesByBranchId: ReadonlyMap<string, Message>;
-};
+}
 
-export type TreeActions = {
+export interface TreeActions {
   onOpenMessage: (message: Message) => void;
   onShowBranchMenu: (branchId: string) => void;
-};
+}
 
 export function buildTreeModel(tree: ConversationTree): TreeModel {
   const activePath = getPath(tree, tree.activeLeafId);

@@ -5,11 +5,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { Branch } from '../../api/schema';
 import type { TreeModel } from '../treeModel';
 
-type BranchChipsProps = {
+interface BranchChipsProps {
   model: TreeModel;
   onFocusBranch: (branchId: string) => void;
   onShowBranchMenu: (branchId: string) => void;
-};
+}
 
 /** The graph's legend. A tap moves to a branch, and a second tap opens that branch's menu. */
 export function BranchChips({

@@ -5,9 +5,9 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 
 import type { Size } from './geometry';
 
-type DotGridProps = {
+interface DotGridProps {
   size: Size;
-};
+}
 
 const CELL_SIZE = 20;
 

@@ -10,13 +10,13 @@ import { getNodesInBounds, type GraphNode, type TreeLayout } from './treeLayout'
 import type { CameraController } from './useCamera';
 import { useRenderWindow } from './useRenderWindow';
 
-type GraphContentProps = {
+interface GraphContentProps {
   model: TreeModel;
   layout: TreeLayout;
   controller: CameraController;
   pressedNode: GraphNode | undefined;
   actions: TreeActions;
-};
+}
 
 /** Draws the nodes near the viewport in graph coordinates, under the camera's transform. */
 export function GraphContent({

@@ -8,13 +8,18 @@ import { buildCardPath, buildEdgePath } from './graphPaths';
 import { getDetailLevel, type RenderWindow } from './renderWindow';
 import type { GraphNode } from './treeLayout';
 
-type GraphShapesProps = {
+interface GraphShapesProps {
   model: TreeModel;
   nodes: GraphNode[];
   renderWindow: RenderWindow;
-};
+}
 
-type NodeGroup = { key: string; tone: Tone; isActive: boolean; nodes: GraphNode[] };
+interface NodeGroup {
+  key: string;
+  tone: Tone;
+  isActive: boolean;
+  nodes: GraphNode[];
+}
 
 const INACTIVE_OPACITY = 0.5;
 

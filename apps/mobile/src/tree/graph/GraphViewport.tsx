@@ -12,16 +12,16 @@ import { useCamera } from './useCamera';
 import { useGraphGesture } from './useGraphGesture';
 import { ZoomControls } from './ZoomControls';
 
-export type GraphViewportHandle = {
+export interface GraphViewportHandle {
   focusMessage: (messageId: string) => void;
-};
+}
 
-type GraphViewportProps = {
+interface GraphViewportProps {
   ref: Ref<GraphViewportHandle>;
   model: TreeModel;
   size: Size;
   actions: TreeActions;
-};
+}
 
 export function GraphViewport({ ref, model, size, actions }: GraphViewportProps): ReactElement {
   const { tree } = model;

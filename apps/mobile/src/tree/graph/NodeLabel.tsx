@@ -9,12 +9,12 @@ import type { TreeActions, TreeModel } from '../treeModel';
 import { getNodeBounds, NODE_SIZE } from './geometry';
 import type { GraphNode } from './treeLayout';
 
-type NodeLabelProps = {
+interface NodeLabelProps {
   model: TreeModel;
   node: GraphNode;
   isPressed: boolean;
   actions: TreeActions;
-};
+}
 
 const MARKER_SIZE = 22;
 

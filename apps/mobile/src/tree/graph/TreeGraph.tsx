@@ -6,10 +6,10 @@ import { BranchChips } from './BranchChips';
 import type { Size } from './geometry';
 import { GraphViewport, type GraphViewportHandle } from './GraphViewport';
 
-type TreeGraphProps = {
+interface TreeGraphProps {
   model: TreeModel;
   actions: TreeActions;
-};
+}
 
 export function TreeGraph({ model, actions }: TreeGraphProps): ReactElement {
   const viewportRef = useRef<GraphViewportHandle>(null);

@@ -2,11 +2,11 @@ import { Card, createThemedStyles, IconButton, radius, spacing } from '@branchli
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-type ZoomControlsProps = {
+interface ZoomControlsProps {
   onZoom: (factor: number) => void;
   onFit: () => void;
   onShowCurrent: () => void;
-};
+}
 
 const ZOOM_FACTOR = Math.SQRT2;
 

@@ -5,9 +5,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Bounds, Point, Size } from './geometry';
 
 /** Maps graph coordinates to the viewport: `viewportPoint = graphPoint * zoom + (x, y)`. */
-export type Camera = Point & { zoom: number };
+export type Camera = Record<'x' | 'y' | 'zoom', number>;
 
-export type Scene = { viewport: Size; bounds: Bounds };
+export interface Scene {
+  viewport: Size;
+  bounds: Bounds;
+}
 
 const MAX_ZOOM = 2;
 /** A small tree can be zoomed out this far. A large one can be zoomed out until it fits. */

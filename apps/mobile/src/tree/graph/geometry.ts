@@ -1,6 +1,17 @@
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
-export type Bounds = { left: number; top: number; right: number; bottom: number };
+export interface Point {
+  x: number;
+  y: number;
+}
+export interface Size {
+  width: number;
+  height: number;
+}
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
 
 /** Three columns fit a phone of 390 points. */
 export const NODE_SIZE: Size = { width: 114, height: 62 };

@@ -20,15 +20,18 @@ export type GraphNode = Point & {
   parentX: number | null;
 };
 
-export type TreeLayout = {
+export interface TreeLayout {
   /** Indexed by depth. */
   rows: GraphNode[][];
   nodesByMessageId: ReadonlyMap<string | null, GraphNode>;
   bounds: Bounds;
-};
+}
 
 /** A slot without a message is the root above the first messages, or a spacer. */
-type Slot = { message?: Message; rowIndex: number };
+interface Slot {
+  message?: Message;
+  rowIndex: number;
+}
 
 const positionSlots = tree<Slot>()
   .nodeSize([COLUMN_WIDTH, ROW_HEIGHT])

@@ -16,7 +16,7 @@ import {
 import { containsPoint, getCenter, type Point, type Size } from './geometry';
 import { findNearestNode, getNodesInBounds, type TreeLayout } from './treeLayout';
 
-export type CameraController = {
+export interface CameraController {
   camera: SharedValue<Camera>;
   initialCamera: Camera;
   scene: Scene;
@@ -26,7 +26,7 @@ export type CameraController = {
   fitTree: () => void;
   /** Moves to the nearest node if none is visible, as in an empty corner of the tree's bounds. */
   ensureNodeVisible: () => void;
-};
+}
 
 export function useCamera(
   layout: TreeLayout,

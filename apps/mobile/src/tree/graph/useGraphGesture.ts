@@ -17,12 +17,12 @@ import type { Point } from './geometry';
 import type { CameraController } from './useCamera';
 
 /** Each point is in graph coordinates. */
-type PressHandlers = {
+interface PressHandlers {
   onPressIn: (point: Point) => void;
   onPressOut: () => void;
   onPress: (point: Point) => void;
   onLongPress: (point: Point) => void;
-};
+}
 
 const MOMENTUM_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
 /** A cubic ease-out starts at three times its mean speed, so this continues the release velocity. */

@@ -7,12 +7,13 @@ import type { CameraController } from './useCamera';
 
 /** Follows the camera on the UI thread, and re-renders the caller only when the window changes. */
 export function useRenderWindow({ camera, initialCamera, scene }: CameraController): RenderWindow {
-  const [renderWindow, setRenderWindow] = useState(() => getRenderWindow(initialCamera, scene));
+  const [initialWindow] = useState(() => getRenderWindow(initialCamera, scene));
+  const [renderWindow, setRenderWindow] = useState(initialWindow);
 
   useAnimatedReaction(
     () => getRenderWindow(camera.get(), scene),
     (current, previous) => {
-      if (previous === null || !isSameRenderWindow(current, previous)) {
+      if (!isSameRenderWindow(current, previous ?? initialWindow)) {
         scheduleOnRN(setRenderWindow, current);
       }
     },

@@ -16,12 +16,12 @@ import { findMessage } from '../../messages/treeTraversal';
 import { getNodePreview } from '../describeMessage';
 import type { TreeModel } from '../treeModel';
 
-type OutlineBranchRowProps = {
+interface OutlineBranchRowProps {
   model: TreeModel;
   branch: Branch;
   messageCount: number;
   onShowMenu: () => void;
-};
+}
 
 const ORIGIN_ICONS: Record<Branch['origin'], IconName> = {
   manual: 'source-branch',

@@ -8,11 +8,11 @@ import { getNodeAccessibilityProps } from '../getNodeAccessibilityProps';
 import { MessageMarker } from '../MessageMarker';
 import type { TreeActions, TreeModel } from '../treeModel';
 
-type OutlineMessageRowProps = {
+interface OutlineMessageRowProps {
   model: TreeModel;
   message: Message;
   actions: TreeActions;
-};
+}
 
 export function OutlineMessageRow({
   model,

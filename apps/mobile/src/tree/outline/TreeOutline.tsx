@@ -8,10 +8,10 @@ import { OutlineBranchRow } from './OutlineBranchRow';
 import { buildOutlineItems } from './outlineItems';
 import { OutlineMessageRow } from './OutlineMessageRow';
 
-type TreeOutlineProps = {
+interface TreeOutlineProps {
   model: TreeModel;
   actions: TreeActions;
-};
+}
 
 /** The number of rows above the current message when the outline opens. */
 const LEADING_ROW_COUNT = 5;

@@ -1,0 +1,61 @@
+import { formatCount } from '@branchlight/design';
+
+import type { ContextMessage, ContextPreview } from '../api/schema';
+
+export interface ContextPart {
+  title?: string;
+  text?: string;
+  tokenCount?: number;
+  isTrimmed?: boolean;
+}
+
+export type ContextEntry =
+  | { type: 'heading'; title: string }
+  | { type: 'part'; part: ContextPart; isFirst: boolean; isLast: boolean };
+
+/** Flattens `preview` into list entries, in the order in which the model reads them. */
+export function buildContextEntries({
+  persona,
+  memoryItems,
+  files,
+  messages,
+}: ContextPreview): ContextEntry[] {
+  const personaPart = persona
+    ? { title: persona.name, text: persona.instructions }
+    : { text: 'No persona is sent.' };
+  const memoryParts = memoryItems.length > 0 ? memoryItems : [{ text: 'No memory is sent.' }];
+  const fileParts = files.map((file) => ({ ...file, title: file.fileName }));
+  const messageParts = messages.map((message, index) =>
+    describeTurn(message, index === messages.length - 1),
+  );
+
+  return [
+    ...buildSection('Persona', [personaPart]),
+    ...buildSection('Memory', memoryParts),
+    ...buildSection(formatCount(files.length, 'file'), fileParts),
+    ...buildSection(formatCount(messages.length, 'message'), messageParts),
+  ];
+}
+
+function describeTurn(
+  { role, preview, tokenCount, isTrimmed }: ContextMessage,
+  isDraft: boolean,
+): ContextPart {
+  if (isDraft) {
+    return {
+      title: 'Your next message',
+      ...(preview ? { text: preview, tokenCount } : { text: 'Not written yet' }),
+    };
+  }
+  return { title: role === 'user' ? 'You' : 'Reply', text: preview, tokenCount, isTrimmed };
+}
+
+function buildSection(title: string, parts: ContextPart[]): ContextEntry[] {
+  const partEntries = parts.map((part, index) => ({
+    type: 'part' as const,
+    part,
+    isFirst: index === 0,
+    isLast: index === parts.length - 1,
+  }));
+  return parts.length === 0 ? [] : [{ type: 'heading', title }, ...partEntries];
+}
