@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from branchlight.accounts.router import router as accounts_router
 from branchlight.attachments.router import router as attachments_router
 from branchlight.auth.router import router as auth_router
+from branchlight.cache_control import NoStoreMiddleware
 from branchlight.catalog.router import router as catalog_router
 from branchlight.comparisons.router import router as comparisons_router
 from branchlight.context import ServerContext
@@ -49,6 +50,7 @@ def create_app(settings: Settings, external_services: ExternalServices) -> FastA
     app.state.context = ServerContext(settings, external_services)
     add_error_handler(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
 

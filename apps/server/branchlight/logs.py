@@ -18,7 +18,7 @@ logger = structlog.get_logger()
 VERBOSE_LOGGER_NAMES = ["uvicorn.access", "httpx", "httpx2", "google_genai", "botocore", "celery"]
 
 
-def configure_logging(renderer: Processor) -> None:
+def configure_logging(renderer: Processor, *, level: str) -> None:
     """Write this server's and its libraries' logs to stderr in the format of `renderer`."""
     shared_processors: list[Processor] = [
         merge_contextvars,
@@ -38,7 +38,8 @@ def configure_logging(renderer: Processor) -> None:
             processors=[ProcessorFormatter.remove_processors_meta, renderer],
         )
     )
-    logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
+    handler.setLevel(level)
+    logging.basicConfig(handlers=[handler], level=level, force=True)
     # The uvicorn command installs a plain-text handler before it imports the application.
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True

@@ -1,7 +1,7 @@
 """Settings, read from the environment and from `.env` at the repository root."""
 
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -44,6 +44,7 @@ class Settings(EnvironmentSettings):
     reply_heartbeat_expiry_seconds: float = Field(default=30, gt=0)
     # The time that running replies have to finish after SIGTERM.
     shutdown_grace_seconds: float = Field(default=120, ge=0)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
     # Fernet keys, newest first.
     provider_key_master_keys: CommaSeparated[SecretStr]

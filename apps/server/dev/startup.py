@@ -13,7 +13,8 @@ from dev.settings import DevSettings
 def prepare_process(settings: DevSettings) -> None:
     prepare_database(settings.database_url)
     check_redis(settings.redis_url)
-    configure_logging(ConsoleRenderer(colors=False, exception_formatter=plain_traceback))
+    renderer = ConsoleRenderer(colors=False, exception_formatter=plain_traceback)
+    configure_logging(renderer, level=settings.log_level)
 
 
 def check_redis(redis_url: str) -> None:

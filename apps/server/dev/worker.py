@@ -1,8 +1,10 @@
 """Runs the Celery worker and its schedule with the development stand-ins."""
 
+import warnings
 from threading import Thread
 
 from celery.beat import Service
+from celery.exceptions import SecurityWarning
 
 from branchlight.external_services import ExternalServices
 from branchlight.settings import load_settings
@@ -15,6 +17,8 @@ from dev.startup import prepare_process
 def run_worker(settings: DevSettings, services: ExternalServices) -> None:
     """Run everything in threads of one process, which behaves the same on Linux and macOS."""
     prepare_process(settings)
+    # Celery warns about running as root, which development containers usually do.
+    warnings.simplefilter("ignore", SecurityWarning)
     celery = create_worker(settings, services)
     Thread(target=Service(celery).start, name="beat", daemon=True).start()
     celery.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=3"])

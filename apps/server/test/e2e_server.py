@@ -4,44 +4,63 @@ import argparse
 import multiprocessing
 import signal
 import sys
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from aiohttp import web
+from aiohttp.test_utils import get_unused_port_socket
+
 from branchlight.attachments.disk_storage import DiskStorage
 from dev.api import run_api
-from dev.gateway import create_fake_gateway
+from dev.gateway import FAKE_TOKEN_INTERVAL_SECONDS, create_fake_gateway
 from dev.services import create_dev_services
 from dev.worker import run_worker
+from test.loopback_providers.server import LoopbackProviders
+from test.support.providers import create_loopback_gateway
 from test.support.settings import create_temporary_settings
+
+EXIT_SIGNALS = (signal.SIGTERM, signal.SIGINT)
 
 
 def main():
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--port", type=int, required=True)
+    parser.add_argument(
+        "--loopback-providers",
+        action="store_true",
+        help="use the real adapters and loopback providers instead of the fake gateway",
+    )
     arguments = parser.parse_args()
 
-    for signal_number in (signal.SIGTERM, signal.SIGINT):
+    for signal_number in EXIT_SIGNALS:
         signal.signal(signal_number, exit_once)
-    with (
-        create_temporary_settings(api_port=arguments.port) as settings,
-        TemporaryDirectory() as attachment_directory,
-        start_process(run_worker, settings, attachment_directory),
-        start_process(run_api, settings, attachment_directory) as api_process,
-    ):
-        api_process.join()
-    sys.exit(api_process.exitcode)
+    with ExitStack() as stack:
+        settings = stack.enter_context(
+            create_temporary_settings(api_port=arguments.port, log_level="ERROR")
+        )
+        storage = DiskStorage(Path(stack.enter_context(TemporaryDirectory())))
+        provider_port = None
+        if arguments.loopback_providers:
+            provider_port = stack.enter_context(start_loopback_providers())
+        stack.enter_context(start_process(run_entry, run_worker, settings, storage, None))
+        api = stack.enter_context(
+            start_process(run_entry, run_api, settings, storage, provider_port)
+        )
+        api.join()
+    sys.exit(api.exitcode)
 
 
-def exit_once(signal_number, _frame):
-    """Exit, and ignore a repeated signal, which would interrupt the cleanup."""
-    signal.signal(signal_number, signal.SIG_IGN)
+def exit_once(_signal_number, _frame):
+    """Exit, and ignore further signals, which would interrupt the cleanup."""
+    for signal_number in EXIT_SIGNALS:
+        signal.signal(signal_number, signal.SIG_IGN)
     sys.exit()
 
 
 @contextmanager
-def start_process(*arguments):
-    process = multiprocessing.Process(target=run_with_services, args=arguments)
+def start_process(function, *arguments):
+    process = multiprocessing.Process(target=function, args=arguments)
     process.start()
     try:
         yield process
@@ -51,13 +70,23 @@ def start_process(*arguments):
         process.join()
 
 
-def run_with_services(run_entry_point, settings, attachment_directory):
-    services = create_dev_services(
-        settings,
-        model_gateway=create_fake_gateway(settings),
-        attachment_storage=DiskStorage(Path(attachment_directory)),
+@contextmanager
+def start_loopback_providers():
+    with get_unused_port_socket("127.0.0.1") as listener, start_process(serve_providers, listener):
+        yield listener.getsockname()[1]
+
+
+def serve_providers(listener):
+    providers = LoopbackProviders(token_interval_seconds=FAKE_TOKEN_INTERVAL_SECONDS)
+    web.run_app(providers.create_app(), sock=listener, handler_cancellation=True, print=None)
+
+
+def run_entry(run_server, settings, storage, provider_port):
+    gateway = (
+        create_loopback_gateway(provider_port) if provider_port else create_fake_gateway(settings)
     )
-    run_entry_point(settings, services)
+    services = create_dev_services(settings, model_gateway=gateway, attachment_storage=storage)
+    run_server(settings, services)
 
 
 if __name__ == "__main__":

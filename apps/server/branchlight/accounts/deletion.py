@@ -10,14 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.models import UserRow
 from branchlight.accounts.service import lock_user
-from branchlight.attachments.models import AttachmentRow
+from branchlight.attachments.cleanup import delete_user_attachments
 from branchlight.auth.apple_grants import revoke_apple_grant
 from branchlight.auth.identity import AppleTokenError
 from branchlight.auth.models import UserSessionRow
 from branchlight.context import ServerContext
 from branchlight.database import get_current_time
 from branchlight.replies.cancellation import request_cancellation
-from branchlight.replies.models import AttemptState, ReplyAttemptRow
+from branchlight.replies.models import IS_RUNNING, ReplyAttemptRow
 
 logger = structlog.get_logger()
 
@@ -35,9 +35,7 @@ async def close_account(session: AsyncSession, *, user_id: UUID) -> None:
 
 async def purge_closed_account(context: ServerContext, *, user_id: UUID) -> None:
     """Remove the account's files and rows. Do nothing while one of its replies has to settle."""
-    has_running_reply = exists().where(
-        ReplyAttemptRow.user_id == user_id, ReplyAttemptRow.state == AttemptState.RUNNING
-    )
+    has_running_reply = exists().where(ReplyAttemptRow.user_id == user_id, IS_RUNNING)
     async with context.session_factory() as session:
         user = await session.scalar(
             select(UserRow).where(UserRow.id == user_id, ~has_running_reply)
@@ -54,9 +52,6 @@ async def purge_closed_account(context: ServerContext, *, user_id: UUID) -> None
                 return
 
     async with context.session_factory.begin() as session:
-        for key in await session.scalars(
-            select(AttachmentRow.storage_key).where(AttachmentRow.user_id == user_id)
-        ):
-            await context.services.attachment_storage.delete(key)
+        await delete_user_attachments(session, context.services.attachment_storage, user_id=user_id)
         # Foreign keys delete every other row, and detach feedback from the user.
         await session.execute(delete(UserRow).where(UserRow.id == user_id))
