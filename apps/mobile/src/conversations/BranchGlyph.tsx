@@ -9,12 +9,11 @@ interface BranchGlyphProps {
 
 const GLYPH_SIZE = 44;
 
-// The root branch comes first. A conversation with more branches shows all four.
+// The root branch comes first. A conversation with more branches shows all three.
 const BRANCH_SHAPES = [
   { path: 'M22 11V34', x: 22, y: 34 },
   { path: 'M22 17C22 23 32 21 32 29', x: 32, y: 29 },
   { path: 'M22 19C22 25 12 23 12 31', x: 12, y: 31 },
-  { path: 'M22 12C22 17 11 13 11 20', x: 11, y: 20 },
 ];
 
 /** A miniature tree that shows at a glance whether a conversation has forks. */

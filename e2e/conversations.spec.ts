@@ -1,0 +1,56 @@
+import {
+  deleteConversation,
+  getConversationRow,
+  renameConversation,
+} from './support/conversationListActions';
+import { expect, test } from './support/fixtures';
+import { seedAccount } from './support/seed';
+
+async function listTitles({ apiClient }) {
+  const { data } = await apiClient.get('/conversations');
+  return data.items.map((conversation) => conversation.title);
+}
+
+test('a new account shows "No chats yet" with a start button', async ({ page, openApp }) => {
+  await openApp();
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start a chat' })).toBeVisible();
+});
+
+test('scrolling loads older chats', async ({ page, openApp, account }) => {
+  const conversationIds = await seedAccount(account.apiClient, { chats: 70, messages: 2 });
+  const { data: oldest } = await account.apiClient.get(`/conversations/${conversationIds.at(-1)}`);
+  await openApp();
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(getConversationRow(page, oldest.title)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test.describe('with the sample chats', () => {
+  test.beforeEach(async ({ openApp, account }) => {
+    await seedAccount(account.apiClient);
+    await openApp();
+  });
+
+  test('a row shows its branch count and persona', async ({ page }) => {
+    await expect(getConversationRow(page, 'Database for orders')).toContainText(
+      /\d branches · Staff engineer/,
+    );
+  });
+
+  test('swiping renames a chat', async ({ page, account }) => {
+    await renameConversation(page, 'Launch email', 'Release note');
+
+    await expect.poll(() => listTitles(account)).toContain('Release note');
+  });
+
+  test('swiping deletes a chat after a confirmation', async ({ page, account }) => {
+    await deleteConversation(page, 'Launch email');
+
+    await expect.poll(() => listTitles(account)).not.toContain('Launch email');
+  });
+});

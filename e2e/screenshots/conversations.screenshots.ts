@@ -1,0 +1,70 @@
+import { captureScreen } from '../support/captureScreen';
+import {
+  getConversationRow,
+  renameConversation,
+  swipeConversationRow,
+} from '../support/conversationListActions';
+import { test } from '../support/fixtures';
+import { pressButton, pressDialogButton } from '../support/navigation';
+import { seedAccount } from '../support/seed';
+
+const LIST_URL = /\/conversations\?/;
+
+test('Chats, empty', async ({ page, openApp }) => {
+  await openApp();
+  await captureScreen(page, 'chats-empty');
+});
+
+test('Chats, loading', async ({ page, openApp }) => {
+  await page.route(LIST_URL, () => undefined);
+  await openApp();
+  await captureScreen(page, 'chats-loading');
+});
+
+test('Chats, failed', async ({ page, openApp }) => {
+  const json = { code: 'internal_error', message: 'Internal error.' };
+  await page.route(LIST_URL, (route) => route.fulfill({ status: 500, json }));
+  await openApp();
+  await captureScreen(page, 'chats-failed');
+});
+
+test('Chats, unreachable and not downloaded', async ({ page, openApp }) => {
+  await page.route(/\/(conversations\?|health)/, (route) => route.abort());
+  await openApp();
+  await page.getByText('Chats not downloaded').waitFor();
+  await captureScreen(page, 'chats-unreachable');
+});
+
+test.describe('with the sample chats', () => {
+  test.beforeEach(async ({ openApp, account }) => {
+    await seedAccount(account.apiClient);
+    await openApp();
+  });
+
+  test('Chats and deletion', async ({ page }) => {
+    await captureScreen(page, 'chats');
+    await swipeConversationRow(page, 'Launch email');
+    await captureScreen(page, 'chats-swiped');
+    await pressButton(page, 'Delete');
+    await captureScreen(page, 'chats-delete');
+  });
+
+  test('Chats, menu and rename', async ({ page }) => {
+    await getConversationRow(page, 'Launch email').click({ delay: 800 });
+    await captureScreen(page, 'chats-menu');
+    await pressDialogButton(page, 'Rename');
+    await page.getByRole('textbox', { name: 'Title' }).waitFor();
+    await captureScreen(page, 'chats-rename');
+  });
+
+  test('Chats, offline', async ({ page, context }) => {
+    await getConversationRow(page, 'Launch email').waitFor();
+    await context.setOffline(true);
+    await renameConversation(
+      page,
+      'Launch email',
+      'The email that announces scheduled reports to everyone',
+    );
+    await captureScreen(page, 'chats-offline');
+  });
+});
