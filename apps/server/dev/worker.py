@@ -3,7 +3,7 @@
 import warnings
 from threading import Thread
 
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 from celery.exceptions import SecurityWarning
 
 from branchlight.external_services import ExternalServices
@@ -20,7 +20,7 @@ def run_worker(settings: DevSettings, services: ExternalServices) -> None:
     # Celery warns about running as root, which development containers usually do.
     warnings.simplefilter("ignore", SecurityWarning)
     celery = create_worker(settings, services)
-    Thread(target=Service(celery).start, name="beat", daemon=True).start()
+    Thread(target=Service(celery, scheduler_cls=Scheduler).start, name="beat", daemon=True).start()
     celery.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=3"])
 
 
