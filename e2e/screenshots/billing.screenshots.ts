@@ -8,12 +8,13 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton } from '../support/navigation';
+import { seedAccount } from '../support/seed';
 
 const BILLING_URL_PATTERN = /\/(credits\/(usage|packs|history)|providers)/;
 
 test('billing with usage and keys', async ({ page, account, openApp }) => {
   await saveTestedProviderKey(account.apiClient, 'openai', VALID_KEY);
-  await account.apiClient.post('/dev/seed', {});
+  await seedAccount(account.apiClient);
   await openApp();
   await openTab(page, 'Billing');
   await expect(page.getByText('used in the last 14 days')).toBeVisible();

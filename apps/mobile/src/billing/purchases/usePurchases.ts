@@ -21,11 +21,16 @@ export const purchaseNoticeStore = defineAccountStore<{ status: UncreditedStatus
   initialState: { status: null },
 });
 
+// Runs purchases and restores in turn. Closing the store's payment screen brings the app to the
+// foreground, which would otherwise submit the same receipt twice at once.
+const PURCHASE_SCOPE = { id: 'purchases' };
+
 /** Takes a pack id. */
 export function useBuyPack(): UseMutationResult<PurchaseOutcome, Error, string> {
   const apiClient = useApiClient();
   const { billing } = useNativeServices();
   return useMutation({
+    scope: PURCHASE_SCOPE,
     mutationFn: (packId) => buyPack(apiClient, billing, packId),
     onSuccess: useReportOutcome(),
   });
@@ -36,6 +41,7 @@ export function useRestorePurchases(): UseMutationResult<PurchaseOutcome[], Erro
   const { billing } = useNativeServices();
   const reportOutcome = useReportOutcome();
   return useMutation({
+    scope: PURCHASE_SCOPE,
     mutationFn: () => submitUnfinishedPurchases(apiClient, billing),
     onSuccess: (outcomes) => outcomes.forEach(reportOutcome),
     // No default toast: this also runs unprompted, on phones that have no store account.

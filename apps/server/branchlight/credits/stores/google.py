@@ -5,6 +5,7 @@ from pathlib import Path
 from urllib.parse import quote
 
 import requests
+import structlog
 from google.auth.exceptions import GoogleAuthError
 from google.auth.transport.requests import AuthorizedSession
 from google.oauth2.service_account import Credentials
@@ -18,6 +19,8 @@ from branchlight.errors import (
     InvalidRequestError,
     ServiceUnavailableError,
 )
+
+logger = structlog.get_logger()
 
 PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 REQUEST_TIMEOUT_SECONDS = 10
@@ -76,8 +79,7 @@ class GooglePurchaseVerifier:
         try:
             return ProductPurchase.model_validate_json(response.content)
         except ValidationError as error:
-            raise ServiceUnavailableError(
-                ErrorCode.STORE_UNAVAILABLE, "Google Play returned a malformed purchase."
+            raise _report_store_failure("Google Play returned a malformed purchase."
             ) from error
 
     def _send_request(self, method: str, path: str) -> requests.Response:
@@ -86,15 +88,19 @@ class GooglePurchaseVerifier:
                 method, f"{self._purchases_url}/{path}", timeout=REQUEST_TIMEOUT_SECONDS
             )
         except (requests.RequestException, GoogleAuthError) as error:
-            raise ServiceUnavailableError(
-                ErrorCode.STORE_UNAVAILABLE, f"Google Play request raised {type(error).__name__}."
+            raise _report_store_failure(f"Google Play request raised {type(error).__name__}."
             ) from error
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
             raise InvalidRequestError(
                 ErrorCode.PURCHASE_REFUSED, "Google Play rejected the purchase token."
             )
         if not response.ok:
-            raise ServiceUnavailableError(
-                ErrorCode.STORE_UNAVAILABLE, f"Google Play returned status {response.status_code}."
+            raise _report_store_failure(f"Google Play returned status {response.status_code}."
             )
         return response
+
+
+def _report_store_failure(reason: str) -> ServiceUnavailableError:
+    """Log `reason`, which can be a misconfigured service account, and return the error to raise."""
+    logger.error("store_unavailable", reason=reason)
+    return ServiceUnavailableError(ErrorCode.STORE_UNAVAILABLE, reason)
