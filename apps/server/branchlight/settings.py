@@ -3,8 +3,10 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import BeforeValidator, Field, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from branchlight.provider_keys.encryption import MasterKey
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 ENV_FILE = SERVER_DIRECTORY.parent.parent / ".env"
@@ -47,7 +49,7 @@ class Settings(EnvironmentSettings):
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     catalog_path: Path = SERVER_DIRECTORY / "catalog.toml"
     # Fernet keys, newest first.
-    provider_key_master_keys: CommaSeparated[SecretStr]
+    provider_key_master_keys: CommaSeparated[MasterKey]
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

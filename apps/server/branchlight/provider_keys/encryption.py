@@ -1,9 +1,19 @@
 """Encrypts users' provider keys under a rotatable master key."""
 
 from collections.abc import Sequence
+from typing import Annotated
 
 from cryptography.fernet import Fernet, MultiFernet
-from pydantic import SecretStr
+from pydantic import AfterValidator, SecretStr
+
+
+def _check_master_key(master_key: SecretStr) -> SecretStr:
+    """Raise `ValueError` unless `master_key` is a Fernet key."""
+    Fernet(master_key.get_secret_value())
+    return master_key
+
+
+MasterKey = Annotated[SecretStr, AfterValidator(_check_master_key)]
 
 
 def create_key_cipher(master_keys: Sequence[SecretStr]) -> MultiFernet:

@@ -61,7 +61,9 @@ async def test_refunded_attempt_adds_no_line_to_its_retry(chat, fake_gateway):
 
     reply = (await chat.retry_reply(failed_reply)).reply
 
-    assert [entry["delta"] for entry in await list_charges(chat.client)] == [-reply["creditsCharged"]]
+    assert [entry["delta"] for entry in await list_charges(chat.client)] == [
+        -reply["creditsCharged"]
+    ]
 
 
 async def test_reply_paid_by_key_is_not_listed(chat):

@@ -79,8 +79,7 @@ class GooglePurchaseVerifier:
         try:
             return ProductPurchase.model_validate_json(response.content)
         except ValidationError as error:
-            raise _report_store_failure("Google Play returned a malformed purchase."
-            ) from error
+            raise _report_store_failure("Google Play returned a malformed purchase.") from error
 
     def _send_request(self, method: str, path: str) -> requests.Response:
         try:
@@ -88,15 +87,15 @@ class GooglePurchaseVerifier:
                 method, f"{self._purchases_url}/{path}", timeout=REQUEST_TIMEOUT_SECONDS
             )
         except (requests.RequestException, GoogleAuthError) as error:
-            raise _report_store_failure(f"Google Play request raised {type(error).__name__}."
+            raise _report_store_failure(
+                f"Google Play request raised {type(error).__name__}."
             ) from error
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
             raise InvalidRequestError(
                 ErrorCode.PURCHASE_REFUSED, "Google Play rejected the purchase token."
             )
         if not response.ok:
-            raise _report_store_failure(f"Google Play returned status {response.status_code}."
-            )
+            raise _report_store_failure(f"Google Play returned status {response.status_code}.")
         return response
 
 
