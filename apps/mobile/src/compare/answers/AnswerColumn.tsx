@@ -1,0 +1,63 @@
+import { Badge, Card, spacing, Text } from '@branchlight/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import type { CompareGroup, Message } from '../../api/schema';
+import { formatReplyCost } from '../../messages/formatReplyCost';
+import { ReplyBody } from '../../messages/ReplyBody';
+import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
+import { ReplyLabel } from '../../messages/ReplyLabel';
+import type { Answer } from '../comparisonSelectors';
+import { AnswerActions } from './AnswerActions';
+
+interface AnswerColumnProps {
+  answer: Answer;
+  group: CompareGroup;
+}
+
+function formatMetrics(reply: Message, isBlind: boolean): string {
+  const { durationMs, status } = reply;
+  const duration =
+    durationMs !== null && status !== 'failed' && `${(durationMs / 1000).toFixed(1)} s`;
+  return [duration, !isBlind && formatReplyCost(reply)].filter(Boolean).join(' · ');
+}
+
+export function AnswerColumn({
+  answer: { reply, name, tone },
+  group,
+}: AnswerColumnProps): ReactElement {
+  return (
+    <Card role="region" aria-label={name} style={styles.card}>
+      <View style={styles.header}>
+        <ReplyLabel reply={reply} tone={tone} />
+        {reply.kept && <Badge label="Kept" tone="accent" />}
+        <Text variant="caption" color="textTertiary" style={styles.metrics}>
+          {formatMetrics(reply, group.isBlind)}
+        </Text>
+      </View>
+      <ScrollView style={styles.viewport} contentContainerStyle={styles.body}>
+        {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
+        <ReplyBody reply={reply} />
+      </ScrollView>
+      <AnswerActions reply={reply} group={group} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    minHeight: 44,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  metrics: { marginLeft: 'auto' },
+  viewport: { flex: 1 },
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

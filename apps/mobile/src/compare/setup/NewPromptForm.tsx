@@ -1,0 +1,70 @@
+import { Card, radius, spacing, TextInput } from '@branchlight/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachButton } from '../../attachments/AttachButton';
+import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
+import { useDraftAttachments } from '../../attachments/useDraftAttachments';
+import { usePromptDraft } from '../../messages/usePromptDraft';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { DictationButton } from '../../voice/DictationButton';
+import { DictationStatus } from '../../voice/DictationStatus';
+import { useDictation } from '../../voice/useDictation';
+import { ComparisonForm } from './ComparisonForm';
+
+interface NewPromptFormProps {
+  conversationId: string;
+  parentId: string | null;
+  startsBranch?: boolean;
+}
+
+/** Edits the same draft as Chat's composer, so text and files carry over in both directions. */
+export function NewPromptForm({
+  conversationId,
+  parentId,
+  startsBranch,
+}: NewPromptFormProps): ReactElement {
+  const isOffline = useConnectionStatus() !== 'online';
+  const { text, setText } = usePromptDraft(conversationId);
+  const attachments = useDraftAttachments(conversationId);
+  const dictation = useDictation({ text, onChangeText: setText });
+  const prompt = { content: text.trimEnd(), attachments: attachments.storedAttachments };
+
+  function clearDraft(): void {
+    dictation.cancel();
+    setText('');
+    attachments.clear();
+  }
+
+  return (
+    <ComparisonForm
+      conversationId={conversationId}
+      submission={{ parentId, startsBranch, prompt }}
+      isPromptReady={(prompt.content !== '' || attachments.count > 0) && attachments.isReady}
+      onStarted={clearDraft}
+    >
+      <Card style={styles.frame}>
+        <DraftAttachmentList draftKey={conversationId} />
+        <DictationStatus dictation={dictation} />
+        <TextInput
+          aria-label="Prompt"
+          placeholder="What do you want a second opinion on?"
+          multiline
+          value={text}
+          onChangeText={setText}
+          style={styles.input}
+        />
+        <View style={styles.toolbar}>
+          <AttachButton draftKey={conversationId} isDisabled={isOffline} />
+          <DictationButton dictation={dictation} isDisabled={isOffline} />
+        </View>
+      </Card>
+    </ComparisonForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: 0, borderRadius: radius.sheet },
+  input: { minHeight: 88, maxHeight: 200, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs },
+});
