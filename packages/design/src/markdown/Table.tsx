@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { areItemsIdentical } from './areItemsIdentical';
+import { BatchedList } from './BatchedList';
 import { HorizontalScroller } from './HorizontalScroller';
 import type { ColumnAlignment, Span, TableNode } from './parsing/nodes';
 import { RichText } from './RichText';
@@ -46,51 +47,65 @@ function calculateColumnWidths({ alignments, rows }: TableNode, fontScale: numbe
   });
 }
 
-const TableRow = memo(
-  function TableRow({ cells, isHeader, alignments, columnWidths }: TableRowProps): ReactNode {
-    const styles = useStyles();
+const TableRow = memo(function TableRow({
+  cells,
+  isHeader,
+  alignments,
+  columnWidths,
+}: TableRowProps): ReactNode {
+  const styles = useStyles();
 
-    return (
-      <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
-        {cells.map((spans, index) => (
-          <View
-            key={index}
-            role={isHeader ? 'columnheader' : 'cell'}
-            style={[styles.cell, { width: columnWidths[index] }]}
-          >
-            <RichText
-              spans={spans}
-              variant={isHeader ? 'rowStrong' : 'row'}
-              alignment={alignments[index]}
-            />
-          </View>
-        ))}
-      </View>
-    );
-  },
-  (previous, next) =>
-    areItemsIdentical(previous.cells, next.cells) &&
-    areItemsIdentical(previous.alignments, next.alignments) &&
-    areItemsIdentical(previous.columnWidths, next.columnWidths),
-);
+  return (
+    <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+      {cells.map((spans, index) => (
+        <View
+          key={index}
+          role={isHeader ? 'columnheader' : 'cell'}
+          style={[styles.cell, { width: columnWidths[index] }]}
+        >
+          <RichText
+            spans={spans}
+            variant={isHeader ? 'rowStrong' : 'row'}
+            alignment={alignments[index]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+/** Returns the same array for as long as its items are equal. */
+function useStableArray<Item>(items: Item[]): Item[] {
+  const [stableItems, setStableItems] = useState(items);
+  if (!areItemsIdentical(stableItems, items)) {
+    setStableItems(items);
+  }
+  return stableItems;
+}
 
 export function Table({ table }: { table: TableNode }): ReactNode {
   const styles = useStyles();
-  const columnWidths = calculateColumnWidths(table, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const alignments = useStableArray(table.alignments);
+  const columnWidths = useStableArray(calculateColumnWidths(table, fontScale));
+  const renderRow = useCallback(
+    (cells: Span[][], index: number) => (
+      <TableRow
+        key={index}
+        cells={cells}
+        isHeader={index === 0}
+        alignments={alignments}
+        columnWidths={columnWidths}
+      />
+    ),
+    [alignments, columnWidths],
+  );
 
   return (
     <View style={styles.frame}>
       <HorizontalScroller>
         <View role="table">
-          {table.rows.map((cells, index) => (
-            <TableRow
-              key={index}
-              cells={cells}
-              isHeader={index === 0}
-              alignments={table.alignments}
-              columnWidths={columnWidths}
-            />
-          ))}
+          <BatchedList items={table.rows} renderItem={renderRow} />
         </View>
       </HorizontalScroller>
     </View>

@@ -4,7 +4,7 @@ import type { TokenNode } from './tokenizer';
 type SpanParser = (source: string) => Span[];
 
 /** A block-level token node. `ordinal` is set on the items of an ordered list. */
-type BlockTokenNode = TokenNode & { ordinal?: number };
+export type BlockTokenNode = TokenNode & { ordinal?: number };
 
 const TASK_MARKER = /^\[([ xX])\]\s+/;
 

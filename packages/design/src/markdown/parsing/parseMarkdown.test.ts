@@ -26,6 +26,9 @@ Costs:
 |:--|--:|
 | **Postgres** | low |
 | DynamoDB | high |
+| SQLite | none |
+| Redis | low |
+| MySQL | low |
 
 Inline $x^2 + y$ and \\(a_i\\), then:
 
@@ -40,7 +43,10 @@ $$
 \`\`\`python
 def main():
 
-    return 1
+
+    total = 1
+    return total
+
 \`\`\`
 The end.`;
 
@@ -72,23 +78,23 @@ function getVisibleText(blocks: Block[]): string {
 
 describe('blocks', () => {
   test('reads a fence whose language has punctuation', () => {
-    expect(parseMarkdown('```c++\nint x;\n```').blocks).toEqual([
+    expect(parseMarkdown('```c++\nint x;\n```')).toEqual([
       { type: 'code', language: 'c++', code: 'int x;' },
     ]);
   });
 
   test('reads an unclosed fence as code', () => {
-    expect(parseMarkdown('```js\nlet a = **b').blocks).toEqual([
+    expect(parseMarkdown('```js\nlet a = **b')).toEqual([
       { type: 'code', language: 'js', code: 'let a = **b' },
     ]);
   });
 
   test('numbers list items from the first number', () => {
-    expect(parseMarkdown('3. a\n3. b').blocks).toMatchObject([{ ordinal: 3 }, { ordinal: 4 }]);
+    expect(parseMarkdown('3. a\n3. b')).toMatchObject([{ ordinal: 3 }, { ordinal: 4 }]);
   });
 
   test('reads the state of task items', () => {
-    expect(parseMarkdown('- [x] a\n- [ ] b\n- c').blocks).toMatchObject([
+    expect(parseMarkdown('- [x] a\n- [ ] b\n- c')).toMatchObject([
       { isChecked: true },
       { isChecked: false },
       { isChecked: null },
@@ -96,30 +102,30 @@ describe('blocks', () => {
   });
 
   test('reads a display formula whose lines resemble Markdown', () => {
-    expect(parseMarkdown('So:\n\\[\na\n=\n- b\n\\]').blocks[1]).toEqual({
+    expect(parseMarkdown('So:\n\\[\na\n=\n- b\n\\]')[1]).toEqual({
       type: 'formula',
       tex: 'a\n=\n- b',
     });
   });
 
   test('keeps the text after an unclosed display formula', () => {
-    expect(getVisibleText(parseMarkdown('$$ x\n\nNext').blocks)).toBe('$$xNext');
+    expect(getVisibleText(parseMarkdown('$$ x\n\nNext'))).toBe('$$xNext');
   });
 
   test('keeps a footnote definition visible', () => {
-    expect(getVisibleText(parseMarkdown('[^1]: Knuth').blocks)).toContain('Knuth');
+    expect(getVisibleText(parseMarkdown('[^1]: Knuth'))).toContain('Knuth');
   });
 });
 
 describe('streaming', () => {
   test.each([1, 3, 17, 200])('matches a single parse after chunks of %i characters', (step) => {
-    expect(parseAsStream(RICH_SOURCE, step)).toEqual(parseMarkdown(RICH_SOURCE).blocks);
+    expect(parseAsStream(RICH_SOURCE, step)).toEqual(parseMarkdown(RICH_SOURCE));
   });
 
   test('matches a single parse with Windows line ends', () => {
     const source = RICH_SOURCE.replaceAll('\n', '\r\n');
 
-    expect(parseAsStream(source)).toEqual(parseMarkdown(RICH_SOURCE).blocks);
+    expect(parseAsStream(source)).toEqual(parseMarkdown(RICH_SOURCE));
   });
 
   test('never shows the syntax of half-written Markdown', () => {
@@ -142,9 +148,7 @@ describe('streaming', () => {
   });
 
   test('does not turn a paragraph into a heading when a list starts under it', () => {
-    expect(parseMarkdown('Options:\n-', { isStreaming: true }).blocks).toMatchObject([
-      { type: 'paragraph' },
-    ]);
+    expect(createIncrementalParser()('Options:\n-', true)).toMatchObject([{ type: 'paragraph' }]);
   });
 
   test('reuses the blocks before the last one', () => {
@@ -158,7 +162,7 @@ describe('streaming', () => {
     const parseBlocks = createIncrementalParser();
     parseBlocks('1. one\n2. two', true);
 
-    expect(parseBlocks('5. five', true)).toEqual(parseMarkdown('5. five').blocks);
+    expect(parseBlocks('5. five', true)).toEqual(parseMarkdown('5. five'));
   });
 
   test('shows withheld text when the stream ends', () => {

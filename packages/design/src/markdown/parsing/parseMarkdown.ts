@@ -1,46 +1,19 @@
 import type { Env, Token } from 'markdown-it';
 
 import { buildBlock, flattenLists } from './buildBlocks';
+import {
+  advanceCheckpoint,
+  appendBlocks,
+  getRemainingSource,
+  INITIAL_CHECKPOINT,
+} from './checkpoint';
 import { completeInlineSyntax, removeAmbiguousLine } from './incompleteSyntax';
 import type { Block, Span } from './nodes';
 import { parseSpans } from './parseSpans';
-import { buildTokenTree, splitLines, tokenizeBlocks } from './tokenizer';
+import { buildTokenTree, tokenizeBlocks } from './tokenizer';
 
-interface MarkdownDocument {
-  blocks: Block[];
-  /** The source before the last block. Appended text cannot change the blocks parsed from it. */
-  stableSource: string;
-  stableBlockCount: number;
-  /** The number of the last block, if it is an item of an ordered list. */
-  lastOrdinal: number | undefined;
-  /** The spans of the last block, so that a table's finished cells are not parsed again. */
-  spansBySource: Map<string, Span[]>;
-  hasLinkDefinitions: boolean;
-}
-
-interface ParseOptions {
-  /** Whether more text may follow, in which case half-written syntax is completed or withheld. */
-  isStreaming?: boolean;
-  /** The result for an earlier version of the source, whose finished blocks are reused. */
-  previous?: MarkdownDocument;
-}
-
-const EMPTY_DOCUMENT: MarkdownDocument = {
-  blocks: [],
-  stableSource: '',
-  stableBlockCount: 0,
-  lastOrdinal: undefined,
-  spansBySource: new Map(),
-  hasLinkDefinitions: false,
-};
-
-function getReusableDocument(source: string, options: ParseOptions): MarkdownDocument {
-  const { previous = EMPTY_DOCUMENT, isStreaming } = options;
-  const isContinuation = source.slice(0, previous.stableSource.length) === previous.stableSource;
-  // A definition such as `[1]: https://…` changes earlier blocks, so they are parsed once more.
-  const hasUnresolvedLinks = previous.hasLinkDefinitions && !isStreaming;
-  return isContinuation && !hasUnresolvedLinks ? previous : EMPTY_DOCUMENT;
-}
+/** With `isStreaming`, more text may follow, so half-written syntax is completed or withheld. */
+type IncrementalParser = (source: string, isStreaming: boolean) => Block[];
 
 function tokenizeIncompleteSource(source: string, env: Env): Token[] {
   const tokens = tokenizeBlocks(removeAmbiguousLine(source), env);
@@ -51,41 +24,47 @@ function tokenizeIncompleteSource(source: string, env: Env): Token[] {
   return tokens;
 }
 
-/** Parses `source`. Given `previous`, it parses only from the start of that result's last block. */
-export function parseMarkdown(source: string, options: ParseOptions = {}): MarkdownDocument {
-  const base = getReusableDocument(source, options);
-  const tail = source.slice(base.stableSource.length);
-  const env: Env = { isStreaming: options.isStreaming };
-  const tokenize = options.isStreaming ? tokenizeIncompleteSource : tokenizeBlocks;
-  const firstOrdinal = base.stableBlockCount > 0 ? base.lastOrdinal : undefined;
-  const nodes = flattenLists(buildTokenTree(tokenize(tail, env)), firstOrdinal);
+/** Returns a parser that, when its source is appended to, parses only from the last block. */
+export function createIncrementalParser(): IncrementalParser {
+  let checkpoint = INITIAL_CHECKPOINT;
+  // Keeps the identity of unchanged text inside the last block, such as a nested list's items.
+  let spansBySource = new Map<string, Span[]>();
+  let hasLinkDefinitions = false;
 
-  const spansBySource = new Map<string, Span[]>();
-  const getSpans = (inlineSource: string): Span[] => {
-    const spans = base.spansBySource.get(inlineSource) ?? parseSpans(inlineSource, env);
-    spansBySource.set(inlineSource, spans);
-    return spans;
-  };
-  const tailBlocks = nodes.map((node) => buildBlock(node, getSpans));
+  return (fullSource, isStreaming) => {
+    const isContinuation = fullSource.slice(0, checkpoint.source.length) === checkpoint.source;
+    // A definition such as `[1]: https://…` changes earlier blocks, so they are parsed once more.
+    if (!isContinuation || (hasLinkDefinitions && !isStreaming)) {
+      checkpoint = INITIAL_CHECKPOINT;
+      spansBySource.clear();
+    }
 
-  const lastNode = nodes.at(-1);
-  const finishedLineCount = lastNode?.token.map?.[0] ?? 0;
-  const finishedLines = finishedLineCount > 0 ? splitLines(tail).slice(0, finishedLineCount) : [];
-  return {
-    blocks: base.blocks.slice(0, base.stableBlockCount).concat(tailBlocks),
-    stableSource: base.stableSource + finishedLines.join(''),
-    stableBlockCount: base.stableBlockCount + Math.max(nodes.length - 1, 0),
-    lastOrdinal: lastNode?.ordinal,
-    spansBySource,
-    hasLinkDefinitions: base.hasLinkDefinitions || env.references !== undefined,
+    const source = getRemainingSource(checkpoint, fullSource);
+    const env: Env = { isStreaming };
+    const tokens = isStreaming
+      ? tokenizeIncompleteSource(source, env)
+      : tokenizeBlocks(source, env);
+    const nodes = flattenLists(buildTokenTree(tokens), checkpoint.nextOrdinal);
+    hasLinkDefinitions ||= env.references !== undefined;
+
+    const previousSpans = spansBySource;
+    spansBySource = new Map();
+    const getSpans = (inlineSource: string): Span[] => {
+      const spans = previousSpans.get(inlineSource) ?? parseSpans(inlineSource, env);
+      spansBySource.set(inlineSource, spans);
+      return spans;
+    };
+    const blocks = nodes.map((node) => buildBlock(node, getSpans));
+    const allBlocks = appendBlocks(checkpoint, blocks);
+
+    const lastNode = nodes.at(-1);
+    if (lastNode && isStreaming) {
+      checkpoint = advanceCheckpoint(checkpoint, { source, blocks, lastNode });
+    }
+    return allBlocks;
   };
 }
 
-/** Returns a parser that passes each result to its next call. */
-export function createIncrementalParser(): (source: string, isStreaming: boolean) => Block[] {
-  let previous: MarkdownDocument | undefined;
-  return (source, isStreaming) => {
-    previous = parseMarkdown(source, { isStreaming, previous });
-    return previous.blocks;
-  };
+export function parseMarkdown(source: string): Block[] {
+  return createIncrementalParser()(source, false);
 }

@@ -45,5 +45,5 @@ function formatBlock(block: Block): string {
 }
 
 export function convertToPlainText(markdown: string): string {
-  return joinBlocks(parseMarkdown(markdown).blocks, formatBlock);
+  return joinBlocks(parseMarkdown(markdown), formatBlock);
 }

@@ -75,7 +75,7 @@ function selectBlocks(
 
 /** Splits Markdown into the parts that a reader can select. */
 export function segmentMarkdown(markdown: string): SegmentedMarkdown {
-  const { blocks } = parseMarkdown(markdown);
+  const blocks = parseMarkdown(markdown);
   const leaves = new Map<Block, Leaf>();
   collectLeaves(blocks, 0, leaves);
   return {
