@@ -7,6 +7,7 @@ import type { CompareGroup, Message } from '../../api/schema';
 import { formatReplyCost } from '../../messages/formatReplyCost';
 import { ReplyBody } from '../../messages/ReplyBody';
 import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
+import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
 import { ReplyLabel } from '../../messages/ReplyLabel';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
@@ -39,6 +40,7 @@ export function AnswerColumn({
       <ScrollView style={styles.viewport} contentContainerStyle={styles.body}>
         {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
         <ReplyBody reply={reply} />
+        <ReplyFinishNotice reply={reply} />
       </ScrollView>
       <AnswerActions reply={reply} group={group} />
     </Card>

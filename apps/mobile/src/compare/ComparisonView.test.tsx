@@ -1,0 +1,182 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { COMPARE_GROUP, createAnswer, createComparisonApp } from '../../test/comparisonFixtures';
+import { CONVERSATION_ID } from '../../test/conversationFixtures';
+import { pressButton } from '../../test/renderConversation';
+import { renderRoute } from '../../test/renderRoute';
+import type { CompareGroup, DifferenceReport, Message } from '../api/schema';
+
+const RUNNING = { status: 'streaming', content: '', durationMs: null } as const;
+const DIFFERENCES_PATH = `/compare-groups/${COMPARE_GROUP.id}/differences`;
+const REPORT: DifferenceReport = {
+  id: 'report-1',
+  compareGroupId: COMPARE_GROUP.id,
+  modelId: 'alpha',
+  state: 'done',
+  messageIds: ['alpha', 'beta'],
+  creditsCharged: 2,
+  errorCode: null,
+  points: [
+    {
+      kind: 'disagreement',
+      title: 'Which database',
+      quotes: [
+        { messageId: 'alpha', text: 'Use **Postgres**.' },
+        { messageId: 'beta', text: 'Use DynamoDB.' },
+      ],
+    },
+    {
+      kind: 'agreement',
+      title: 'Both scale',
+      quotes: [
+        { messageId: 'alpha', text: 'It scales.' },
+        { messageId: 'beta', text: 'So does this.' },
+      ],
+    },
+  ],
+};
+
+async function renderComparison(answers: Message[], group: Partial<CompareGroup> = {}) {
+  const app = await createComparisonApp(answers, {
+    page: { compareGroups: [{ ...COMPARE_GROUP, ...group }] },
+  });
+  renderRoute(app, 'Compare', {
+    conversationId: CONVERSATION_ID,
+    compareGroupId: COMPARE_GROUP.id,
+  });
+  await screen.findByRole('radio', { name: 'Answers' });
+  return app;
+}
+
+async function renderDifferences(
+  report: DifferenceReport | null,
+  answers = [createAnswer('Alpha'), createAnswer('Beta')],
+) {
+  const app = await renderComparison(answers);
+  app.apiMock.onGet(DIFFERENCES_PATH).reply(200, report);
+  fireEvent.press(screen.getByRole('radio', { name: 'Differences' }));
+  return app;
+}
+
+function getColumn(name: string) {
+  return within(screen.getByLabelText(name));
+}
+
+describe('answers', () => {
+  test('keeps interleaved tokens in their own columns', async () => {
+    const app = await renderComparison([
+      createAnswer('Alpha', RUNNING),
+      createAnswer('Beta', RUNNING),
+    ]);
+    const stream = await app.streams.takeRequest();
+
+    for (let tokenIndex = 0; tokenIndex < 4; tokenIndex += 1) {
+      await stream.emitToken('alpha', 'A');
+      await stream.emitToken('beta', 'B');
+    }
+
+    expect(await getColumn('Alpha').findByText('AAAA')).toBeOnTheScreen();
+    expect(await getColumn('Beta').findByText('BBBB')).toBeOnTheScreen();
+  });
+
+  test('shows the time and cost of an answer', async () => {
+    await renderComparison([createAnswer('Alpha'), createAnswer('Beta')]);
+
+    expect(getColumn('Alpha').getByText('3.1 s · 4 credits')).toBeOnTheScreen();
+  });
+
+  test('hides costs in blind mode', async () => {
+    await renderComparison([createAnswer('Alpha'), createAnswer('Beta')], { isBlind: true });
+
+    expect(screen.queryByText(/credits/)).toBeNull();
+  });
+
+  test.each(['streaming', 'cancelled', 'failed'] as const)(
+    'offers no Keep on a %s answer',
+    async (status) => {
+      await renderComparison([createAnswer('Alpha', { status }), createAnswer('Beta')]);
+
+      expect(getColumn('Alpha').queryByRole('button', { name: 'Keep' })).toBeNull();
+    },
+  );
+
+  test('does not offer a streaming answer to the merge tray', async () => {
+    await renderComparison([createAnswer('Alpha', { status: 'streaming' }), createAnswer('Beta')]);
+
+    expect(getColumn('Alpha').queryByRole('button', { name: 'Pick parts to merge' })).toBeNull();
+  });
+
+  test('disables Keep while offline', async () => {
+    const app = await renderComparison([createAnswer('Alpha'), createAnswer('Beta')]);
+
+    act(() => app.services.network.setConnected(false));
+
+    expect(getColumn('Alpha').getByRole('button', { name: 'Keep' })).toBeDisabled();
+  });
+});
+
+describe('differences', () => {
+  test('shows an estimate before the request', async () => {
+    await renderDifferences(null);
+
+    expect(await screen.findByText('About 3 credits')).toBeOnTheScreen();
+  });
+
+  test('explains that one finished answer is not enough', async () => {
+    await renderDifferences(null, [
+      createAnswer('Alpha'),
+      createAnswer('Beta', { status: 'failed' }),
+    ]);
+
+    expect(await screen.findByText('This needs at least two finished answers.')).toBeOnTheScreen();
+  });
+
+  test('names the models that agree, and expands to their quotes', async () => {
+    await renderDifferences(REPORT);
+
+    const agreement = await screen.findByRole('button', { name: /Both scale/ });
+    expect(agreement).toHaveTextContent(/AlphaBeta/);
+    fireEvent.press(agreement);
+
+    expect(screen.getByText('“It scales.”')).toBeOnTheScreen();
+  });
+
+  test('adds a quote to the merge tray with one press', async () => {
+    await renderDifferences(REPORT);
+
+    fireEvent.press(await screen.findByRole('switch', { name: /quote from Beta/ }));
+
+    expect(screen.getByRole('button', { name: '1 in merge tray' })).toBeOnTheScreen();
+  });
+
+  test('omits the quotes of a deleted answer', async () => {
+    await renderDifferences(REPORT, [createAnswer('Alpha')]);
+
+    await screen.findByText('“Use Postgres.”');
+
+    expect(screen.queryByText('“Use DynamoDB.”')).toBeNull();
+  });
+
+  test('offers an update when another answer has finished', async () => {
+    await renderDifferences(
+      REPORT,
+      ['Alpha', 'Beta', 'Gamma'].map((label) => createAnswer(label)),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Update differences' })).toBeOnTheScreen();
+  });
+
+  test('replaces a failed report on request', async () => {
+    const app = await renderDifferences({
+      ...REPORT,
+      state: 'failed',
+      errorCode: 'rate_limited',
+      points: [],
+    });
+    app.apiMock.onPost(DIFFERENCES_PATH).reply(200, REPORT);
+
+    await pressButton('Find differences');
+
+    await waitFor(() => expect(screen.getByText('Which database')).toBeOnTheScreen());
+  });
+});

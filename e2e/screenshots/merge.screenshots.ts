@@ -1,0 +1,69 @@
+import { captureScreen } from '../support/captureScreen';
+import { getButton, openChat, waitForReply } from '../support/chatActions';
+import {
+  COMPARED_CHAT_TITLE,
+  COMPARED_MODELS,
+  COMPARED_PROMPT,
+  createComparison,
+  deleteAnswerBranch,
+  fillMergeTray,
+  getTrayPart,
+  openComparison,
+  showColumn,
+} from '../support/compareActions';
+import { test } from '../support/fixtures';
+import { pressButton, pressDialogButton } from '../support/navigation';
+
+const [firstModel, secondModel] = COMPARED_MODELS;
+
+test('excerpt picker', async ({ page, account, openApp }) => {
+  await createComparison(account.apiClient, `${COMPARED_PROMPT} /long ${secondModel.id}`);
+  await openApp();
+  await openComparison(page);
+  await getButton(await showColumn(page, secondModel.label), 'Pick parts to merge').click();
+  await captureScreen(page, 'picker-empty');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'picker-selection');
+  await getButton(page, 'Pick sentences').first().click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'picker-sentences');
+  await pressButton(page, 'Select all');
+  await captureScreen(page, 'picker-too-long');
+});
+
+test.describe('the tray', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    await createComparison(account.apiClient);
+    await openApp();
+    await openComparison(page);
+  });
+
+  test('merge', async ({ page }) => {
+    await fillMergeTray(page);
+    await page.getByRole('radio', { name: 'Decision note' }).click();
+    await captureScreen(page, 'tray');
+    await getTrayPart(page, 2).getByRole('button').last().click();
+    await captureScreen(page, 'tray-part');
+    await page.keyboard.press('Escape');
+    await pressButton(page, 'Merge');
+    const reply = await waitForReply(page);
+    await captureScreen(page, 'merge-result');
+    await reply.getByRole('button', { name: 'Citation 2' }).first().click();
+    await captureScreen(page, 'merge-source');
+  });
+
+  test('deleted source and clearing', async ({ page, account }) => {
+    await fillMergeTray(page, [firstModel, secondModel]);
+    await deleteAnswerBranch(account.apiClient, firstModel.id);
+    await page.reload();
+    await openChat(page, COMPARED_CHAT_TITLE);
+    await captureScreen(page, 'tray-pill');
+    await pressButton(page, '1 in merge tray');
+    await captureScreen(page, 'tray-deleted-source');
+    await pressButton(page, 'Clear');
+    await captureScreen(page, 'tray-clear-confirmation');
+    await pressDialogButton(page, 'Clear tray');
+    await captureScreen(page, 'tray-empty');
+  });
+});
