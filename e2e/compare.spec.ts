@@ -18,7 +18,6 @@ import {
   getLatestMessagePage,
   keepAnswer,
   openComparison,
-  showColumn,
   startComparison,
 } from './support/compareActions';
 import { createConversation } from './support/conversationSetup';

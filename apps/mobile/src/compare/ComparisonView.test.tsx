@@ -170,7 +170,7 @@ describe('differences', () => {
     const app = await renderDifferences({
       ...REPORT,
       state: 'failed',
-      errorCode: 'rate_limited',
+      errorCode: 'model_busy',
       points: [],
     });
     app.apiMock.onPost(DIFFERENCES_PATH).reply(200, REPORT);

@@ -2,9 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AttachmentScreen } from '../screens/AttachmentScreen';
+import { CompareScreen } from '../screens/CompareScreen';
+import { CompareSetupScreen } from '../screens/CompareSetupScreen';
 import { ContextPreviewScreen } from '../screens/ContextPreviewScreen';
 import { CreditHistoryScreen } from '../screens/CreditHistoryScreen';
+import { ExcerptPickerScreen } from '../screens/ExcerptPickerScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
+import { MergeTrayScreen } from '../screens/MergeTrayScreen';
 import { PersonaEditorScreen } from '../screens/PersonaEditorScreen';
 import { TreeScreen } from '../screens/TreeScreen';
 import type { StackParamList } from './routes';
@@ -27,6 +31,14 @@ export function StackNavigator(): ReactElement {
         component={TreeScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Group
+        screenOptions={{ animation: 'slide_from_bottom', fullScreenGestureEnabled: false }}
+      >
+        <Stack.Screen name="CompareSetup" component={CompareSetupScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="ExcerptPicker" component={ExcerptPickerScreen} />
+        <Stack.Screen name="MergeTray" component={MergeTrayScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

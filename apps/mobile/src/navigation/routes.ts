@@ -21,7 +21,10 @@ export type StackParamList = {
   Conversation: { conversationId: string; focusMessageId?: string };
   CreditHistory: undefined;
   Tree: { conversationId: string };
-  Compare: { conversationId: string };
+  CompareSetup:
+    | { conversationId: string; parentId: string | null; startsBranch?: boolean }
+    | { conversationId: string; promptMessageId: string };
+  Compare: { conversationId: string; compareGroupId: string };
   ExcerptPicker: { conversationId: string; messageId: string };
   PersonaEditor: { personaId?: string; templateName?: string };
   ContextPreview: {

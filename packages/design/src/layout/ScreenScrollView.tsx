@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ const CARET_OFFSET = 120;
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (

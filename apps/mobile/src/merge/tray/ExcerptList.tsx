@@ -1,7 +1,8 @@
 import { Button, Sheet, spacing } from '@branchlight/design';
 import { Markdown } from '@branchlight/design/markdown';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -15,7 +16,7 @@ interface ExcerptListProps {
   tray: MergeTray;
   tree: ConversationTree;
   /** The enclosing scroll view, which scrolls when a card is dragged to its edge. */
-  scrollRef: AnimatedRef<ScrollView>;
+  scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
 }
 
 /** The excerpts, reordered by dragging or with the buttons in an excerpt's sheet. */

@@ -10,7 +10,7 @@ import {
   StackHeader,
 } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import type { ConversationTree } from '../../messages/conversationTree';
@@ -29,7 +29,7 @@ interface MergeTrayEditorProps {
 
 export function MergeTrayEditor({ conversationId, tree }: MergeTrayEditorProps): ReactElement {
   const navigation = useStackNavigation();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const tray = useMergeTray(conversationId, tree);
   const excerptCount = tray.excerpts.length;
