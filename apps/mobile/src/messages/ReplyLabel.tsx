@@ -10,23 +10,20 @@ interface ReplyLabelProps {
   reply: Message;
   /** The tone of the reply's branch. */
   tone: Tone;
-  /** Replaces the model's name, for a blind comparison. */
-  alias?: string;
 }
 
-export function ReplyLabel({ reply, tone, alias }: ReplyLabelProps): ReactElement {
-  const name = alias ?? reply.modelLabel;
+export function ReplyLabel({ reply, tone }: ReplyLabelProps): ReactElement {
   return (
     <View style={styles.row}>
       <ColorDot tone={tone} />
-      {name === null && isReplyRunning(reply) ? (
+      {reply.modelLabel === null && isReplyRunning(reply) ? (
         <Skeleton width={96} />
       ) : (
         <Text variant="captionStrong" style={styles.name}>
-          {name ?? 'Assistant'}
+          {reply.modelLabel ?? 'Assistant'}
         </Text>
       )}
-      {reply.routedAuto && alias === undefined && <AutoBadge reply={reply} />}
+      {reply.routedAuto && <AutoBadge reply={reply} />}
       {reply.status === 'cancelled' && <Badge label="Stopped" />}
     </View>
   );

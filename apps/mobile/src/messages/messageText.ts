@@ -4,11 +4,6 @@ import type { Message } from '../api/schema';
 
 const PREVIEW_SOURCE_LENGTH = 300;
 
-/** Returns the text to copy or share. Citations mean nothing outside the app. */
-export function getExportedText(message: Message, isMerged: boolean): string {
-  return isMerged ? removeCitations(message.content) : message.content;
-}
-
 /** Returns the start of `message` as one line of plain text. */
 export function getMessagePreview({ role, content, attachments }: Message): string {
   const source = content.slice(0, PREVIEW_SOURCE_LENGTH);

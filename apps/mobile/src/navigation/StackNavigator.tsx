@@ -5,6 +5,7 @@ import { AttachmentScreen } from '../screens/AttachmentScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { CompareSetupScreen } from '../screens/CompareSetupScreen';
 import { ContextPreviewScreen } from '../screens/ContextPreviewScreen';
+import { ConversationScreen } from '../screens/ConversationScreen';
 import { CreditHistoryScreen } from '../screens/CreditHistoryScreen';
 import { ExcerptPickerScreen } from '../screens/ExcerptPickerScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
@@ -21,6 +22,7 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Attachment" component={AttachmentScreen} />
+      <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
       <Stack.Screen name="PersonaEditor" component={PersonaEditorScreen} />
       <Stack.Screen name="ContextPreview" component={ContextPreviewScreen} />

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ContextSettingsSheet } from '../modelContext/ContextSettingsSheet';
+import { useSetComposerOptions } from './composer/composerStore';
+import { useComposerModel } from './composer/useComposerModel';
+import type { PromptPosition } from './composer/usePromptPosition';
+
+interface ConversationContextSheetProps {
+  conversationId: string;
+  position: PromptPosition;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Connects the persona and memory settings to the request that the composer would send. */
+export function ConversationContextSheet({
+  conversationId,
+  position: { parentId, draftKey },
+  ...sheetProps
+}: ConversationContextSheetProps): ReactElement {
+  const { modelId, generatesImage } = useComposerModel(conversationId);
+  const setComposerOptions = useSetComposerOptions(conversationId);
+
+  return (
+    <ContextSettingsSheet
+      {...sheetProps}
+      request={{ conversationId, parentId, draftKey, modelId, generatesImage }}
+      onPersonaChange={() => setComposerOptions({ textModelId: undefined })}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { createThemedStyles, radius, sizes, spacing, TextInput } from '@branchlight/design';
+import type { ReactElement, RefObject } from 'react';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+
+import { AttachButton } from '../../attachments/AttachButton';
+import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
+import { ImageModeToggle } from '../../attachments/ImageModeToggle';
+import { useRequireConsent } from '../../consent/useRequireConsent';
+import { useIsSending } from '../../messages/pendingMessages';
+import { isReplyRunning } from '../../messages/replyStatus';
+import { usePromptDraft } from '../../messages/usePromptDraft';
+import { ModelChip } from '../../models/ModelChip';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { DictationButton } from '../../voice/DictationButton';
+import { DictationStatus } from '../../voice/DictationStatus';
+import { useDictation } from '../../voice/useDictation';
+import { PositionBanner } from './PositionBanner';
+import type { PromptPosition } from './usePromptPosition';
+import { SendButton } from './SendButton';
+import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
+import { useComposerModel } from './useComposerModel';
+import { useSubmitPrompt } from './useSubmitPrompt';
+
+interface PromptInputProps {
+  conversationId: string;
+  position: PromptPosition;
+  inputRef: RefObject<NativeTextInput | null>;
+}
+
+/** The input grows to this share of the window, which leaves room for the keyboard. */
+const MAX_INPUT_HEIGHT_RATIO = 0.22;
+
+export function PromptInput({
+  conversationId,
+  position,
+  inputRef,
+}: PromptInputProps): ReactElement {
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_RATIO;
+  const isOffline = useConnectionStatus() !== 'online';
+  const isSending = useIsSending(conversationId);
+  const { type, lastMessage, draftKey } = position;
+  const { text, setText } = usePromptDraft(draftKey);
+  const dictation = useDictation({ text, onChangeText: setText });
+  const model = useComposerModel(conversationId);
+  const { isDraftReady, submitPrompt } = useSubmitPrompt(conversationId, position, model);
+  const requireConsent = useRequireConsent();
+  useBlurOnKeyboardHide(inputRef);
+
+  function handleSend(): void {
+    dictation.cancel();
+    requireConsent(() => void submitPrompt());
+  }
+
+  return (
+    <View style={styles.frame}>
+      {type !== 'continue' && lastMessage && <PositionBanner type={type} message={lastMessage} />}
+      <DraftAttachmentList draftKey={draftKey} />
+      <DictationStatus dictation={dictation} />
+      <TextInput
+        ref={inputRef}
+        aria-label="Message"
+        aria-disabled={isOffline}
+        placeholder={isOffline ? 'Connect to send a message' : 'Message'}
+        multiline
+        readOnly={isOffline}
+        value={text}
+        onChangeText={setText}
+        style={[styles.input, { maxHeight }]}
+      />
+      <View style={styles.toolbar}>
+        <AttachButton draftKey={draftKey} isDisabled={isOffline} />
+        <ModelChip
+          modelId={model.modelId}
+          output={model.generatesImage ? 'image' : 'text'}
+          disabled={isOffline}
+          onChange={model.setModelId}
+        />
+        <ImageModeToggle
+          isSelected={model.generatesImage}
+          isDisabled={isOffline}
+          onChange={model.setGeneratesImage}
+        />
+        <View style={styles.spacer} />
+        <DictationButton dictation={dictation} isDisabled={isOffline} />
+        <SendButton
+          runningReply={lastMessage && isReplyRunning(lastMessage) ? lastMessage : undefined}
+          isDraftReady={isDraftReady}
+          disabled={isOffline || isSending}
+          onSend={handleSend}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    marginHorizontal: spacing.md,
+    borderRadius: radius.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  spacer: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import { Keyboard } from 'react-native';
+
+import { useDraftAttachments } from '../../attachments/useDraftAttachments';
+import { usePromptDraft } from '../../messages/usePromptDraft';
+import { useSendPrompt } from '../../messages/useSendPrompt';
+import { useSetComposerOptions } from './composerStore';
+import type { PromptPosition } from './usePromptPosition';
+import type { ComposerModel } from './useComposerModel';
+
+interface PromptSubmitter {
+  isDraftReady: boolean;
+  submitPrompt: () => Promise<void>;
+}
+
+/** Empties the composer at once, and refills it if the prompt is refused or cannot be sent. */
+export function useSubmitPrompt(
+  conversationId: string,
+  { type, parentId, lastMessage, draftKey }: PromptPosition,
+  { modelId, generatesImage }: ComposerModel,
+): PromptSubmitter {
+  const draft = usePromptDraft(draftKey);
+  const draftAttachments = useDraftAttachments(draftKey);
+  const setOptions = useSetComposerOptions(conversationId);
+  const { mutateAsync: sendPrompt } = useSendPrompt(conversationId);
+
+  async function submitPrompt(): Promise<void> {
+    const attachments = draftAttachments.storedAttachments;
+    Keyboard.dismiss();
+    draftAttachments.clear();
+    setOptions({ target: null });
+
+    const isAccepted = await draft.submitText((text) =>
+      sendPrompt({
+        parentId,
+        prompt: { content: text.trimEnd(), attachments },
+        modelIds: [modelId],
+        startsBranch: type !== 'continue',
+        generatesImage,
+      }),
+    );
+    if (!isAccepted) {
+      draftAttachments.restore(attachments);
+      if (type !== 'continue' && lastMessage) {
+        setOptions({ target: { type, messageId: lastMessage.id } });
+      }
+    }
+  }
+
+  const hasContent = draft.text.trim() !== '' || draftAttachments.count > 0;
+  return { isDraftReady: hasContent && draftAttachments.isReady, submitPrompt };
+}

@@ -1,0 +1,102 @@
+import { getBranchTone, IconButton, StackHeader } from '@branchlight/design';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Branch, Message } from '../../api/schema';
+import type { ConversationTree } from '../../messages/conversationTree';
+import { useIsSending } from '../../messages/pendingMessages';
+import { findMessage } from '../../messages/treeTraversal';
+import { useStackNavigation } from '../../navigation/routes';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { usePromptPosition } from '../composer/usePromptPosition';
+import { ConversationContextSheet } from '../ConversationContextSheet';
+import { useOpenCompareSetup } from '../useOpenCompareSetup';
+import { BranchSwitcherSheet } from './BranchSwitcherSheet';
+
+interface ConversationHeaderProps {
+  conversationId: string;
+  tree: ConversationTree;
+  onOpenMenu: () => void;
+}
+
+/** A narrower header needs the space for its title. The Chats list has the same menu. */
+const MIN_WIDTH_FOR_MENU = 360;
+
+export function ConversationHeader({
+  conversationId,
+  tree,
+  onOpenMenu,
+}: ConversationHeaderProps): ReactElement {
+  const navigation = useStackNavigation();
+  const position = usePromptPosition(conversationId, tree);
+  const openCompareSetup = useOpenCompareSetup(conversationId, position);
+  const isOffline = useConnectionStatus() !== 'online';
+  const isSending = useIsSending(conversationId);
+  const hasMenu = useWindowDimensions().width >= MIN_WIDTH_FOR_MENU;
+  const [openSheet, setOpenSheet] = useState<'branches' | 'context' | null>(null);
+  const branch = findBranch(tree, position.lastMessage);
+
+  return (
+    <>
+      <StackHeader
+        title={tree.conversation?.title || 'New chat'}
+        subtitle={branch?.name}
+        subtitleTone={branch && getBranchTone(branch.colorIndex)}
+        titleAction={
+          branch && {
+            label: `Switch branch, now on ${branch.name}`,
+            onPress: () => setOpenSheet('branches'),
+          }
+        }
+        onBack={() => navigation.goBack()}
+        actions={
+          <>
+            <IconButton
+              icon="account-circle-outline"
+              label="Persona and memory"
+              onPress={() => setOpenSheet('context')}
+            />
+            <IconButton
+              icon="view-column-outline"
+              label="Compare"
+              disabled={isOffline || isSending || position.type === 'edit'}
+              onPress={openCompareSetup}
+            />
+            {branch && (
+              <IconButton
+                icon="source-branch"
+                label="Tree"
+                onPress={() => navigation.navigate('Tree', { conversationId })}
+              />
+            )}
+            {branch && hasMenu && (
+              <IconButton icon="dots-vertical" label="Chat options" onPress={onOpenMenu} />
+            )}
+          </>
+        }
+      />
+      <BranchSwitcherSheet
+        conversationId={conversationId}
+        tree={tree}
+        activeBranch={branch}
+        isOpen={openSheet === 'branches'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ConversationContextSheet
+        conversationId={conversationId}
+        position={position}
+        isOpen={openSheet === 'context'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+/** A message that is still being sent has no branch yet, so its nearest ancestor's is returned. */
+function findBranch(tree: ConversationTree, lastMessage: Message | undefined): Branch | undefined {
+  let message = lastMessage;
+  while (message && !tree.branchesById.has(message.branchId)) {
+    message = findMessage(tree, message.parentId);
+  }
+  return message && tree.branchesById.get(message.branchId);
+}

@@ -1,0 +1,126 @@
+import { spacing, Text } from '@branchlight/design';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Message } from '../../api/schema';
+import type { ConversationTree } from '../../messages/conversationTree';
+import { useIsSending } from '../../messages/pendingMessages';
+import { getPath } from '../../messages/treeTraversal';
+import { useOpenBranch } from '../useOpenBranch';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageRow } from './MessageRow';
+import { PathFooter } from './PathFooter';
+import { getRowDetails } from './rowDetails';
+import { useAutoScroll } from './useAutoScroll';
+
+interface MessageListProps {
+  tree: ConversationTree;
+  lastMessage: Message;
+  /** Whether the composer is about to branch from `lastMessage` or edit it. */
+  isForking: boolean;
+  /** The list opens at this message instead of at the end. */
+  focusedMessageId: string | null;
+}
+
+/** Larger than any row, so that the scroll view clamps the initial offset to its end. */
+const END_OF_ROW = { viewOffset: 1_000_000 };
+
+export function MessageList({
+  tree,
+  lastMessage,
+  isForking,
+  focusedMessageId,
+}: MessageListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const windowHeight = useWindowDimensions().height;
+  const path = useMemo(() => getPath(tree, lastMessage.id), [tree, lastMessage.id]);
+  const focusedIndex = path.findIndex((message) => message.id === focusedMessageId);
+  const startsAtEnd = focusedIndex === -1;
+  const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
+    listRef,
+    startsAtEnd,
+  );
+  const openBranch = useOpenBranch(lastMessage.conversationId);
+  const isSending = useIsSending(lastMessage.conversationId);
+
+  useEffect(() => {
+    if (isSending || isForking) {
+      startFollowing();
+    }
+  }, [isSending, isForking, startFollowing]);
+
+  const selectSibling = useCallback(
+    (message: Message, siblingId: string) => {
+      stopFollowing();
+      revealRowStart(listRef.current, message);
+      openBranch(siblingId);
+    },
+    [stopFollowing, openBranch],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...scrollProps}
+        ref={listRef}
+        aria-label="Messages"
+        data={path}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...getRowDetails(tree, item)}
+            message={item}
+            isHighlighted={item.id === focusedMessageId}
+            onSelectSibling={selectSibling}
+          />
+        )}
+        initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
+        initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
+        drawDistance={windowHeight / 2}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
+        ListFooterComponent={
+          isForking || isSending ? null : <PathFooter tree={tree} leaf={lastMessage} />
+        }
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={styles.content}
+      />
+      {isAwayFromEnd && <JumpToLatestButton onPress={startFollowing} />}
+    </View>
+  );
+}
+
+function EarlierMessagesNote(): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+      Earlier messages haven’t downloaded yet
+    </Text>
+  );
+}
+
+/** Siblings share a key, so that the list keeps its position when one replaces another. */
+function getRowKey(message: Message): string {
+  return message.parentId ?? 'root';
+}
+
+function getRowType(message: Message): string {
+  return message.role;
+}
+
+/** Scrolls to the start of `message`'s row if that is above the viewport. */
+function revealRowStart(list: FlashListRef<Message> | null, message: Message): void {
+  const layout = list?.getLayout(list.props.data?.indexOf(message) ?? -1);
+  if (list && layout && layout.y < list.getAbsoluteLastScrollOffset()) {
+    list.scrollToOffset({ offset: layout.y, animated: false });
+  }
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg },
+  note: { padding: spacing.lg },
+});

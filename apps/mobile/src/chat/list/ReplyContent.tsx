@@ -1,0 +1,78 @@
+import { spacing } from '@branchlight/design';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Message } from '../../api/schema';
+import { GeneratedImagePlaceholder } from '../../attachments/GeneratedImagePlaceholder';
+import { MessageAttachments } from '../../attachments/MessageAttachments';
+import { MergeDivider } from '../../merge/MergeDivider';
+import { MergedReplyBody } from '../../merge/MergedReplyBody';
+import { ReplyBody } from '../../messages/ReplyBody';
+import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
+import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
+import { isReplyRunning } from '../../messages/replyStatus';
+import { useReplyOutput } from '../../messages/useReplyOutput';
+import { useOpenMessageActions } from '../actions/useOpenMessageActions';
+import { ContinueButton } from './ContinueButton';
+import { LongPressArea } from './LongPressArea';
+import { ReplyHeader } from './ReplyHeader';
+import { ReplyToolbar } from './ReplyToolbar';
+import type { RowDetails } from './rowDetails';
+import { TrimmedContextNote } from './TrimmedContextNote';
+
+interface ReplyContentProps {
+  reply: Message;
+  details: RowDetails;
+  pager: ReactNode;
+}
+
+export function ReplyContent({ reply, details, pager }: ReplyContentProps): ReactElement {
+  const { branch, mergeJob, tree, isBlind, isActiveLeaf } = details;
+  const { handleLongPress } = useOpenMessageActions(reply);
+  const isImage = useReplyOutput(reply) === 'image';
+  const isRunning = isReplyRunning(reply);
+  const hasText = isRunning ? !isImage : reply.content !== '';
+
+  return (
+    <View role="article" aria-label={isActiveLeaf ? 'Latest reply' : 'Reply'} aria-busy={isRunning}>
+      {mergeJob && (
+        <View style={styles.divider}>
+          <MergeDivider job={mergeJob} />
+        </View>
+      )}
+      <TrimmedContextNote reply={reply} />
+      <ReplyHeader reply={reply} branch={branch} isBlind={isBlind} />
+      <View style={styles.parts}>
+        {hasText && (
+          <LongPressArea onLongPress={handleLongPress}>
+            {mergeJob && tree ? (
+              <MergedReplyBody key={reply.id} reply={reply} job={mergeJob} tree={tree} />
+            ) : (
+              <ReplyBody reply={reply} />
+            )}
+          </LongPressArea>
+        )}
+        {isRunning && isImage && <GeneratedImagePlaceholder />}
+        <MessageAttachments attachments={reply.attachments} align="start" />
+        {reply.status === 'failed' ? (
+          <ReplyFailureCard reply={reply} isBlind={isBlind} />
+        ) : (
+          <ReplyFinishNotice
+            reply={reply}
+            continueButton={isActiveLeaf && <ContinueButton reply={reply} />}
+          />
+        )}
+      </View>
+      {isRunning || reply.status === 'failed' ? (
+        pager
+      ) : (
+        <ReplyToolbar reply={reply} details={details} pager={pager} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { paddingTop: spacing.md },
+  parts: { gap: spacing.md },
+});

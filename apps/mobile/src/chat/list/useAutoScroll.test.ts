@@ -1,0 +1,87 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useAutoScroll } from './useAutoScroll';
+
+const VIEWPORT_HEIGHT = 600;
+
+/** Renders the hook for 2,000 points of content that is scrolled to its end. */
+function renderAutoScroll() {
+  const scrollToEnd = jest.fn();
+  const listRef = { current: { getNativeScrollRef: () => ({ scrollToEnd }) } };
+  const { result } = renderHook(() => useAutoScroll(listRef, true));
+  const { scrollProps } = result.current;
+
+  function scrollTo(offset, contentHeight = 2000) {
+    const nativeEvent = {
+      contentOffset: { y: offset },
+      contentSize: { height: contentHeight },
+      layoutMeasurement: { height: VIEWPORT_HEIGHT },
+    };
+    act(() => scrollProps.onScroll({ nativeEvent }));
+  }
+  const growContent = () => act(() => scrollProps.onContentSizeChange(390, 2500));
+
+  scrollTo(1400);
+  return { result, scrollProps, scrollToEnd, scrollTo, growContent };
+}
+
+test('follows growing content while the reader is at the end', () => {
+  const { scrollToEnd, growContent } = renderAutoScroll();
+
+  growContent();
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('keeps following when content grows before a scroll event arrives', () => {
+  const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
+  scrollTo(1400, 2300);
+
+  growContent();
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('holds the position after the reader scrolls up', () => {
+  const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
+  scrollTo(1370);
+
+  growContent();
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+test('holds the position under a dragging finger', () => {
+  const { scrollProps, scrollToEnd, growContent } = renderAutoScroll();
+  scrollProps.onScrollBeginDrag();
+
+  growContent();
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+test('follows again once the reader returns to the end', () => {
+  const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
+  scrollTo(500);
+  scrollTo(1400);
+
+  growContent();
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('stays at the end when the keyboard shrinks the viewport', () => {
+  const { scrollProps, scrollToEnd } = renderAutoScroll();
+
+  act(() => scrollProps.onLayout({ nativeEvent: { layout: { height: 300 } } }));
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('reports when the reader is far from the end', () => {
+  const { result, scrollTo } = renderAutoScroll();
+
+  scrollTo(500);
+
+  expect(result.current.isAwayFromEnd).toBe(true);
+});

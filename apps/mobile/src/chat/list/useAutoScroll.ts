@@ -1,0 +1,95 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type RefObject } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+/** Within this distance of the end, the reader is at the end. */
+const END_TOLERANCE = 8;
+const JUMP_BUTTON_DISTANCE = 160;
+
+interface AutoScrollControls {
+  /** Scrolls to the end, and stays there as the content grows. */
+  startFollowing: () => void;
+  stopFollowing: () => void;
+  scrollProps: Pick<
+    ScrollViewProps,
+    'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag' | 'onContentSizeChange' | 'onLayout'
+  >;
+}
+
+/**
+ * Keeps a list at its end while the reader is there, and holds its position once they scroll up.
+ * FlashList's own auto-scroll skips rows that grow continuously, as a streaming reply does.
+ */
+export function useAutoScroll<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  startsAtEnd: boolean,
+): AutoScrollControls & { isAwayFromEnd: boolean } {
+  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
+  const isFollowingRef = useRef(startsAtEnd);
+  const isDraggingRef = useRef(false);
+  const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
+
+  const controls = useMemo((): AutoScrollControls => {
+    function getDistanceFromEnd(): number {
+      const { offset, contentHeight, viewportHeight } = metricsRef.current;
+      return contentHeight - viewportHeight - offset;
+    }
+
+    function updateJumpButton(): void {
+      setIsAwayFromEnd(!isFollowingRef.current && getDistanceFromEnd() > JUMP_BUTTON_DISTANCE);
+    }
+
+    function followEnd(): void {
+      if (isFollowingRef.current && !isDraggingRef.current) {
+        listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      }
+      updateJumpButton();
+    }
+
+    return {
+      startFollowing() {
+        isFollowingRef.current = true;
+        followEnd();
+      },
+      stopFollowing() {
+        isFollowingRef.current = false;
+      },
+      scrollProps: {
+        onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+          const previous = metricsRef.current;
+          const previousDistance = getDistanceFromEnd();
+          metricsRef.current = {
+            offset: contentOffset.y,
+            contentHeight: contentSize.height,
+            viewportHeight: layoutMeasurement.height,
+          };
+          const distance = getDistanceFromEnd();
+          // Growing content raises only the distance, and a layout correction only moves the offset.
+          const hasScrolledUp = contentOffset.y < previous.offset && distance > previousDistance;
+          if (distance <= END_TOLERANCE) {
+            isFollowingRef.current = true;
+          } else if (hasScrolledUp) {
+            isFollowingRef.current = false;
+          }
+          updateJumpButton();
+        },
+        onScrollBeginDrag() {
+          isDraggingRef.current = true;
+        },
+        onScrollEndDrag() {
+          isDraggingRef.current = false;
+        },
+        onContentSizeChange(_width, contentHeight) {
+          metricsRef.current = { ...metricsRef.current, contentHeight };
+          followEnd();
+        },
+        onLayout({ nativeEvent: { layout } }) {
+          metricsRef.current = { ...metricsRef.current, viewportHeight: layout.height };
+          followEnd();
+        },
+      },
+    };
+  }, [listRef]);
+
+  return { ...controls, isAwayFromEnd };
+}

@@ -1,0 +1,60 @@
+import { Screen, StackHeader } from '@branchlight/design';
+import { useEffect, type ReactElement } from 'react';
+
+import { ConversationSkeleton } from '../chat/ConversationSkeleton';
+import { ConversationView } from '../chat/ConversationView';
+import { ConversationHeader } from '../chat/header/ConversationHeader';
+import { ConversationDialogs } from '../conversations/ConversationDialogs';
+import { useConversationActions } from '../conversations/useConversationActions';
+import { ConversationUnavailable } from '../messages/ConversationUnavailable';
+import { useConversationTree } from '../messages/useConversationTree';
+import type { StackScreenProps } from '../navigation/routes';
+
+export function ConversationScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Conversation'>): ReactElement {
+  const { conversationId, focusMessageId } = route.params;
+  const { tree, status, error, refetch } = useConversationTree(conversationId);
+  const actions = useConversationActions();
+
+  const isDeletedFromMenu = status === 'deleted' && actions.conversation !== null;
+  useEffect(() => {
+    if (isDeletedFromMenu) {
+      navigation.goBack();
+    }
+  }, [isDeletedFromMenu, navigation]);
+
+  function openMenu(): void {
+    if (tree?.conversation) {
+      actions.startAction('showMenu', tree.conversation);
+    }
+  }
+
+  if (status !== 'ready') {
+    return (
+      <Screen header={<StackHeader title="Chat" onBack={() => navigation.goBack()} />}>
+        {status === 'loading' ? (
+          <ConversationSkeleton />
+        ) : (
+          <ConversationUnavailable status={status} error={error} onRetry={refetch} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <ConversationHeader conversationId={conversationId} tree={tree} onOpenMenu={openMenu} />
+      }
+    >
+      <ConversationView
+        key={conversationId}
+        conversationId={conversationId}
+        tree={tree}
+        focusMessageId={focusMessageId}
+      />
+      <ConversationDialogs {...actions} />
+    </Screen>
+  );
+}
