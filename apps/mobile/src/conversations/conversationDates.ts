@@ -1,9 +1,10 @@
 import { differenceInCalendarDays, isSameYear } from 'date-fns';
 
+import { formatClockTime } from '../common/formatClockTime';
+
 const DAYS_IN_WEEK = 7;
 
-// The device's locale decides the order of day and month, and the 12- or 24-hour clock.
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+// The device's locale decides the order of day and month.
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
 const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
 const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'long' });
@@ -12,7 +13,7 @@ const monthAndYearFormat = new Intl.DateTimeFormat(undefined, { month: 'long', y
 export function formatUpdateTime(updatedAt: Date, now: Date): string {
   const ageInDays = differenceInCalendarDays(now, updatedAt);
   if (ageInDays <= 1) {
-    return timeFormat.format(updatedAt);
+    return formatClockTime(updatedAt);
   }
   return (ageInDays < DAYS_IN_WEEK ? weekdayFormat : dayFormat).format(updatedAt);
 }

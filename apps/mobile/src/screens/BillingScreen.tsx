@@ -1,4 +1,10 @@
-import { LargeTitleHeader, Screen, ScreenScrollView, SectionHeader } from '@branchlight/design';
+import {
+  LargeTitleHeader,
+  Screen,
+  ScreenScrollView,
+  SectionHeader,
+  useTheme,
+} from '@branchlight/design';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
@@ -11,6 +17,7 @@ import { BalanceCard } from '../billing/usage/BalanceCard';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function BillingScreen({ navigation }: TabScreenProps<'Billing'>): ReactNode {
+  const { colors } = useTheme();
   const queryClient = useQueryClient();
   const refresh = useMutation({ mutationFn: () => invalidateBillingQueries(queryClient) });
   useFocusEffect(useCallback(() => void invalidateBillingQueries(queryClient), [queryClient]));
@@ -19,7 +26,13 @@ export function BillingScreen({ navigation }: TabScreenProps<'Billing'>): ReactN
     <Screen header={<LargeTitleHeader title="Billing & keys" />}>
       <ScreenScrollView
         refreshControl={
-          <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={refresh.mutate}
+            tintColor={colors.textSecondary}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
         }
       >
         <BalanceCard onOpenHistory={() => navigation.navigate('CreditHistory')} />

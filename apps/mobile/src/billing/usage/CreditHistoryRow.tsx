@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { AttemptKind, CreditHistoryEntry } from '../../api/schema';
+import { formatClockTime } from '../../common/formatClockTime';
 import { useStackNavigation } from '../../navigation/routes';
 
 interface CreditHistoryRowProps {
@@ -23,8 +24,6 @@ const USAGE_KINDS: Record<AttemptKind, { label: string; icon: IconName; tone: To
   merge: { label: 'Merge', icon: 'call-merge', tone: 'purple' },
   image: { label: 'Image', icon: 'image-outline', tone: 'pink' },
 };
-
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 export function CreditHistoryRow({ entry }: CreditHistoryRowProps): ReactNode {
   const navigation = useStackNavigation();
@@ -68,7 +67,7 @@ function EntryAmount({ entry }: CreditHistoryRowProps): ReactNode {
         {`${isAddition ? '+' : '−'}${formatNumber(Math.abs(entry.delta))}`}
       </Text>
       <Text variant="caption" color="textTertiary" align="right">
-        {timeFormat.format(new Date(entry.createdAt))}
+        {formatClockTime(new Date(entry.createdAt))}
       </Text>
     </View>
   );

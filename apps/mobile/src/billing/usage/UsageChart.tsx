@@ -1,6 +1,6 @@
 import { createThemedStyles, formatNumber, Skeleton, spacing, Text } from '@branchlight/design';
 import { useQuery } from '@tanstack/react-query';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { listDailyUsage } from '../../api/creditsApi';
 import type { DailyUsage } from '../../api/schema';
 import { billingQueryKeys } from '../billingQueries';
 import { formatCredits } from '../formatCredits';
+import { formatDay } from './formatDay';
 
 const CHART_HEIGHT = 44;
 const BASELINE_HEIGHT = 3;
@@ -75,10 +76,7 @@ function UsageBars({ days }: { days: DailyUsage[] }): ReactNode {
 function describeUsage(days: DailyUsage[]): string {
   const descriptions = days
     .filter(({ creditAmount }) => creditAmount > 0)
-    .map(
-      ({ day, creditAmount }) =>
-        `${format(parseISO(day), 'MMMM d')}: ${formatCredits(creditAmount)}`,
-    );
+    .map(({ day, creditAmount }) => `${formatDay(parseISO(day))}: ${formatCredits(creditAmount)}`);
   return ['Daily usage', ...descriptions].join('. ');
 }
 
