@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import type { Account } from './auth/account';
 import { BillingHost } from './billing/BillingHost';
+import { ConsentSheet } from './consent/ConsentSheet';
 import { ReplyStreamProvider } from './messages/ReplyStreamProvider';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
@@ -27,6 +28,7 @@ export function SignedInApp({ account }: SignedInAppProps): ReactElement {
           <StackNavigator />
         </ReplyStreamProvider>
         <BillingHost />
+        <ConsentSheet />
       </ScreenBannerContext>
     </NavigationContainer>
   );
