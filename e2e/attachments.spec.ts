@@ -1,0 +1,106 @@
+import { readFile } from 'node:fs/promises';
+
+import {
+  attachFiles,
+  createReportFiles,
+  createTextFile,
+  pickFiles,
+} from './support/attachmentActions';
+import { getButton, getPrompt, openChat, openNewChat, sendPrompt } from './support/chatActions';
+import { getLatestMessagePage } from './support/compareActions';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp();
+  await openNewChat(page);
+});
+
+test('the content of an attached file reaches the model', async ({ page, account }) => {
+  const wordCount = 3000;
+  await attachFiles(page, [createTextFile('notes.txt', 'order '.repeat(wordCount))]);
+
+  await sendPrompt(page, 'Summarise this');
+
+  const { items } = await getLatestMessagePage(account.apiClient);
+  const reply = items.find((message) => message.role === 'assistant');
+  expect(reply.tokensIn).toBeGreaterThanOrEqual(wordCount);
+});
+
+test('a sent PDF opens in the viewer', async ({ page }) => {
+  const { pdf } = await createReportFiles(page);
+  await attachFiles(page, [pdf]);
+  await sendPrompt(page, 'Summarise this');
+
+  await getButton(getPrompt(page), `Open ${pdf.name}`).click();
+
+  await expect(page.getByTitle(pdf.name)).toBeVisible();
+});
+
+test('a shared file has its original name and content', async ({ page }) => {
+  const file = createTextFile('Überblick Q3.csv');
+  await attachFiles(page, [file]);
+  await getButton(page, `Open ${file.name}`).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Share').click(),
+  ]);
+
+  expect(download.suggestedFilename()).toBe(file.name);
+  expect(await readFile(await download.path())).toEqual(file.buffer);
+});
+
+test('a failed upload succeeds on retry', async ({ page }) => {
+  const json = { code: 'internal_error', message: 'Simulated failure' };
+  await page.route('**/attachments', (route) => route.fulfill({ status: 500, json }), { times: 1 });
+  await pickFiles(page, [createTextFile('orders.csv')]);
+
+  await page.getByRole('button', { name: 'Retry orders.csv' }).click();
+
+  await expect(getButton(page, 'Send')).toBeEnabled();
+});
+
+test('an unsupported file is refused with the reason', async ({ page }) => {
+  const buffer = Buffer.from(Array.from({ length: 4096 }, (_, index) => index % 256));
+
+  await pickFiles(page, [{ name: 'data.bin', mimeType: 'application/octet-stream', buffer }]);
+
+  await expect(page.getByText('That kind of file isn’t supported')).toBeVisible();
+  await expect(getButton(page, 'Remove data.bin')).toBeHidden();
+});
+
+test('a sixth file is refused on the device', async ({ page }) => {
+  await pickFiles(
+    page,
+    Array.from({ length: 6 }, (_, index) => createTextFile(`${index}.csv`)),
+  );
+
+  await expect(page.getByText('A message takes up to 5 files.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Remove \d/ })).toHaveCount(5);
+});
+
+test('a sent photo opens from the cache after a restart', async ({ page }) => {
+  const { image } = await createReportFiles(page);
+  await attachFiles(page, [image]);
+  await sendPrompt(page, 'Explain this chart');
+  await page.route('**/attachments/*', (route) => route.abort());
+
+  await page.reload();
+  await openChat(page, 'Explain this chart');
+  await getButton(page, `Open ${image.name}`).click();
+
+  await expect(page.getByLabel(image.name, { exact: true })).toBeVisible();
+});
+
+test('a double tap enlarges an image', async ({ page }) => {
+  const { image } = await createReportFiles(page);
+  await attachFiles(page, [image]);
+  await getButton(page, `Open ${image.name}`).click();
+  const viewerImage = page.getByLabel(image.name, { exact: true });
+
+  await viewerImage.dblclick();
+
+  await expect
+    .poll(async () => (await viewerImage.boundingBox()).width)
+    .toBeGreaterThan(2 * page.viewportSize().width);
+});
