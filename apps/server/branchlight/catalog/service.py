@@ -1,6 +1,6 @@
 """The catalogue's models as one user sees them."""
 
-from collections.abc import Collection
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,6 +11,7 @@ from branchlight.catalog.schemas import ModelInfo, PaymentMode
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.conversations.models import ConversationRow, MessageRow, MessageStatus
 from branchlight.credits.pricing import calculate_typical_charge
+from branchlight.provider_keys.models import KeyStatus
 from branchlight.provider_keys.service import list_provider_keys
 from branchlight.providers.gateway import ModelGateway
 
@@ -22,7 +23,7 @@ async def list_model_infos(
     session: AsyncSession, *, user_id: UUID, catalog: Catalog, gateway: ModelGateway
 ) -> list[ModelInfo]:
     keys = await list_provider_keys(session, user_id=user_id)
-    key_providers = {key.provider for key in keys if key.use_key}
+    key_statuses = {key.provider: key.status for key in keys if key.use_key}
     counts_by_model = await _count_kept_answers(session, user_id=user_id)
     model_infos = []
     for model in catalog.models:
@@ -31,7 +32,7 @@ async def list_model_infos(
             **model.model_dump(exclude={"capabilities"}),
             capabilities=sorted(model.capabilities),
             provider_label=catalog.providers[model.provider].label,
-            payment_mode=_get_payment_mode(model.provider, key_providers, gateway),
+            payment_mode=_get_payment_mode(model.provider, key_statuses, gateway),
             typical_credit_cost=calculate_typical_charge(
                 model=model, tokens_in=TYPICAL_INPUT_TOKENS
             ),
@@ -43,10 +44,10 @@ async def list_model_infos(
 
 
 def _get_payment_mode(
-    provider_id: str, key_providers: Collection[str], gateway: ModelGateway
+    provider_id: str, key_statuses: Mapping[str, KeyStatus], gateway: ModelGateway
 ) -> PaymentMode:
-    if provider_id in key_providers:
-        return PaymentMode.KEY
+    if status := key_statuses.get(provider_id):
+        return PaymentMode.NEEDS_KEY if status is KeyStatus.INVALID else PaymentMode.KEY
     return PaymentMode.CREDITS if gateway.has_operator_key(provider_id) else PaymentMode.NEEDS_KEY
 
 

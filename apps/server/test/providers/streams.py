@@ -1,14 +1,12 @@
 import pytest
 
 from branchlight.providers.gateway import ChatRequest, GatewayError, TextPart, Turn
+from test.support.chat import ANTHROPIC_MODEL_ID, GOOGLE_MODEL_ID, OPENAI_MODEL_ID
 
-OPENAI_MODEL = "gpt-6.2-sol"
-ANTHROPIC_MODEL = "claude-sonnet-5-6"
-GEMINI_MODEL = "gemini-helium"
-LOCAL_MODEL = "local-model"
+LOCAL_MODEL_ID = "local-model"
 
 for_each_model = pytest.mark.parametrize(
-    "model_id", [OPENAI_MODEL, ANTHROPIC_MODEL, GEMINI_MODEL, LOCAL_MODEL]
+    "model_id", [OPENAI_MODEL_ID, ANTHROPIC_MODEL_ID, GOOGLE_MODEL_ID, LOCAL_MODEL_ID]
 )
 
 

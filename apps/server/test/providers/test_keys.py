@@ -4,12 +4,12 @@ import pytest
 
 from branchlight.providers.gateway import FailureKind, Finish
 from test.providers.streams import (
-    OPENAI_MODEL,
     build_request,
     catch_failure,
     collect_events,
     for_each_model,
 )
+from test.support.chat import OPENAI_MODEL_ID
 from test.support.providers import OPERATOR_KEY, create_loopback_gateway
 
 for_each_provider = pytest.mark.parametrize(
@@ -61,14 +61,14 @@ async def test_user_key_works_without_an_operator_key(keyless_gateway, model_id)
 
 
 async def test_nothing_is_sent_without_any_key(keyless_gateway, providers):
-    await catch_failure(collect_events(keyless_gateway, build_request(OPENAI_MODEL)))
+    await catch_failure(collect_events(keyless_gateway, build_request(OPENAI_MODEL_ID)))
 
     assert not providers.requests
 
 
 @pytest.mark.parametrize("key", ["", "line\nbreak", "clé"])
 async def test_malformed_user_key_is_invalid(gateway, key):
-    error = await catch_failure(collect_events(gateway, build_request(OPENAI_MODEL), key=key))
+    error = await catch_failure(collect_events(gateway, build_request(OPENAI_MODEL_ID), key=key))
 
     assert error.kind is FailureKind.INVALID_KEY
 

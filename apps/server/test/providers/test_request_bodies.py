@@ -9,13 +9,11 @@ from branchlight.providers.gateway import (
     Turn,
 )
 from test.providers.streams import (
-    ANTHROPIC_MODEL,
-    GEMINI_MODEL,
-    LOCAL_MODEL,
-    OPENAI_MODEL,
+    LOCAL_MODEL_ID,
     build_request,
     collect_events,
 )
+from test.support.chat import ANTHROPIC_MODEL_ID, GOOGLE_MODEL_ID, OPENAI_MODEL_ID
 
 DATA = b"\xfb\xff\xfe"
 BASE64 = "+//+"
@@ -44,8 +42,8 @@ async def send_files(gateway, providers, model_id, files):
 
 
 async def test_openai_receives_the_conversation_with_storage_off(gateway, providers):
-    assert await send_conversation(gateway, providers, OPENAI_MODEL) == {
-        "model": OPENAI_MODEL,
+    assert await send_conversation(gateway, providers, OPENAI_MODEL_ID) == {
+        "model": OPENAI_MODEL_ID,
         "instructions": "Brief",
         "input": [
             {"role": "user", "content": [{"type": "input_text", "text": "Q1"}]},
@@ -60,8 +58,8 @@ async def test_openai_receives_the_conversation_with_storage_off(gateway, provid
 
 
 async def test_anthropic_receives_the_conversation(gateway, providers):
-    assert await send_conversation(gateway, providers, ANTHROPIC_MODEL) == {
-        "model": ANTHROPIC_MODEL,
+    assert await send_conversation(gateway, providers, ANTHROPIC_MODEL_ID) == {
+        "model": ANTHROPIC_MODEL_ID,
         "system": "Brief",
         "messages": [
             {"role": "user", "content": [{"type": "text", "text": "Q1"}]},
@@ -75,7 +73,7 @@ async def test_anthropic_receives_the_conversation(gateway, providers):
 
 
 async def test_gemini_receives_the_conversation(gateway, providers):
-    assert await send_conversation(gateway, providers, GEMINI_MODEL) == {
+    assert await send_conversation(gateway, providers, GOOGLE_MODEL_ID) == {
         "systemInstruction": {"role": "user", "parts": [{"text": "Brief"}]},
         "contents": [
             {"role": "user", "parts": [{"text": "Q1"}]},
@@ -87,8 +85,8 @@ async def test_gemini_receives_the_conversation(gateway, providers):
 
 
 async def test_chat_completions_server_receives_the_conversation(gateway, providers):
-    assert await send_conversation(gateway, providers, LOCAL_MODEL) == {
-        "model": LOCAL_MODEL,
+    assert await send_conversation(gateway, providers, LOCAL_MODEL_ID) == {
+        "model": LOCAL_MODEL_ID,
         "messages": [
             {"role": "system", "content": "Brief"},
             {"role": "user", "content": "Q1"},
@@ -102,7 +100,7 @@ async def test_chat_completions_server_receives_the_conversation(gateway, provid
 
 
 async def test_openai_receives_image_pdf_and_text_files(gateway, providers):
-    body = await send_files(gateway, providers, OPENAI_MODEL, [IMAGE, PDF, TEXT_FILE])
+    body = await send_files(gateway, providers, OPENAI_MODEL_ID, [IMAGE, PDF, TEXT_FILE])
 
     assert body["input"][0]["content"] == [
         {"type": "input_image", "image_url": IMAGE_URL, "detail": "auto"},
@@ -113,7 +111,7 @@ async def test_openai_receives_image_pdf_and_text_files(gateway, providers):
 
 
 async def test_anthropic_receives_image_pdf_and_text_files(gateway, providers):
-    body = await send_files(gateway, providers, ANTHROPIC_MODEL, [IMAGE, PDF, TEXT_FILE])
+    body = await send_files(gateway, providers, ANTHROPIC_MODEL_ID, [IMAGE, PDF, TEXT_FILE])
 
     assert body["messages"][0]["content"] == [
         {"type": "image", "source": {"type": "base64", "media_type": "image/jpeg", "data": BASE64}},
@@ -128,7 +126,7 @@ async def test_anthropic_receives_image_pdf_and_text_files(gateway, providers):
 
 
 async def test_gemini_receives_image_pdf_audio_and_text_files(gateway, providers):
-    body = await send_files(gateway, providers, GEMINI_MODEL, [IMAGE, PDF, AUDIO, TEXT_FILE])
+    body = await send_files(gateway, providers, GOOGLE_MODEL_ID, [IMAGE, PDF, AUDIO, TEXT_FILE])
 
     assert body["contents"][0]["parts"] == [
         {"inlineData": {"mimeType": "image/jpeg", "data": BASE64}},
@@ -140,7 +138,7 @@ async def test_gemini_receives_image_pdf_audio_and_text_files(gateway, providers
 
 
 async def test_chat_completions_server_receives_image_pdf_audio_and_text_files(gateway, providers):
-    body = await send_files(gateway, providers, LOCAL_MODEL, [IMAGE, PDF, AUDIO, TEXT_FILE])
+    body = await send_files(gateway, providers, LOCAL_MODEL_ID, [IMAGE, PDF, AUDIO, TEXT_FILE])
 
     assert body["messages"][0]["content"] == [
         {"type": "image_url", "image_url": {"url": IMAGE_URL}},
@@ -155,6 +153,6 @@ async def test_unverified_openai_organisation_is_served_without_summaries(gatewa
     error = {"code": "unsupported_value", "param": "reasoning.summary", "message": "Verify first."}
     providers.enqueue_json(400, {"error": error})
 
-    await collect_events(gateway, build_request(OPENAI_MODEL))
+    await collect_events(gateway, build_request(OPENAI_MODEL_ID))
 
     assert ["reasoning" in request.body for request in providers.requests] == [True, False]

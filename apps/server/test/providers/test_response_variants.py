@@ -4,21 +4,19 @@ import pytest
 
 from branchlight.providers.gateway import FailureKind, Finish, TextDelta, Usage
 from test.providers.streams import (
-    ANTHROPIC_MODEL,
-    GEMINI_MODEL,
-    LOCAL_MODEL,
-    OPENAI_MODEL,
+    LOCAL_MODEL_ID,
     build_request,
     catch_failure,
     collect_events,
 )
+from test.support.chat import ANTHROPIC_MODEL_ID, GOOGLE_MODEL_ID, OPENAI_MODEL_ID
 
 
 async def test_gemini_output_count_includes_reasoning(gateway, providers):
     counts = {"promptTokenCount": 7, "candidatesTokenCount": 20, "thoughtsTokenCount": 409}
     providers.enqueue_events({"candidates": [{"finishReason": "STOP"}], "usageMetadata": counts})
 
-    events = await collect_events(gateway, build_request(GEMINI_MODEL))
+    events = await collect_events(gateway, build_request(GOOGLE_MODEL_ID))
 
     assert events == [Usage(7, 429), Finish("stop")]
 
@@ -26,7 +24,7 @@ async def test_gemini_output_count_includes_reasoning(gateway, providers):
 async def test_gemini_blocked_prompt_is_a_refusal(gateway, providers):
     providers.enqueue_events({"promptFeedback": {"blockReason": "PROHIBITED_CONTENT"}})
 
-    assert await collect_events(gateway, build_request(GEMINI_MODEL)) == [Finish("refusal")]
+    assert await collect_events(gateway, build_request(GOOGLE_MODEL_ID)) == [Finish("refusal")]
 
 
 async def test_anthropic_input_count_includes_cached_tokens(gateway, providers):
@@ -38,7 +36,7 @@ async def test_anthropic_input_count_includes_cached_tokens(gateway, providers):
         {"type": "message_stop"},
     )
 
-    events = await collect_events(gateway, build_request(ANTHROPIC_MODEL))
+    events = await collect_events(gateway, build_request(ANTHROPIC_MODEL_ID))
 
     assert events == [Usage(125, 9), Finish("stop")]
 
@@ -49,7 +47,7 @@ async def test_openai_refusal_keeps_its_explanation(gateway, providers):
         {"type": "response.completed", "response": {}},
     )
 
-    events = await collect_events(gateway, build_request(OPENAI_MODEL))
+    events = await collect_events(gateway, build_request(OPENAI_MODEL_ID))
 
     assert events == [TextDelta("I can't."), Finish("refusal")]
 
@@ -57,7 +55,7 @@ async def test_openai_refusal_keeps_its_explanation(gateway, providers):
 async def test_chat_completions_server_may_omit_usage(gateway, providers):
     providers.enqueue_events({"choices": [{"delta": {"content": "Hi"}, "finish_reason": "stop"}]})
 
-    events = await collect_events(gateway, build_request(LOCAL_MODEL))
+    events = await collect_events(gateway, build_request(LOCAL_MODEL_ID))
 
     assert events == [TextDelta("Hi"), Finish("stop")]
 
@@ -65,15 +63,15 @@ async def test_chat_completions_server_may_omit_usage(gateway, providers):
 @pytest.mark.parametrize(
     ("model_id", "event", "expected_kind"),
     [
-        (OPENAI_MODEL, {"type": "error", "code": "server_is_overloaded"}, FailureKind.BUSY),
+        (OPENAI_MODEL_ID, {"type": "error", "code": "server_is_overloaded"}, FailureKind.BUSY),
         (
-            OPENAI_MODEL,
+            OPENAI_MODEL_ID,
             {"type": "response.failed", "response": {"error": {"code": "insufficient_quota"}}},
             FailureKind.QUOTA_EXHAUSTED,
         ),
-        (GEMINI_MODEL, {"candidates": [{"finishReason": "OTHER"}]}, FailureKind.PROVIDER_ERROR),
-        (LOCAL_MODEL, {"error": {"code": 429, "message": "Wait"}}, FailureKind.BUSY),
-        (LOCAL_MODEL, {"error": "Model crashed"}, FailureKind.PROVIDER_ERROR),
+        (GOOGLE_MODEL_ID, {"candidates": [{"finishReason": "OTHER"}]}, FailureKind.PROVIDER_ERROR),
+        (LOCAL_MODEL_ID, {"error": {"code": 429, "message": "Wait"}}, FailureKind.BUSY),
+        (LOCAL_MODEL_ID, {"error": "Model crashed"}, FailureKind.PROVIDER_ERROR),
     ],
 )
 async def test_failure_event_is_classified(gateway, providers, model_id, event, expected_kind):
@@ -99,7 +97,7 @@ async def test_failure_event_is_classified(gateway, providers, model_id, event, 
 async def test_event_of_the_wrong_shape_fails(gateway, providers, event):
     providers.enqueue_events(event, {"type": "response.completed", "response": {}})
 
-    error = await catch_failure(collect_events(gateway, build_request(OPENAI_MODEL)))
+    error = await catch_failure(collect_events(gateway, build_request(OPENAI_MODEL_ID)))
 
     assert error.kind is FailureKind.PROVIDER_ERROR
 
@@ -107,24 +105,24 @@ async def test_event_of_the_wrong_shape_fails(gateway, providers, event):
 @pytest.mark.parametrize(
     ("model_id", "status", "error_body", "expected_kind"),
     [
-        (ANTHROPIC_MODEL, 429, {"type": "rate_limit_error"}, FailureKind.BUSY),
-        (ANTHROPIC_MODEL, 402, {"type": "billing_error"}, FailureKind.QUOTA_EXHAUSTED),
+        (ANTHROPIC_MODEL_ID, 429, {"type": "rate_limit_error"}, FailureKind.BUSY),
+        (ANTHROPIC_MODEL_ID, 402, {"type": "billing_error"}, FailureKind.QUOTA_EXHAUSTED),
         (
-            ANTHROPIC_MODEL,
+            ANTHROPIC_MODEL_ID,
             429,
             {"type": "rate_limit_error", "details": {"error_code": "enforced_spend_limit_reached"}},
             FailureKind.QUOTA_EXHAUSTED,
         ),
         (
-            ANTHROPIC_MODEL,
+            ANTHROPIC_MODEL_ID,
             400,
             {"message": "You have reached your specified workspace API usage limits."},
             FailureKind.QUOTA_EXHAUSTED,
         ),
-        (ANTHROPIC_MODEL, 403, {"type": "permission_error"}, FailureKind.PROVIDER_ERROR),
-        (GEMINI_MODEL, 402, {"status": "RESOURCE_EXHAUSTED"}, FailureKind.QUOTA_EXHAUSTED),
-        (GEMINI_MODEL, 503, {"status": "UNAVAILABLE"}, FailureKind.BUSY),
-        (LOCAL_MODEL, 401, "Unauthorized", FailureKind.INVALID_KEY),
+        (ANTHROPIC_MODEL_ID, 403, {"type": "permission_error"}, FailureKind.PROVIDER_ERROR),
+        (GOOGLE_MODEL_ID, 402, {"status": "RESOURCE_EXHAUSTED"}, FailureKind.QUOTA_EXHAUSTED),
+        (GOOGLE_MODEL_ID, 503, {"status": "UNAVAILABLE"}, FailureKind.BUSY),
+        (LOCAL_MODEL_ID, 401, "Unauthorized", FailureKind.INVALID_KEY),
     ],
 )
 async def test_error_response_is_classified(

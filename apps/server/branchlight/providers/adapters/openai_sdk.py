@@ -23,7 +23,7 @@ class OpenAiSdkAdapter(Adapter):
             await self._client.models.list(extra_headers=build_key_headers(key))
         except openai.PermissionDeniedError as error:
             # A restricted key can chat without the permission to list models.
-            if "api.model.read" not in error.message:
+            if "api.model.read" not in error.response.text:
                 raise
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
