@@ -37,6 +37,9 @@ from branchlight.replies.outcomes import (
 
 logger = structlog.get_logger()
 
+# The message of a task cancellation that the user did not request.
+SHUTDOWN_MESSAGE = "shutdown"
+
 ERROR_CODES_BY_FAILURE_KIND = {
     FailureKind.INVALID_KEY: ErrorCode.INVALID_KEY,
     FailureKind.QUOTA_EXHAUSTED: ErrorCode.QUOTA_EXHAUSTED,
@@ -56,7 +59,9 @@ async def generate_reply(context: ServerContext, *, job: ReplyJob, feed: ReplyFe
             await _generate_image(context, job, output)
         else:
             await _stream_text(context, job, feed, output)
-    except asyncio.CancelledError:
+    except asyncio.CancelledError as cancellation:
+        if SHUTDOWN_MESSAGE in cancellation.args:
+            return create_failed_outcome(ErrorCode.REPLY_INTERRUPTED, text=output.text)
         return create_cancelled_outcome(job, output)
     except (GatewayError, StorageError, TimeoutError) as error:
         logger.warning("reply_failed", model_id=job.plan.model.id, reason=repr(error))

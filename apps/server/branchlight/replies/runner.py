@@ -19,7 +19,7 @@ from branchlight.replies.checkpoints import (
     write_checkpoints,
 )
 from branchlight.replies.feed import ReplyFeed
-from branchlight.replies.generation import generate_reply
+from branchlight.replies.generation import SHUTDOWN_MESSAGE, generate_reply
 from branchlight.replies.jobs import ReplyJob
 from branchlight.replies.outcomes import ReplyOutcome
 from branchlight.replies.settlement import settle_reply
@@ -122,10 +122,10 @@ class ReplyRunner:
                 self.stop_attempt(attempt_id)
 
     async def _drain_replies(self) -> None:
-        """Wait for the running replies. After the grace period, stop them and keep their text."""
+        """Wait for the running replies. After the grace period, fail and refund the rest."""
         await self._wait_for_settlements(self._context.settings.shutdown_grace_seconds)
-        for attempt_id in self._replies_by_attempt_id:
-            self.stop_attempt(attempt_id)
+        for reply in self._replies_by_attempt_id.values():
+            reply.generation.cancel(SHUTDOWN_MESSAGE)
         await self._wait_for_settlements(FINAL_SETTLEMENT_TIMEOUT_SECONDS)
 
     async def _wait_for_settlements(self, timeout_seconds: float) -> None:
