@@ -190,11 +190,15 @@ async def test_reply_that_ends_during_a_database_outage_settles_later(
     assert (reply["status"], reply["content"]) == ("complete", "a b c d")
 
 
-async def test_lost_commit_acknowledgement_does_not_charge_twice(chat, running, provider_resume):
-    def lose_acknowledgement(_session):
-        raise OperationalError("COMMIT", None, psycopg.OperationalError("connection lost"))
+async def test_lost_commit_acknowledgement_does_not_charge_twice(
+    chat, context, running, provider_resume, monkeypatch
+):
+    def commit_and_fail(connection):
+        connection.commit()
+        monkeypatch.undo()
+        raise psycopg.OperationalError("connection lost")
 
-    event.listen(Session, "after_commit", lose_acknowledgement, once=True)
+    monkeypatch.setattr(context.engine.dialect, "do_commit", commit_and_fail)
     provider_resume.set()
 
     reply = (await running.task).reply
