@@ -13,6 +13,7 @@ from branchlight.comparisons.models import CompareGroupRow
 from branchlight.conversations import tree
 from branchlight.conversations.models import (
     BranchOrigin,
+    BranchRow,
     ConversationRow,
     MessageRow,
     MessageStatus,
@@ -27,7 +28,7 @@ async def start_comparison(
     prompt: MessageRow,
     answers: Sequence[MessageRow],
     is_blind: bool,
-) -> None:
+) -> list[BranchRow]:
     """Add each answer on a branch of its own under `prompt`. The active leaf does not move."""
     group = CompareGroupRow(
         id=uuid4(),
@@ -39,11 +40,12 @@ async def start_comparison(
     _check_distinct_models(answers)
     session.add(group)
     active_leaf_id = conversation.active_leaf_id
+    branches = []
     for answer in answers:
         answer.compare_group_id = group.id
         if is_blind:
             answer.model_label = get_blind_label(group, answer)
-        await tree.start_branch(
+        branch = await tree.start_branch(
             session,
             conversation=conversation,
             parent=prompt,
@@ -51,7 +53,9 @@ async def start_comparison(
             branch_name=answer.model_label or "",
             origin=BranchOrigin.COMPARE,
         )
+        branches.append(branch)
     conversation.active_leaf_id = active_leaf_id
+    return branches
 
 
 async def keep_answer(

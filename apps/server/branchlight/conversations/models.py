@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from types import MappingProxyType
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -98,6 +99,8 @@ class BranchRow(EditableRow):
 
 class MessageRow(Base):
     __tablename__ = "messages"
+    # Inserts do not read back the computed columns, which only constraints and indexes use.
+    __mapper_args__ = MappingProxyType({"eager_defaults": False})
     __table_args__ = (
         # A branch is one chain: it has one first message, every other message has its parent in
         # the same branch, and no message has two children in one branch.

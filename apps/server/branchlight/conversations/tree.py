@@ -95,18 +95,17 @@ async def append_message(
     parent: MessageRow | None,
     message: MessageRow,
     branch_name: str,
-) -> None:
-    """Add `message` under `parent`: on its branch if that ends there, otherwise on a new one."""
+) -> BranchRow | None:
+    """Add `message` under `parent`: on its branch if that ends there, otherwise on a new one.
+
+    Return the branch that `message` starts, if it starts one.
+    """
     if parent is not None and await _is_branch_end(session, parent):
         continue_branch(session, conversation=conversation, parent=parent, message=message)
-    else:
-        await start_branch(
-            session,
-            conversation=conversation,
-            parent=parent,
-            message=message,
-            branch_name=branch_name,
-        )
+        return None
+    return await start_branch(
+        session, conversation=conversation, parent=parent, message=message, branch_name=branch_name
+    )
 
 
 def continue_branch(

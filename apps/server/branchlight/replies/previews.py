@@ -1,6 +1,7 @@
 """Cost estimates and "What the model sees", from the code that sends and charges."""
 
 from collections.abc import Sequence
+from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,12 +9,11 @@ from branchlight.accounts.schemas import User
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_preview
-from branchlight.conversations.tree import find_conversation, get_message
+from branchlight.conversations.tree import find_conversation
 from branchlight.errors import NotFoundError
 from branchlight.replies.jobs import ReplyPlan
 from branchlight.replies.model_context import ContextEntry, ModelContext
-from branchlight.replies.model_selection import OutputKind
-from branchlight.replies.pipeline import plan_replies
+from branchlight.replies.pipeline import PlannedPrompt, plan_prompt
 from branchlight.replies.schemas import (
     ContextFile,
     ContextMessage,
@@ -24,7 +24,6 @@ from branchlight.replies.schemas import (
     ModelCostEstimate,
     PromptRequest,
 )
-from branchlight.replies.sources import ContextSources, load_sources
 
 
 def estimate_cost(plans: Sequence[ReplyPlan], *, credit_balance: int) -> CostEstimate:
@@ -47,20 +46,21 @@ def estimate_cost(plans: Sequence[ReplyPlan], *, credit_balance: int) -> CostEst
 async def estimate_prompt_cost(
     session: AsyncSession, context: ServerContext, *, user: User, request: EstimateRequest
 ) -> CostEstimate:
-    _, plans = await _plan_prompt(session, context, user, request, request.model_ids)
-    return estimate_cost(plans, credit_balance=user.credit_balance)
+    planned = await _plan_draft(session, context, user, request, request.model_ids)
+    return estimate_cost(planned.plans, credit_balance=user.credit_balance)
 
 
 async def preview_context(
     session: AsyncSession, context: ServerContext, *, user: User, request: ContextPreviewRequest
 ) -> ContextPreview:
-    sources, [plan] = await _plan_prompt(session, context, user, request, [request.model_id])
+    planned = await _plan_draft(session, context, user, request, [request.model_id])
+    [plan] = planned.plans
     model_context = plan.model_context
     return ContextPreview(
         model_id=plan.model.id,
         model_label=plan.model.label,
-        persona=sources.persona if model_context.system_text else None,
-        memory_items=sources.memory_items if model_context.system_text else [],
+        persona=None if plan.is_image else planned.sources.persona,
+        memory_items=[] if plan.is_image else planned.sources.memory_items,
         messages=[
             *_describe_messages(model_context.trimmed_entries, is_trimmed=True),
             *_describe_messages(model_context.entries, is_trimmed=False),
@@ -72,38 +72,24 @@ async def preview_context(
     )
 
 
-async def _plan_prompt(
+async def _plan_draft(
     session: AsyncSession,
     context: ServerContext,
     user: User,
     request: PromptRequest,
     model_ids: Sequence[str | None],
-) -> tuple[ContextSources, list[ReplyPlan]]:
-    conversation = (
-        await find_conversation(session, user_id=user.id, conversation_id=request.conversation_id)
-        or request.new_conversation
+) -> PlannedPrompt:
+    conversation = await find_conversation(
+        session, user_id=user.id, conversation_id=request.conversation_id
     )
     if conversation is None:
-        raise NotFoundError("Conversation")
-    parent = None
-    if request.parent_id is not None:
-        if not isinstance(conversation, ConversationRow):
-            raise NotFoundError("Message")
-        parent = await get_message(
-            session, conversation_id=conversation.id, message_id=request.parent_id
-        )
-    sources = await load_sources(
-        session, user=user, conversation=conversation, parent=parent, prompt=request.prompt
+        if request.new_conversation is None:
+            raise NotFoundError("Conversation")
+        # Never stored. Its id is new, because `request.conversation_id` can be another user's.
+        conversation = ConversationRow(id=uuid4(), **dict(request.new_conversation))
+    return await plan_prompt(
+        session, context, user=user, conversation=conversation, request=request, model_ids=model_ids
     )
-    plans = await plan_replies(
-        session,
-        context,
-        user_id=user.id,
-        sources=sources,
-        model_ids=model_ids,
-        output_kind=OutputKind.IMAGE if request.generates_image else OutputKind.ANY,
-    )
-    return sources, plans
 
 
 def _describe_messages(

@@ -16,15 +16,16 @@ from branchlight.errors import ConflictError, ErrorCode
 from branchlight.job_state import JobState
 from branchlight.merges.models import MergeJobRow
 from branchlight.merges.service import plan_merge
-from branchlight.replies.jobs import ReplyPlan
+from branchlight.replies.events import StartEvent
+from branchlight.replies.jobs import ReplyJob, ReplyPlan
 from branchlight.replies.model_selection import OutputKind
 from branchlight.replies.models import AttemptKind, ReplyAttemptRow
 from branchlight.replies.pipeline import plan_replies
 from branchlight.replies.reply_rows import reset_reply
 from branchlight.replies.reservation import NewAttempt, reserve_credits
 from branchlight.replies.schemas import RetryRequest
-from branchlight.replies.sending import StartedReplies
 from branchlight.replies.sources import load_sources
+from branchlight.replies.start_event import load_start_event
 
 
 async def retry_reply(
@@ -34,11 +35,12 @@ async def retry_reply(
     user: User,
     message_id: UUID,
     request: RetryRequest,
-) -> StartedReplies:
+) -> tuple[StartEvent, list[ReplyJob]]:
+    """Return the reset reply, and the job to start. A repeated request has no job."""
     conversation, reply = await lock_message(session, user_id=user.id, message_id=message_id)
     repeated_attempt = await session.get(ReplyAttemptRow, request.attempt_id)
     if repeated_attempt is not None and repeated_attempt.message_id == reply.id:
-        return StartedReplies([reply])
+        return await load_start_event(session, user_id=user.id, rows=[reply]), []
     if reply.status is not MessageStatus.FAILED:
         raise ConflictError(ErrorCode.CONFLICT, f"The reply is {reply.status}, not failed.")
 
@@ -69,7 +71,7 @@ async def retry_reply(
             answer=reply,
             previous_model_id=previous_model_id,
         )
-    return StartedReplies([reply], jobs)
+    return await load_start_event(session, user_id=user.id, rows=[reply]), jobs
 
 
 async def _plan_retry(

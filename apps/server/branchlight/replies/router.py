@@ -40,8 +40,10 @@ async def send_prompt(
 
     A repeated request streams the same replies again from their first character.
     """
-    started = await sending.send_prompt(session, context, user=user, request=body)
-    return await commit_and_stream(session, context, runner, user_id=user.id, started=started)
+    start_event, jobs = await sending.send_prompt(session, context, user=user, request=body)
+    return await commit_and_stream(
+        session, context, runner, user_id=user.id, start_event=start_event, jobs=jobs
+    )
 
 
 @router.get("/messages/stream", response_class=EventSourceResponse, responses=EVENT_RESPONSES)
@@ -71,10 +73,12 @@ async def retry_reply(
     runner: Runner,
 ) -> EventSourceResponse:
     """Generate a failed reply again, under the same message id."""
-    started = await retrying.retry_reply(
+    start_event, jobs = await retrying.retry_reply(
         session, context, user=user, message_id=message_id, request=body
     )
-    return await commit_and_stream(session, context, runner, user_id=user.id, started=started)
+    return await commit_and_stream(
+        session, context, runner, user_id=user.id, start_event=start_event, jobs=jobs
+    )
 
 
 @router.post("/messages/{message_id}/cancel")

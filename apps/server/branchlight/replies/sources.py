@@ -20,7 +20,7 @@ from branchlight.merges.citations import strip_citations
 from branchlight.merges.models import MergeJobRow
 from branchlight.merges.prompts import format_instructions
 from branchlight.personas.models import PersonaRow
-from branchlight.replies.schemas import DraftPrompt, NewConversation
+from branchlight.replies.schemas import DraftPrompt
 
 MAX_MEMORY_ITEMS = 20
 GENERATED_IMAGE_TEXT = "I generated the requested image."
@@ -65,7 +65,7 @@ async def load_sources(
     session: AsyncSession,
     *,
     user: User,
-    conversation: ConversationRow | NewConversation,
+    conversation: ConversationRow,
     parent: MessageRow | None,
     prompt: DraftPrompt | None,
 ) -> ContextSources:

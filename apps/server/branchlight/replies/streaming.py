@@ -7,14 +7,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
-from branchlight.comparisons.models import CompareGroupRow
 from branchlight.context import ServerContext
-from branchlight.conversations.listing import get_conversation
-from branchlight.conversations.message_pages import convert_message_rows
-from branchlight.conversations.models import BranchRow, MessageRole, MessageRow
+from branchlight.conversations.models import MessageRole
 from branchlight.replies.events import ReplyEvent, StartEvent
+from branchlight.replies.jobs import ReplyJob
 from branchlight.replies.runner import ReplyRunner
-from branchlight.replies.sending import StartedReplies
 from branchlight.replies.subscriptions import (
     Subscription,
     poll_checkpoints,
@@ -32,12 +29,12 @@ async def commit_and_stream(
     runner: ReplyRunner,
     *,
     user_id: UUID,
-    started: StartedReplies,
+    start_event: StartEvent,
+    jobs: Sequence[ReplyJob],
 ) -> EventSourceResponse:
-    """Commit the transaction that stored `started`, run its jobs, and stream its replies."""
-    start_event = await _create_start_event(session, user_id, started.messages)
+    """Commit, start `jobs` and stream the replies. Without jobs, resume the stored replies."""
     await session.commit()
-    feeds = [runner.start_job(job) for job in started.jobs]
+    feeds = [runner.start_job(job) for job in jobs]
 
     replies = [item for item in start_event.messages if item.role is MessageRole.ASSISTANT]
     if feeds:
@@ -77,20 +74,3 @@ def create_event_response(
 
 def _encode_event(event: ReplyEvent) -> ServerSentEvent:
     return ServerSentEvent(event.model_dump_json(), event=event.name)
-
-
-async def _create_start_event(
-    session: AsyncSession, user_id: UUID, rows: Sequence[MessageRow]
-) -> StartEvent:
-    conversation = await get_conversation(
-        session, user_id=user_id, conversation_id=rows[0].conversation_id
-    )
-    group_id = rows[-1].compare_group_id
-    return StartEvent(
-        conversation=conversation,
-        messages=await convert_message_rows(session, rows),
-        branches=[
-            await session.get_one(BranchRow, row.branch_id) for row in rows if row.starts_branch
-        ],
-        compare_group=await session.get_one(CompareGroupRow, group_id) if group_id else None,
-    )

@@ -8,8 +8,6 @@ from uuid import UUID
 import psycopg
 import pytest
 from sqlalchemy import event, update
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import Session
 
 from branchlight.app import create_app
 from branchlight.replies import runner
