@@ -1,6 +1,6 @@
 """Last-write-wins edits, which a device can make offline and send later."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 
 from pydantic import AwareDatetime, Field
 from sqlalchemy.dialects.postgresql import JSONB
@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from branchlight.database import Base, get_current_time
 from branchlight.schemas import Schema
+
+EARLIEST_EDIT_TIME = datetime.fromtimestamp(0, UTC)
 
 
 class EditableRow(Base):
@@ -29,7 +31,7 @@ class Edit(Schema):
     def get_edit_time(self) -> datetime:
         """Return `updated_at` clamped to server time, so a fast clock cannot block later edits."""
         current_time = get_current_time()
-        return min(self.updated_at or current_time, current_time)
+        return min(max(self.updated_at or current_time, EARLIEST_EDIT_TIME), current_time)
 
 
 def apply_edit(row: EditableRow, edit: Edit) -> set[str]:
