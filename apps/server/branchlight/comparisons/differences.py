@@ -81,7 +81,7 @@ async def plan_report(
         session,
         context,
         user_id=user_id,
-        sources=ContextSources(prompt=SourceMessage("user", prompt)),
+        sources=ContextSources(prompt=SourceMessage("user", prompt, routing_text=question.content)),
         model_ids=[model_id],
         output_kind=OutputKind.TEXT,
     )

@@ -116,10 +116,12 @@ async def replace_compared_model(
 ) -> None:
     """Give the column of `previous_model_id` to the model that now generates `answer`."""
     group = await session.get_one(CompareGroupRow, answer.compare_group_id)
-    group.model_ids = [
+    model_ids = [
         str(answer.model_id) if model_id == previous_model_id else model_id
         for model_id in group.model_ids
     ]
+    # The new model is listed already if its own answer has been deleted.
+    group.model_ids = list(dict.fromkeys(model_ids))
     answers = await list_answers(session, group=group)
     _check_distinct_models(answers)
     await relabel_answers(

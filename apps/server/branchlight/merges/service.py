@@ -1,6 +1,7 @@
 """Merge: one reply, on a new branch, that combines excerpts of several messages."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -93,11 +94,12 @@ async def plan_merge(
     sources = await load_sources(
         session, user=user, conversation=conversation, parent=ancestor, prompt=prompt
     )
+    routing_text = "\n".join([instructions, *excerpts])
     [plan] = await plan_replies(
         session,
         context,
         user_id=user.id,
-        sources=sources,
+        sources=replace(sources, prompt=replace(sources.prompt, routing_text=routing_text)),
         model_ids=[model_id],
         output_kind=OutputKind.TEXT,
     )

@@ -20,7 +20,7 @@ class ReplyFeed:
     def __init__(self) -> None:
         self.chunks: list[str] = []
         self.is_reasoning = False
-        # The settled reply, or the reason why there is none. None until the feed is closed.
+        # The settled reply, or the reason why there is none. None while the feed is open.
         self.result: Message | ErrorCode | None = None
         # Set on every change.
         self.listeners: WeakSet[asyncio.Event] = WeakSet()

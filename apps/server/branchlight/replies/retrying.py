@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.schemas import User
+from branchlight.catalog.catalog import Capability
 from branchlight.comparisons.service import replace_compared_model
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow, MessageRow, MessageStatus
@@ -98,12 +99,14 @@ async def _plan_retry(
     sources = await load_sources(
         session, user=user, conversation=conversation, parent=parent, prompt=None
     )
+    previous_model = context.catalog.find_model(str(reply.model_id))
+    was_image = previous_model is not None and Capability.IMAGE in previous_model.capabilities
     [plan] = await plan_replies(
         session,
         context,
         user_id=user.id,
         sources=sources,
         model_ids=[model_id],
-        output_kind=OutputKind.ANY,
+        output_kind=OutputKind.IMAGE if was_image and model_id is None else OutputKind.ANY,
     )
     return plan

@@ -32,6 +32,8 @@ class SourceMessage:
     text: str
     attachments: Sequence[AttachmentRow] = ()
     message_id: UUID | None = None
+    # What Auto classifies instead of `text`, if that includes instructions from the server.
+    routing_text: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

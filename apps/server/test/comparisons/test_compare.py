@@ -102,3 +102,13 @@ async def test_comparison_of_an_answered_prompt_leaves_the_active_leaf(chat):
     await chat.send_prompt(None, parent=original.prompt, model_ids=TWO_MODEL_IDS)
 
     assert (await chat.get_tree())["activeLeafId"] == original.reply["id"]
+
+
+async def test_retry_with_the_model_of_a_deleted_column_lists_it_once(chat, fake_gateway):
+    fake_gateway.fail_after(0, model_id=OPENAI_MODEL_ID)
+    replies = (await chat.send_prompt(model_ids=TWO_MODEL_IDS)).replies_by_model_id
+    await chat.delete_branch(replies[ANTHROPIC_MODEL_ID]["branchId"])
+
+    stream = await chat.retry_reply(replies[OPENAI_MODEL_ID], modelId=ANTHROPIC_MODEL_ID)
+
+    assert stream.start["compareGroup"]["modelIds"] == [ANTHROPIC_MODEL_ID]

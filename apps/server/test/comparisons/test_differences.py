@@ -108,3 +108,7 @@ async def test_report_requires_two_complete_answers(chat, fake_gateway):
     )
 
     assert response.json()["code"] == "reply_not_complete"
+
+
+async def test_auto_classifies_only_the_question(api_client, group_path):
+    assert (await create_report(api_client, group_path, modelId=None))["modelId"] == "gpt-6-luna"

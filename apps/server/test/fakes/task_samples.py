@@ -4,6 +4,7 @@ import json
 import re
 import textwrap
 from collections import Counter
+from collections.abc import Iterable
 
 from branchlight.comparisons.difference_analysis import DIFFERENCES_RULES
 from branchlight.merges.prompts import MERGE_RULES
@@ -46,20 +47,25 @@ def _generate_merge(excerpts: list[tuple[str, str]]) -> str:
 
 def _generate_points(sentences: SentencesByAnswer) -> list[Point]:
     """Quote each sentence at most once, by removing it from `sentences`."""
-    openings = {number: remaining.pop(0) for number, remaining in sentences.items() if remaining}
-    opening_kind = "disagreement" if len(set(openings.values())) > 1 else "agreement"
-    points = [_create_point(opening_kind, "The main recommendation", openings)]
+    agreements = []
+    while sentence := _find_shared_item(sentences.values()):
+        quotes = _extract_sentences(sentences, sentence)
+        agreements.append(_create_point("agreement", _create_title(sentence), quotes))
 
-    for _ in range(MAX_AGREEMENT_COUNT):
-        if keyword := _find_shared_keyword(sentences):
-            quotes = _extract_sentences(sentences, keyword)
-            points.append(_create_point("agreement", f"They mention “{keyword}”", quotes))
-    for number, remaining in sentences.items():
-        if remaining:
-            plain_text = re.sub(r"[*`]", "", remaining[-1]).rstrip(".")
-            title = textwrap.shorten(plain_text, TITLE_LENGTH, placeholder="…")
-            points.append(_create_point("unique", title, {number: remaining[-1]}))
-    return points
+    openings = {number: remaining.pop(0) for number, remaining in sentences.items() if remaining}
+    disagreement = _create_point("disagreement", "The main recommendation", openings)
+
+    keywords = [_KEYWORD_PATTERN.findall(" ".join(remaining)) for remaining in sentences.values()]
+    if keyword := _find_shared_item(keywords):
+        quotes = _extract_sentences(sentences, keyword)
+        agreements.append(_create_point("agreement", f"They mention “{keyword}”", quotes))
+
+    unique_points = [
+        _create_point("unique", _create_title(remaining[0]), {number: remaining[0]})
+        for number, remaining in sentences.items()
+        if remaining
+    ]
+    return [disagreement, *agreements[:MAX_AGREEMENT_COUNT], *unique_points]
 
 
 def _split_sentences(markdown: str) -> list[str]:
@@ -73,20 +79,22 @@ def _split_sentences(markdown: str) -> list[str]:
     ]
 
 
-def _find_shared_keyword(sentences: SentencesByAnswer) -> str | None:
-    """Return the long word that the most answers contain, if at least two do."""
-    answer_counts: Counter[str] = Counter(
-        keyword
-        for remaining in sentences.values()
-        for keyword in dict.fromkeys(_KEYWORD_PATTERN.findall(" ".join(remaining)))
+def _find_shared_item(item_lists: Iterable[list[str]]) -> str | None:
+    """Return the item that the most lists contain, if at least two do."""
+    list_counts = Counter(item for items in item_lists for item in dict.fromkeys(items))
+    return next((item for item, count in list_counts.most_common(1) if count > 1), None)
+
+
+def _create_title(sentence: str) -> str:
+    return textwrap.shorten(
+        re.sub(r"[*`]", "", sentence).rstrip("."), TITLE_LENGTH, placeholder="…"
     )
-    return next((keyword for keyword, count in answer_counts.most_common(1) if count > 1), None)
 
 
-def _extract_sentences(sentences: SentencesByAnswer, keyword: str) -> dict[int, str]:
+def _extract_sentences(sentences: SentencesByAnswer, substring: str) -> dict[int, str]:
     quotes = {}
     for number, remaining in sentences.items():
-        if matches := [sentence for sentence in remaining if keyword in sentence]:
+        if matches := [sentence for sentence in remaining if substring in sentence]:
             quotes[number] = matches[0]
             remaining.remove(matches[0])
     return quotes

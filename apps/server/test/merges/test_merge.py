@@ -179,3 +179,12 @@ async def test_sample_merge_cites_each_excerpt(chat, sources):
     result = await chat.merge_messages(*sources)
 
     assert "Use Postgres.[^1]\n\nAdd a queue.[^2]\n\nArchive monthly.[^3]" in result["content"]
+
+
+@pytest.mark.parametrize(
+    ("excerpt", "expected_class"), [("Visit Rome.", "general"), ("```python\npass\n```", "code")]
+)
+async def test_auto_classifies_only_the_users_text(chat, fork, excerpt, expected_class):
+    result = await chat.merge_messages(*[fork | {"content": excerpt}] * 2, modelId=None)
+
+    assert result["routingReason"]["promptClass"] == expected_class

@@ -120,3 +120,11 @@ async def test_unreachable_storage_fails_the_reply(chat, services, photo):
     services.attachment_storage.load = AsyncMock(side_effect=StorageError)
 
     assert (await chat.send_prompt(files=[photo])).reply["errorCode"] == "service_unavailable"
+
+
+async def test_auto_skips_a_model_that_the_file_does_not_fit(chat, context, notes):
+    limit_input_tokens(context, "gpt-6-luna", 999)
+
+    reply = (await chat.send_prompt(files=[notes], model_ids=[None])).reply
+
+    assert reply["modelId"] == "claude-haiku-5-5"

@@ -73,3 +73,10 @@ async def test_follow_up_shows_the_generated_image_to_the_model(chat, fake_gatew
     await chat.send_prompt("Describe it", parent=reply)
 
     assert isinstance(fake_gateway.requests[-1].turns[-1].parts[0], ImagePart)
+
+
+async def test_retry_of_an_image_with_auto_is_an_image(chat, fake_gateway):
+    fake_gateway.fail_after(0)
+    failed_reply = (await chat.send_prompt(generatesImage=True)).reply
+
+    assert (await chat.retry_reply(failed_reply, modelId=None)).reply["modelId"] == IMAGE_MODEL.id

@@ -10,7 +10,7 @@ import pytest
 from sqlalchemy import event, update
 
 from branchlight.app import create_app
-from branchlight.replies import runner
+from branchlight.replies import runner, tasks
 from branchlight.replies.models import ReplyAttemptRow
 from branchlight.replies.subscriptions import subscribe_to_replies
 from branchlight.replies.tasks import fail_stalled_replies
@@ -60,14 +60,19 @@ async def stalled(running, context, monkeypatch):
         return set()
 
     monkeypatch.setattr(runner, "write_checkpoints", skip_checkpoints)
+    monkeypatch.setattr(tasks, "HEARTBEAT_RENEWAL_SECONDS", 0)
     await is_blocked.wait()
+    await expire_heartbeat(context, running.reply_id)
+    return running
+
+
+async def expire_heartbeat(context, attempt_id):
     async with context.session_factory.begin() as session:
         await session.execute(
             update(ReplyAttemptRow)
-            .filter_by(id=running.reply_id)
+            .filter_by(id=attempt_id)
             .values(heartbeat_at=ReplyAttemptRow.heartbeat_at - timedelta(hours=1))
         )
-    return running
 
 
 @asynccontextmanager
@@ -171,7 +176,9 @@ async def test_process_stops_a_reply_that_was_failed_as_stalled(context, stalled
     assert (await stalled.task).reply["errorCode"] == "reply_interrupted"
 
 
-async def test_reply_with_a_recent_heartbeat_is_not_stalled(chat, context, running):
+async def test_reply_whose_process_renews_an_expired_heartbeat_continues(chat, context, running):
+    await expire_heartbeat(context, running.reply_id)
+
     await fail_stalled_replies(context)
 
     assert (await chat.find_message(running.reply_id))["status"] == "streaming"
