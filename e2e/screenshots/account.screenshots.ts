@@ -29,3 +29,16 @@ test('Feedback', async ({ page, openApp }) => {
   await pressButton(page, 'Send');
   await captureScreen(page, 'feedback-invalid');
 });
+
+test('Recovery', async ({ page, getAppUrl, consoleErrors }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = (key) => {
+      throw new Error(`Storage is unavailable for ${key}`);
+    };
+  });
+  await page.goto(getAppUrl());
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'recovery');
+  // React logs the error that the boundary caught.
+  consoleErrors.length = 0;
+});

@@ -1,0 +1,18 @@
+import { expect, type Page } from '@playwright/test';
+
+async function readDeviceStorage(page: Page): Promise<string> {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  const stores = origins
+    .flatMap((origin) => origin.indexedDB ?? [])
+    .flatMap((database) => database.stores);
+  return stores.flatMap((store) => store.records.map((record) => record.value)).join('\n');
+}
+
+/** Waits until the app's persistent storage contains `text`, or no longer does. */
+export async function waitUntilStored(
+  page: Page,
+  text: string,
+  { isStored = true } = {},
+): Promise<void> {
+  await expect.poll(async () => (await readDeviceStorage(page)).includes(text)).toBe(isStored);
+}
