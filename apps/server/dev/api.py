@@ -13,6 +13,8 @@ from dev.startup import prepare_process
 
 # Only the browser preview needs CORS. A phone has no origin.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
+# Longer than clients keep a connection, so that none sends a request on one that is closing.
+KEEP_ALIVE_SECONDS = 360
 
 
 def run_api(settings: DevSettings, services: ExternalServices) -> None:
@@ -27,7 +29,13 @@ def run_api(settings: DevSettings, services: ExternalServices) -> None:
         allow_headers=["*"],
         expose_headers=["*"],
     )
-    uvicorn.run(app_with_cors, host="127.0.0.1", port=settings.api_port, log_config=None)
+    uvicorn.run(
+        app_with_cors,
+        host="127.0.0.1",
+        port=settings.api_port,
+        log_config=None,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
 
 
 if __name__ == "__main__":

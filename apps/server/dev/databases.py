@@ -43,8 +43,13 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
         yield database_url
     finally:
         with _connect_to_server(server_url) as connection:
-            statement = SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-            connection.execute(statement.format(Identifier(name)))
+            # WITH (FORCE) fails for a role that may not terminate a running autovacuum worker.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            connection.execute(SQL("DROP DATABASE IF EXISTS {}").format(Identifier(name)))
 
 
 @asynccontextmanager

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, tuple_
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -15,7 +15,7 @@ from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor
 from branchlight.personas.models import PersonaRow
 
-PAGE_SIZE = 30
+PAGE_SIZE = 20
 
 _leaf = aliased(MessageRow)
 _leaf_parent = aliased(MessageRow)
@@ -74,7 +74,7 @@ async def list_conversations(
     if cursor is not None:
         position = TimeCursor.decode(cursor)
         statement = statement.where(
-            tuple_(ConversationRow.updated_at, ConversationRow.id) < (position.time, position.id)
+            position.match_older_rows(ConversationRow.updated_at, ConversationRow.id)
         )
     rows = list_dicts(await connection.execute(statement, {"user_id": user_id}))
     page = ConversationPage(items=[_convert_row(row) for row in rows[:PAGE_SIZE]])
