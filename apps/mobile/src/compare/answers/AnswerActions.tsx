@@ -38,7 +38,7 @@ export function AnswerActions({ reply, group }: AnswerActionsProps): ReactNode {
 
   function continueInChat(): void {
     switchBranch(reply.id);
-    navigation.popTo('Conversation', { conversationId });
+    navigation.popTo('Conversation', { conversationId, focusMessageId: reply.id });
   }
 
   return (

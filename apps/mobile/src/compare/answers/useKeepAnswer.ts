@@ -25,7 +25,7 @@ export function useKeepAnswer(
       await syncConversation(queryClient, conversationId);
       haptics.playEffect('success');
       if (!wasBlind && navigation.isFocused()) {
-        navigation.popTo('Conversation', { conversationId });
+        navigation.popTo('Conversation', { conversationId, focusMessageId: reply.id });
       }
     },
   });

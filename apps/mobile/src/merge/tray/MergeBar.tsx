@@ -23,9 +23,9 @@ export function MergeBar({ conversationId, tray, isValid }: MergeBarProps): Reac
     modelId: tray.modelId,
   };
   const estimate = useMergeEstimate(canMerge ? request : null);
-  const merge = useCreateMerge(() => {
+  const merge = useCreateMerge((job) => {
     if (navigation.isFocused()) {
-      navigation.popTo('Conversation', { conversationId });
+      navigation.popTo('Conversation', { conversationId, focusMessageId: job.resultMessageId ?? undefined });
     }
     tray.clearTray();
   });

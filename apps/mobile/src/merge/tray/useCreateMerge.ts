@@ -9,7 +9,7 @@ import { syncConversation } from '../../messages/conversationQuery';
 
 /** Starts a merge. `onStarted` runs once the merge's branch is the active one. */
 export function useCreateMerge(
-  onStarted: () => void,
+  onStarted: (job: MergeJob) => void,
 ): UseMutationResult<MergeJob, Error, MergeRequest> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
@@ -19,7 +19,7 @@ export function useCreateMerge(
     mutationFn: (request) => createMerge(apiClient, request),
     async onSuccess(job, request) {
       await syncConversation(queryClient, job.conversationId);
-      onStarted();
+      onStarted(job);
       const droppedCount = request.excerpts.length - job.excerpts.length;
       if (droppedCount > 0) {
         showToast({ type: 'info', ...describeDroppedExcerpts(droppedCount) });
