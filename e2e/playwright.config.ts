@@ -19,7 +19,14 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium otherwise loads its address bar's pages for each test, which costs a CPU-second.
+      args: [
+        '--disable-gpu',
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI',
+      ],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts', fullyParallel: true },
