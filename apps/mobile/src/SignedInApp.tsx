@@ -10,6 +10,7 @@ import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { ConnectionBanner } from './offline/ConnectionBanner';
 import { startEditSync } from './offline/editSync';
+import { OfflineDownloads } from './OfflineDownloads';
 
 interface SignedInAppProps {
   account: Account;
@@ -29,6 +30,7 @@ export function SignedInApp({ account }: SignedInAppProps): ReactElement {
         </ReplyStreamProvider>
         <BillingHost />
         <ConsentSheet />
+        <OfflineDownloads />
       </ScreenBannerContext>
     </NavigationContainer>
   );

@@ -2,13 +2,11 @@ import { IconButton, LargeTitleHeader, Screen } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
 import { RecentConversations } from '../conversations/RecentConversations';
-import { useRecentDownloads } from '../conversations/useRecentDownloads';
 import { useStartConversation } from '../messages/newConversationStore';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>): ReactElement {
   const startConversation = useStartConversation();
-  useRecentDownloads();
 
   function openNewConversation(): void {
     navigation.navigate('Conversation', { conversationId: startConversation() });
