@@ -81,5 +81,5 @@ export function MemoryEditorSheet({
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 146 },
+  text: { minHeight: 122, maxHeight: 170 },
 });

@@ -37,17 +37,11 @@ export function buildContextEntries({
   ];
 }
 
-function describeTurn(
-  { role, preview, tokenCount, isTrimmed }: ContextMessage,
-  isDraft: boolean,
-): ContextPart {
-  if (isDraft) {
-    return {
-      title: 'Your next message',
-      ...(preview ? { text: preview, tokenCount } : { text: 'Not written yet' }),
-    };
-  }
-  return { title: role === 'user' ? 'You' : 'Reply', text: preview, tokenCount, isTrimmed };
+function describeTurn(message: ContextMessage, isLast: boolean): ContextPart {
+  const { messageId, role, preview, tokenCount, isTrimmed } = message;
+  const author = role === 'user' ? 'You' : 'Reply';
+  const isDraft = isLast && messageId === null;
+  return { title: isDraft ? 'Your draft' : author, text: preview, tokenCount, isTrimmed };
 }
 
 function buildSection(title: string, parts: ContextPart[]): ContextEntry[] {

@@ -83,6 +83,6 @@ function describeBranchRemoval(tree: ConversationTree, branchId: string): string
   const forkCount = branchIds.size - 1;
   const forks = formatCount(forkCount, 'branch', 'branches');
   return forkCount === 0
-    ? `This deletes the branch and its ${messages}. It can’t be undone.`
+    ? `This deletes the branch, with ${messages}. It can’t be undone.`
     : `This deletes the branch and ${forks} below it, ${messages} in all. It can’t be undone.`;
 }

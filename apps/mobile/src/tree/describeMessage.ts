@@ -25,7 +25,6 @@ const MARKERS = {
   failed: { label: 'Failed', icon: 'alert-circle', tone: 'danger' },
   running: { label: 'Writing', icon: 'dots-horizontal', isAnimated: true },
   stopped: { label: 'Stopped', icon: 'stop-circle-outline' },
-  merged: { label: 'Merged', icon: 'call-merge' },
   kept: { label: 'Kept', icon: 'check-circle' },
   compared: { label: 'Compared', icon: 'view-column-outline' },
 } satisfies Record<string, Marker>;
@@ -71,7 +70,7 @@ function getMarker(message: Message, isMergeResult: boolean): Marker | null {
     return MARKERS.running;
   }
   if (isMergeResult) {
-    return MARKERS.merged;
+    return { label: `By ${getAuthor(message)}`, icon: 'call-merge' };
   }
   if (message.kept) {
     return MARKERS.kept;

@@ -12,9 +12,11 @@ router = APIRouter(prefix="/personas", tags=["personas"])
 
 @router.get("")
 async def list_personas(
-    user: CurrentUser, session: DatabaseSession, cursor: str | None = None
+    user: CurrentUser, session: DatabaseSession, context: Context, cursor: str | None = None
 ) -> PersonaPage:
-    return await service.list_personas(session, user_id=user.id, cursor=cursor)
+    return await service.list_personas(
+        session, catalog=context.catalog, user_id=user.id, cursor=cursor
+    )
 
 
 @router.post("")

@@ -21,7 +21,10 @@ def check_default_model(catalog: Catalog, *, model_id: str | None) -> None:
         )
 
 
-async def list_personas(session: AsyncSession, *, user_id: UUID, cursor: str | None) -> PersonaPage:
+async def list_personas(
+    session: AsyncSession, *, catalog: Catalog, user_id: UUID, cursor: str | None
+) -> PersonaPage:
+    """List personas, newest first. A default model that has left `catalog` is reported as Auto."""
     rows, next_cursor = await fetch_newest_first(
         session,
         select(PersonaRow).where(PersonaRow.user_id == user_id),
@@ -30,7 +33,11 @@ async def list_personas(session: AsyncSession, *, user_id: UUID, cursor: str | N
         cursor=cursor,
         page_size=PERSONA_PAGE_SIZE,
     )
-    return PersonaPage(items=[Persona.model_validate(row) for row in rows], next_cursor=next_cursor)
+    personas = [Persona.model_validate(row) for row in rows]
+    for persona in personas:
+        if persona.default_model_id and catalog.find_model(persona.default_model_id) is None:
+            persona.default_model_id = None
+    return PersonaPage(items=personas, next_cursor=next_cursor)
 
 
 async def create_persona(

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from branchlight.personas.models import PersonaRow
 from test.support.clients import get_json
 
 
@@ -67,6 +68,16 @@ async def test_default_model_outside_the_catalogue_is_refused(api_client):
     response = await api_client.post("/personas", json=build_persona(defaultModelId="unknown"))
 
     assert response.json()["code"] == "model_unavailable"
+
+
+async def test_retired_default_model_is_listed_as_auto(api_client, session):
+    persona = await create_persona(api_client)
+    (await session.get(PersonaRow, persona["id"])).default_model_id = "retired"
+    await session.commit()
+
+    [listed_persona] = (await get_json(api_client, "/personas"))["items"]
+
+    assert listed_persona["defaultModelId"] is None
 
 
 async def test_edit_changes_only_the_given_fields(api_client, context):

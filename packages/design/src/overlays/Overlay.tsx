@@ -3,6 +3,7 @@ import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -62,6 +63,7 @@ export function Overlay({ onClosed, children, ...modalProps }: OverlayProps): Re
 
 function OverlayModal({ isOpen, label, progress, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const bottomInset = useSafeAreaInsets().bottom;
   const isPresented = useIsFirstInOverlayQueue();
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -85,7 +87,11 @@ function OverlayModal({ isOpen, label, progress, onClose, children }: OverlayPro
     >
       {/* An Android modal is a separate native root, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.fill, !isOpen && styles.inert]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.fill}
+        >
           <Animated.View style={[styles.scrim, scrimOpacity]}>
             <Pressable
               accessible={false}

@@ -41,16 +41,16 @@ export const NodeLabel = memo(function NodeLabel({
         color={tone}
         numberOfLines={1}
         allowFontScaling={false}
-        style={styles.text}
+        style={styles.title}
       >
         {title}
       </Text>
       <Text
         variant="caption"
-        color={isOnActivePath ? 'textPrimary' : 'textSecondary'}
+        color={marker?.tone ?? (isOnActivePath ? 'textPrimary' : 'textSecondary')}
         numberOfLines={2}
         allowFontScaling={false}
-        style={styles.text}
+        style={styles.preview}
       >
         {preview}
       </Text>
@@ -71,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,
   },
-  text: { fontSize: 11.5, lineHeight: 15 },
+  title: { fontSize: 11, lineHeight: 15, letterSpacing: -0.1 },
+  preview: { fontSize: 11.5, lineHeight: 15 },
   marker: {
     position: 'absolute',
     top: -MARKER_SIZE / 2 - 2,

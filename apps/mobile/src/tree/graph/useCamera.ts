@@ -1,5 +1,5 @@
 import { timings } from '@branchlight/design';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
@@ -28,15 +28,11 @@ export interface CameraController {
   ensureNodeVisible: () => void;
 }
 
-export function useCamera(
-  layout: TreeLayout,
-  viewport: Size,
-  initialTarget: Point,
-): CameraController {
+export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point): CameraController {
   // Nodes have a fixed size, so the system's text size scales the whole graph.
   const defaultZoom = Math.max(useWindowDimensions().fontScale, 1);
   const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
-  const [initialCamera] = useState(() => framePoint(initialTarget, defaultZoom, scene));
+  const [initialCamera] = useState(() => framePoint(activeLeaf, defaultZoom, scene));
   const camera = useSharedValue(initialCamera);
 
   const animateCamera = useCallback(
@@ -53,7 +49,13 @@ export function useCamera(
     }
   }, [animateCamera, camera, layout, scene]);
 
-  // Deleting a branch or rotating the device can also empty the viewport.
+  // Rotation and split view change the width, after which the active leaf is framed again.
+  const frameActiveLeaf = useEffectEvent(() =>
+    camera.set(framePoint(activeLeaf, camera.get().zoom, scene)),
+  );
+  useEffect(() => frameActiveLeaf(), [viewport.width]);
+
+  // Deleting a branch can also empty the viewport.
   useEffect(ensureNodeVisible, [ensureNodeVisible]);
 
   return {
@@ -67,6 +69,6 @@ export function useCamera(
       camera.set(createCameraAnimation(target, timings.normal, ensureNodeVisible));
     },
     fitTree: () =>
-      animateCamera(framePoint(initialTarget, Math.min(getFitZoom(scene), defaultZoom), scene)),
+      animateCamera(framePoint(activeLeaf, Math.min(getFitZoom(scene), defaultZoom), scene)),
   };
 }
