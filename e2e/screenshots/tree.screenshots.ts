@@ -1,0 +1,61 @@
+import { captureScreen } from '../support/captureScreen';
+import { openChat, submitPrompt } from '../support/chatActions';
+import { createConversation } from '../support/conversationSetup';
+import { expect, test } from '../support/fixtures';
+import { pressButton, pressDialogButton } from '../support/navigation';
+import { seedAccount } from '../support/seed';
+import { getNodes, openTree, selectBranchAction } from '../support/treeActions';
+
+test('tree of a decision', async ({ page, account, openApp }) => {
+  await seedAccount(account.apiClient);
+  await openApp();
+  await openChat(page, 'Database for orders');
+  await openTree(page);
+  await captureScreen(page, 'tree-graph');
+  await pressButton(page, 'Fit the whole tree');
+  await captureScreen(page, 'tree-fitted');
+
+  await page.getByRole('button', { name: 'Options for' }).click();
+  await captureScreen(page, 'tree-branch-menu');
+  await pressDialogButton(page, 'Rename branch');
+  await captureScreen(page, 'tree-rename');
+  await pressDialogButton(page, 'Cancel');
+  await selectBranchAction(page, getNodes(page, 'Current message'), 'Delete branch');
+  await captureScreen(page, 'tree-delete');
+  await pressDialogButton(page, 'Cancel');
+
+  await pressButton(page, 'Show as outline');
+  await captureScreen(page, 'tree-outline');
+});
+
+test('tree with failed and running replies', async ({ page, account, openApp }) => {
+  await createConversation(account.apiClient, ['Plan the launch', 'And the budget? /fail']);
+  await openApp();
+  await openChat(page, 'Plan the launch');
+  await submitPrompt(page, 'Draft a timeline /stall');
+  await openTree(page);
+  await expect(getNodes(page, ', Writing,')).toBeVisible();
+  await captureScreen(page, 'tree-reply-states');
+});
+
+test('large tree', async ({ page, account, openApp }) => {
+  await seedAccount(account.apiClient, { chats: 1, messages: 2000, branches: 40 });
+  await openApp();
+  await openChat(page, 'Generated chat');
+  await openTree(page);
+  for (let index = 0; index < 4; index += 1) {
+    await pressButton(page, 'Zoom out');
+  }
+  await captureScreen(page, 'tree-large-zoomed-out');
+  await pressButton(page, 'Fit the whole tree');
+  await captureScreen(page, 'tree-large-fitted');
+});
+
+test('tree that is still downloading', async ({ page, account, openApp }) => {
+  await seedAccount(account.apiClient, { chats: 1, messages: 200, branches: 4 });
+  await page.route(/messages\?.*cursor=/, () => undefined);
+  await openApp();
+  await openChat(page, 'Generated chat');
+  await pressButton(page, 'Tree');
+  await captureScreen(page, 'tree-loading');
+});
