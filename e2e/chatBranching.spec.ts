@@ -1,0 +1,108 @@
+import {
+  branchFromMessage,
+  getButton,
+  getLatestReply,
+  getPrompt,
+  getPromptInput,
+  getReply,
+  openChat,
+  selectMessageAction,
+  sendPrompt,
+} from './support/chatActions';
+import { createConversation, createTurn, getMessagePage } from './support/conversationSetup';
+import { expect, test } from './support/fixtures';
+
+const FIRST_PROMPT = 'Which offer is better?';
+const SECOND_PROMPT = 'And the commute?';
+
+const FORK_MESSAGES = [
+  {
+    name: 'the first prompt',
+    locate: (page) => getPrompt(page, FIRST_PROMPT),
+    getId: (turn) => turn.promptId,
+  },
+  { name: 'the last reply', locate: getLatestReply, getId: (turn) => turn.replyIds[0] },
+];
+
+async function createForkedConversation(apiClient) {
+  const { conversationId, turns } = await createConversation(apiClient, [
+    FIRST_PROMPT,
+    SECOND_PROMPT,
+  ]);
+  await createTurn(apiClient, {
+    conversationId,
+    parentId: turns[0].replyIds[0],
+    content: 'What about equity?',
+  });
+}
+
+for (const { name, locate, getId } of FORK_MESSAGES) {
+  test(`a branch can start from ${name}`, async ({ page, account, openApp }) => {
+    const { conversationId, turns } = await createConversation(account.apiClient, [FIRST_PROMPT]);
+    await openApp();
+    await openChat(page, FIRST_PROMPT);
+
+    await branchFromMessage(page, locate(page));
+    await sendPrompt(page, 'What about equity?');
+
+    await expect(getButton(page, 'Switch branch, now on What about equity?')).toBeVisible();
+    const { branches } = await getMessagePage(account.apiClient, conversationId);
+    expect(branches.map((branch) => branch.forkMessageId)).toEqual([null, getId(turns[0])]);
+  });
+}
+
+test('editing a prompt adds a sibling and keeps the original', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createConversation(account.apiClient, [FIRST_PROMPT]);
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+  await selectMessageAction(page, getPrompt(page, FIRST_PROMPT), 'Edit');
+  await expect(getPromptInput(page)).toHaveValue(FIRST_PROMPT);
+
+  await sendPrompt(page, 'Which offer pays more?');
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await getButton(page, 'Previous branch').click();
+
+  await expect(getPrompt(page, FIRST_PROMPT)).toBeVisible();
+});
+
+test('regenerating with another model adds a sibling and keeps the original', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createConversation(account.apiClient, [FIRST_PROMPT]);
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+
+  await getButton(page, 'Regenerate').click();
+  await page.getByRole('radio', { name: /Claude Sonnet/ }).click();
+  await expect(getReply(page, 'Sample reply from Claude Sonnet')).toContainText('2 / 2');
+  await getButton(page, 'Previous branch').click();
+
+  await expect(getReply(page, 'Sample reply from GPT-6 Luna')).toContainText('1 / 2');
+});
+
+test('the branch chosen in the header is still open after a restart', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createForkedConversation(account.apiClient);
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+  const switchResponse = page.waitForResponse(
+    (response) => response.request().method() === 'PATCH',
+  );
+
+  await page.getByRole('button', { name: /^Switch branch/ }).click();
+  await page.getByRole('radio', { name: /^Main/ }).click();
+  await switchResponse;
+  await page.reload();
+  await openChat(page, FIRST_PROMPT);
+
+  await expect(getLatestReply(page)).toContainText(SECOND_PROMPT);
+});
