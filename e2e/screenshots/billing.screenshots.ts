@@ -76,7 +76,7 @@ test.describe('without credits', () => {
     await captureScreen(page, 'billing-history-empty');
   });
 
-  for (const outcome of ['pending', 'cancelled', 'refused']) {
+  for (const outcome of ['pending', 'refused']) {
     test(`a ${outcome} purchase`, async ({ page, openApp }) => {
       await openApp({ purchase: outcome });
       await openTab(page, 'Billing');

@@ -23,6 +23,7 @@ test('model picker', async ({ page, account, openApp }) => {
   await pressButton(page, 'Close');
   await getPromptInput(page).fill('Rent or buy?');
   await pressButton(page, 'Compare');
+  await page.getByRole('button', { name: 'Add or change models' }).click();
   await captureScreen(page, 'models-compare');
 });
 

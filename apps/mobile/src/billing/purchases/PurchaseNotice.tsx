@@ -7,12 +7,6 @@ import type { UncreditedStatus } from './purchaseFlow';
 import { purchaseNoticeStore } from './usePurchases';
 
 const NOTICES: Record<UncreditedStatus, ComponentProps<typeof Banner>> = {
-  cancelled: {
-    tone: 'neutral',
-    icon: 'close-circle-outline',
-    title: 'Purchase cancelled',
-    message: 'You were not charged.',
-  },
   pending: {
     tone: 'warning',
     icon: 'clock-outline',

@@ -22,7 +22,7 @@ export function PurchasePrompt({ onCredited, onAddKey }: PurchasePromptProps): R
       <RowGroup>
         <ListRow
           title="Add a key"
-          subtitle="Pay a provider directly and use no credits"
+          subtitle="Pay a provider directly instead"
           leading={<IconTile icon="key-outline" tone="accent" />}
           hasChevron
           onPress={onAddKey}

@@ -5,7 +5,6 @@ import { verifyPurchase } from '../../api/creditsApi';
 import type { Billing, StorePurchase } from '../../native/billing';
 
 export type UncreditedStatus =
-  | 'cancelled'
   | 'pending'
   /** The store did not take the payment. */
   | 'declined'
@@ -17,7 +16,9 @@ export type UncreditedStatus =
   | 'otherAccount';
 
 export type PurchaseOutcome =
-  { status: 'credited'; creditsAdded: number } | { status: UncreditedStatus };
+  | { status: 'credited'; creditsAdded: number }
+  | { status: 'cancelled' }
+  | { status: UncreditedStatus };
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ApiErrorCode, UncreditedStatus>> = {
   purchase_pending: 'pending',

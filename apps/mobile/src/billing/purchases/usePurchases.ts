@@ -79,6 +79,10 @@ function useReportOutcome(): (outcome: PurchaseOutcome) => void {
   const noticeStore = useAccountStoreApi(purchaseNoticeStore);
 
   return (outcome) => {
+    if (outcome.status === 'cancelled') {
+      showToast({ type: 'info', title: 'Purchase cancelled', message: 'You were not charged.' });
+      return;
+    }
     if (outcome.status !== 'credited') {
       noticeStore.setState({ status: outcome.status });
       return;
