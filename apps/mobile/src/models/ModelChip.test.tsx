@@ -61,7 +61,7 @@ test('pressing a model that needs a key opens the provider keys instead', async 
 });
 
 test('image output lists only image models', async () => {
-  await renderSheet({ output: 'image', hasAuto: false });
+  await renderSheet({ output: 'image' });
 
-  expect(screen.getByRole('radio')).toHaveTextContent(/Flare/);
+  expect(screen.getByRole('radio', { checked: false })).toHaveTextContent(/Flare/);
 });

@@ -8,20 +8,13 @@ import { useModelLabel } from './useModels';
 interface ModelChipProps {
   /** `null` is Auto, here and in `onChange`. */
   modelId: string | null;
-  hasAuto?: boolean;
   output?: ModelOutput;
   disabled?: boolean;
   onChange: (modelId: string | null) => void;
 }
 
 /** Names the selected model, and opens the sheet that changes it. */
-export function ModelChip({
-  modelId,
-  hasAuto,
-  output,
-  disabled,
-  onChange,
-}: ModelChipProps): ReactNode {
+export function ModelChip({ modelId, output, disabled, onChange }: ModelChipProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = useModelLabel(modelId);
   const isAuto = modelId === null;
@@ -40,7 +33,6 @@ export function ModelChip({
       <ModelSelectionSheet
         isOpen={isSheetOpen}
         selectedModelId={modelId}
-        hasAuto={hasAuto}
         output={output}
         onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}

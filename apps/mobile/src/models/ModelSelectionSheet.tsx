@@ -17,7 +17,6 @@ interface ModelSelectionSheetProps {
   title?: string;
   /** `null` is Auto, here and in `onSelect`. Omit it to mark nothing. */
   selectedModelId?: string | null;
-  hasAuto?: boolean;
   output?: ModelOutput;
   onSelect: (modelId: string | null) => void;
   /** Also called after a selection. */
@@ -28,7 +27,6 @@ export function ModelSelectionSheet({
   isOpen,
   title = 'Model',
   selectedModelId,
-  hasAuto = true,
   output = 'text',
   onSelect,
   onClose,
@@ -48,16 +46,14 @@ export function ModelSelectionSheet({
       isEdgeToEdge
       onClose={onClose}
     >
-      {hasAuto && (
-        <ListRow
-          title="Auto"
-          subtitle="The cheapest model that fits the task"
-          leading={<IconTile icon="creation" tone="accent" />}
-          isSelected={selectedModelId === null}
-          onPress={() => selectModel(null)}
-          style={[styles.auto, selectedModelId === null && styles.selectedAuto]}
-        />
-      )}
+      <ListRow
+        title="Auto"
+        subtitle="The cheapest model that fits the task"
+        leading={<IconTile icon="creation" tone="accent" />}
+        isSelected={selectedModelId === null}
+        onPress={() => selectModel(null)}
+        style={[styles.auto, selectedModelId === null && styles.selectedAuto]}
+      />
       <ModelList
         output={output}
         rowRole="radio"

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { useApiClient } from '../api/apiClient';
 import { listModels } from '../api/modelsApi';
@@ -24,15 +23,6 @@ export function useModel(modelId: string | null): ModelInfo | undefined {
 }
 
 /** `null` is Auto. A model outside the catalogue, such as an imported one, is labelled by its id. */
-export function useGetModelLabel(): (modelId: string | null) => string {
-  const { data: models } = useModels();
-  return useCallback(
-    (modelId) =>
-      modelId === null ? 'Auto' : (models?.find(({ id }) => id === modelId)?.label ?? modelId),
-    [models],
-  );
-}
-
 export function useModelLabel(modelId: string | null): string {
-  return useGetModelLabel()(modelId);
+  return useModel(modelId)?.label ?? modelId ?? 'Auto';
 }

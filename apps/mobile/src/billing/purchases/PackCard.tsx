@@ -9,8 +9,7 @@ import {
   Touchable,
 } from '@branchlight/design';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatCredits } from '../formatCredits';
 import type { PackOffer } from './packOffers';
