@@ -49,6 +49,19 @@ test('each day has one heading', async () => {
   expect(await screen.findAllByRole('heading', { name: /2020/ })).toHaveLength(2);
 });
 
+test('the end of the list loads the next page', async () => {
+  const app = await createTestApp();
+  app.apiMock
+    .onGet('/credits/history', { params: { cursor: null } })
+    .reply(200, { items: [createEntry('1')], nextCursor: 'older' })
+    .onGet('/credits/history', { params: { cursor: 'older' } })
+    .reply(200, { items: [createEntry('2', { delta: 2500, usage: null })], nextCursor: null });
+
+  app.render(<CreditHistoryList />);
+
+  expect(await screen.findByText('+2,500')).toBeOnTheScreen();
+});
+
 test('an empty history says what will appear', async () => {
   await renderHistory([]);
 

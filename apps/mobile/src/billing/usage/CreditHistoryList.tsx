@@ -25,6 +25,12 @@ export function CreditHistoryList(): ReactNode {
   const history = useCreditHistory();
   const { bottom } = useSafeAreaInsets();
 
+  function loadNextPage(): void {
+    if (history.hasNextPage && !history.isFetching && !history.isFetchNextPageError) {
+      void history.fetchNextPage();
+    }
+  }
+
   if (!history.data?.length) {
     return <HistoryPlaceholder history={history} />;
   }
@@ -40,7 +46,7 @@ export function CreditHistoryList(): ReactNode {
           <CreditHistoryRow entry={item} />
         )
       }
-      onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
       ListFooterComponent={<HistoryFooter history={history} />}
       contentContainerStyle={{ paddingBottom: bottom }}
     />
