@@ -1,5 +1,6 @@
 """Shares a running reply with other processes through PostgreSQL."""
 
+import json
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
@@ -28,8 +29,8 @@ _WRITE_CHECKPOINTS = text("""
         SET checkpoint_text = progress.text,
             is_reasoning = progress.is_reasoning,
             heartbeat_at = now()
-        FROM unnest(CAST(:ids AS uuid[]), CAST(:texts AS text[]), CAST(:flags AS boolean[]))
-            AS progress (id, text, is_reasoning)
+        FROM json_to_recordset(CAST(:progress AS json))
+            AS progress (id uuid, text text, is_reasoning boolean)
         JOIN unlocked USING (id)
         WHERE reply_attempts.id = progress.id
     )
@@ -66,11 +67,12 @@ async def write_checkpoints(
 
     Those are the attempts that were cancelled, or that another process settled or deleted.
     """
-    parameters = {
-        "ids": list(feeds_by_attempt_id),
-        "texts": [feed.text for feed in feeds_by_attempt_id.values()],
-        "flags": [feed.is_reasoning for feed in feeds_by_attempt_id.values()],
-    }
+    progress = [
+        {"id": str(attempt_id), "text": feed.text, "is_reasoning": feed.is_reasoning}
+        for attempt_id, feed in feeds_by_attempt_id.items()
+    ]
+    # JSON, because psycopg escapes the items of a text array in Python, which blocks the loop.
+    parameters = {"ids": list(feeds_by_attempt_id), "progress": json.dumps(progress)}
     active_ids = await connection.scalars(_WRITE_CHECKPOINTS, parameters)
     return set(feeds_by_attempt_id) - set(active_ids)
 
