@@ -1,4 +1,5 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 
 import type { ApiClient } from '../api/apiClient';
 import { listMessages } from '../api/messageApi';
@@ -13,8 +14,8 @@ export function conversationQueryOptions(
   return {
     queryKey: queryKeys.conversation(conversationId),
     queryFn: ({ client, signal }) => downloadChanges(apiClient, client, conversationId, signal),
-    // The merge functions already preserve identities, without comparing every message.
-    structuralSharing: false,
+    // The merge functions preserve identities, so a shallow comparison detects an empty sync.
+    structuralSharing: (previous, next) => (shallow(previous, next) ? previous : next),
     meta: { isPersisted: true },
   };
 }

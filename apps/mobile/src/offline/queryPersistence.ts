@@ -41,6 +41,7 @@ export function removePersistedQuery(storage: AccountStorage, queryKey: QueryKey
 
 export function createQueryPersistence(storage: AccountStorage): QueryPersistence {
   const pendingWrites = new Map<string, PersistedQuery>();
+  const savedDataByHash = new Map<string, unknown>();
 
   function flushWrite(key: string): void {
     const persistedQuery = pendingWrites.get(key);
@@ -50,8 +51,13 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
     }
   }
 
-  // A burst of changes to one query is serialised once.
+  // A burst of changes to one query is serialised once, and a refetch without changes not at all.
   function scheduleWrite(key: string, persistedQuery: PersistedQuery): void {
+    const { queryHash, state } = persistedQuery;
+    if (savedDataByHash.get(queryHash) === state.data) {
+      return;
+    }
+    savedDataByHash.set(queryHash, state.data);
     if (!pendingWrites.has(key)) {
       setTimeout(() => flushWrite(key), WRITE_DELAY_MS);
     }
@@ -78,6 +84,9 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
   return {
     persister: persisterFn,
     handleCacheEvent(event) {
+      if (event.type === 'removed') {
+        savedDataByHash.delete(event.query.queryHash);
+      }
       if (event.type !== 'updated' || !isPersistedQuery(event.query)) {
         return;
       }
