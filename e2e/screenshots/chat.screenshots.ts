@@ -1,3 +1,4 @@
+import { captureScreen } from '../support/captureScreen';
 import {
   getButton,
   getLatestReply,
@@ -10,7 +11,6 @@ import {
   submitPrompt,
   waitForReply,
 } from '../support/chatActions';
-import { captureScreen } from '../support/captureScreen';
 import { createConversation } from '../support/conversationSetup';
 import { expect, test } from '../support/fixtures';
 import { seedAccount } from '../support/seed';

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { queryKeys } from '../src/api/queryKeys';
 import type { Message, MessagePage } from '../src/api/schema';
+import { createModelInfo } from './billingFixtures';
 import {
   CONVERSATION_ID,
   createMessagePage,
@@ -34,9 +35,10 @@ export async function createConversationApp(
 
   app.queryClient.setQueryData(queryKeys.currentUser, user);
   app.apiMock.onGet('/me').reply(200, user);
+  app.apiMock.onGet('/models').reply(200, { items: [createModelInfo({ id: 'claude-sonnet' })] });
   app.apiMock.onGet(MESSAGES_PATH).reply(() => [200, readPage()]);
   app.apiMock
-    .onGet(/^\/(conversations|models|personas|memories)$/)
+    .onGet(/^\/(conversations|personas|memories)$/)
     .reply(200, { items: [], nextCursor: null });
 
   /** Stores the prompt and reply of a send `request`, emits its start event and returns the reply. */

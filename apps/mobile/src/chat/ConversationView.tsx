@@ -1,11 +1,12 @@
 import { spacing } from '@branchlight/design';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MergeTrayPill } from '../merge/MergeTrayPill';
 import type { ConversationTree } from '../messages/conversationTree';
+import { useIsSending } from '../messages/pendingMessages';
 import {
   MessageCommandsContext,
   type MessageCommands,
@@ -35,6 +36,14 @@ export function ConversationView({
   const setComposerOptions = useSetComposerOptions(conversationId);
   const position = usePromptPosition(conversationId, tree);
   const focus = useMessageFocus(conversationId, tree, position, focusMessageId);
+
+  // Any request ends a branch or edit in progress, including one from Regenerate or Compare.
+  const isSending = useIsSending(conversationId);
+  useEffect(() => {
+    if (isSending) {
+      setComposerOptions({ target: null });
+    }
+  }, [isSending, setComposerOptions]);
 
   // `dialog` outlives `isDialogOpen`, because a sheet runs its action after it has closed.
   const [dialog, setDialog] = useState<MessageDialog>();

@@ -35,7 +35,7 @@ export function NewConversationIntro({
 
   return (
     <ScrollView
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >

@@ -1,11 +1,9 @@
 import { useStackNavigation } from '../navigation/routes';
-import { useSetComposerOptions } from './composer/composerStore';
 import type { PromptPosition } from './composer/usePromptPosition';
 
-/** Returns a function that hands the composer's position over to a new comparison. */
+/** Returns a function that sets up a comparison at the composer's position. */
 export function useOpenCompareSetup(conversationId: string, position: PromptPosition): () => void {
   const navigation = useStackNavigation();
-  const setComposerOptions = useSetComposerOptions(conversationId);
 
   return () => {
     const { type, parentId } = position;
@@ -14,6 +12,5 @@ export function useOpenCompareSetup(conversationId: string, position: PromptPosi
       parentId,
       startsBranch: type !== 'continue',
     });
-    setComposerOptions({ target: null });
   };
 }

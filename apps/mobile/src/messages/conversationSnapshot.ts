@@ -24,20 +24,27 @@ export function mergeMessagePage(
   const surviving = merged.filter((message) => branchIds.has(message.branchId));
   const messages = surviving.length === merged.length ? merged : surviving;
 
-  // A branch that was selected offline stays selected until the server's leaf moves.
-  const keepsLocalLeaf =
-    snapshot?.conversation.activeLeafId === page.activeLeafId &&
-    messages.some((message) => message.id === snapshot.activeLeafId);
-
   return {
     conversation: replaceEqualDeep(snapshot?.conversation, page.conversation),
     branches: replaceEqualDeep(snapshot?.branches, page.branches),
     compareGroups: replaceEqualDeep(snapshot?.compareGroups, page.compareGroups),
     mergeJobs: replaceEqualDeep(snapshot?.mergeJobs, page.mergeJobs),
     messages,
-    activeLeafId: keepsLocalLeaf ? snapshot.activeLeafId : page.activeLeafId,
+    activeLeafId: selectActiveLeafId(snapshot, page.activeLeafId, messages),
     revision: snapshot?.revision ?? null,
   };
+}
+
+/** A branch that was selected offline stays selected until the server's leaf moves. */
+export function selectActiveLeafId(
+  snapshot: ConversationSnapshot | undefined,
+  serverLeafId: string | null,
+  messages: Message[],
+): string | null {
+  const keepsLocalLeaf =
+    snapshot?.conversation.activeLeafId === serverLeafId &&
+    messages.some((message) => message.id === snapshot.activeLeafId);
+  return keepsLocalLeaf ? snapshot.activeLeafId : serverLeafId;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Branch, Conversation, Message } from '../api/schema';
 import type { PendingEdit } from '../offline/editQueue';
-import type { ConversationSnapshot } from './conversationSnapshot';
+import { mergeMessages, type ConversationSnapshot } from './conversationSnapshot';
 import { indexMessages, type MessageIndex } from './messageIndex';
 import { findMessage, getBranchLeaf, getBranchRemoval, getChildren } from './treeTraversal';
 
@@ -33,8 +33,7 @@ export function buildConversationTree(
   const { revision, ...records } = snapshot
     ? pendingEdits.reduce(applyPendingEdit, snapshot)
     : NEW_CONVERSATION;
-  const messages =
-    pendingMessages.length === 0 ? records.messages : [...records.messages, ...pendingMessages];
+  const messages = mergeMessages(records.messages, pendingMessages);
 
   return {
     ...records,

@@ -1,7 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { StartEvent } from '../api/schema';
-import { mergeMessages, type ConversationSnapshot } from './conversationSnapshot';
+import {
+  mergeMessages,
+  selectActiveLeafId,
+  type ConversationSnapshot,
+} from './conversationSnapshot';
 
 const EMPTY_RECORDS = { messages: [], branches: [], compareGroups: [], mergeJobs: [] };
 
@@ -17,7 +21,7 @@ export function mergeStartEvent(
     messages: mergeMessages(previous.messages, messages),
     branches: upsertRecords(previous.branches, branches),
     compareGroups: upsertRecords(previous.compareGroups, compareGroup ? [compareGroup] : []),
-    activeLeafId: conversation.activeLeafId,
+    activeLeafId: selectActiveLeafId(snapshot, conversation.activeLeafId, previous.messages),
   };
 }
 

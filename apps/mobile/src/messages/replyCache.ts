@@ -2,13 +2,13 @@ import { notifyManager, type Query, type QueryClient } from '@tanstack/react-que
 import type { StoreApi } from 'zustand';
 
 import { hasErrorCode } from '../api/apiError';
-import type { ReplyEvent } from '../api/replyApi';
 import { queryKeys } from '../api/queryKeys';
+import type { ReplyEvent } from '../api/replyApi';
 import { invalidateBillingQueries } from '../billing/billingQueries';
 import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
 import type { ConversationSnapshot } from './conversationSnapshot';
-import { mergeStartEvent } from './mergeStartEvent';
 import { applyReplyEvent, type LiveReplies, type LiveReplyEvent } from './liveReplies';
+import { mergeStartEvent } from './mergeStartEvent';
 import { isReplyRunning } from './replyStatus';
 
 /** Where stream events are stored: text in `liveReplies`, and records in the query cache. */

@@ -1,3 +1,3 @@
 export interface Clipboard {
-  copyText(text: string): void;
+  copyText: (text: string) => void;
 }

@@ -2,12 +2,16 @@ import { useRef, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '../content/Icon';
 import { ListRow } from '../controls/ListRow';
+import type { Tone } from '../theme/themes';
+import { ActionTiles } from './ActionTiles';
 import { Sheet } from './Sheet';
 
 export interface SheetAction {
   label: string;
   icon: IconName;
   description?: string;
+  /** The colour of a featured action's tile. */
+  tone?: Tone;
   isDestructive?: boolean;
   disabled?: boolean;
   onPress: () => void;
@@ -17,12 +21,18 @@ interface ActionSheetProps {
   isOpen: boolean;
   title: string;
   subtitle?: string;
+  /** Shown as tiles above `actions`. */
+  featuredActions?: SheetAction[];
   actions: SheetAction[];
   onClose: () => void;
 }
 
 /** A menu. The chosen action runs after the sheet has closed, so that it can open system UI. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({
+  featuredActions,
+  actions,
+  ...sheetProps
+}: ActionSheetProps): ReactElement {
   const selectedActionRef = useRef<SheetAction | null>(null);
 
   function selectAction(action: SheetAction): void {
@@ -37,6 +47,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   return (
     <Sheet {...sheetProps} isEdgeToEdge onClosed={runSelectedAction}>
+      {featuredActions && <ActionTiles actions={featuredActions} onSelect={selectAction} />}
       {actions.map((action) => (
         <ListRow
           key={action.label}

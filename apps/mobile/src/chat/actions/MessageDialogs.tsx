@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { Message } from '../../api/schema';
 import { ReportSheet } from '../../feedback/ReportSheet';
 import { SaveToMemorySheet } from '../../memory/SaveToMemorySheet';
-import type { ConversationTree } from '../../messages/conversationTree';
 import { getUncitedContent } from '../../merge/getUncitedContent';
+import type { ConversationTree } from '../../messages/conversationTree';
 import { getMessagePreview } from '../../messages/messageText';
 import { useMessageCommands, type MessageDialog } from './messageCommands';
 import { RegenerateSheet } from './RegenerateSheet';
@@ -45,7 +45,8 @@ export function MessageDialogs({
         isOpen={openType === 'actions'}
         title={isReply ? 'Reply' : 'Your message'}
         subtitle={getMessagePreview(message)}
-        actions={[...treeActions, ...textActions, ...(isReply ? [reportAction] : [])]}
+        featuredActions={treeActions}
+        actions={isReply ? [...textActions, reportAction] : textActions}
         onClose={onClose}
       />
       <RegenerateSheet isOpen={openType === 'regenerate'} message={message} onClose={onClose} />

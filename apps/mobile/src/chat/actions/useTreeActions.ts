@@ -32,8 +32,23 @@ export function useTreeActions(tree: ConversationTree, message: Message): SheetA
     {
       label: 'Branch from here',
       icon: 'source-branch',
+      tone: 'accent',
       disabled,
       onPress: () => setComposerTarget({ type: 'branch', messageId }),
+    },
+    prompt !== undefined && {
+      label: 'Compare models',
+      icon: 'view-column-outline',
+      tone: 'blue',
+      disabled,
+      onPress: () =>
+        navigation.navigate('CompareSetup', { conversationId, promptMessageId: prompt.id }),
+    },
+    canExcerptMessage(message) && {
+      label: 'Add to merge tray',
+      icon: 'tray-plus',
+      tone: 'purple',
+      onPress: () => navigation.navigate('ExcerptPicker', { conversationId, messageId }),
     },
     isPrompt && { label: 'Edit', icon: 'pencil-outline', disabled, onPress: startEdit },
     !isPrompt &&
@@ -43,18 +58,6 @@ export function useTreeActions(tree: ConversationTree, message: Message): SheetA
         disabled,
         onPress: () => openDialog({ type: 'regenerate', messageId }),
       },
-    prompt !== undefined && {
-      label: 'Compare models',
-      icon: 'view-column-outline',
-      disabled,
-      onPress: () =>
-        navigation.navigate('CompareSetup', { conversationId, promptMessageId: prompt.id }),
-    },
-    canExcerptMessage(message) && {
-      label: 'Add to merge tray',
-      icon: 'tray-plus',
-      onPress: () => navigation.navigate('ExcerptPicker', { conversationId, messageId }),
-    },
   ];
   return actions.filter((action) => action !== false);
 }

@@ -126,3 +126,12 @@ test('dismissing the keyboard blurs the input, so returning to the app does not 
 
   expect(blur).toHaveBeenCalledTimes(1);
 });
+
+test('a prompt past the length limit is explained and cannot be sent', async () => {
+  await renderConversation(MESSAGES);
+
+  fireEvent.changeText(getInput(), 'a'.repeat(200_001));
+
+  expect(screen.getByText(/up to 200,000 characters/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});

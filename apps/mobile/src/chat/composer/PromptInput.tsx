@@ -15,10 +15,11 @@ import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';
 import { useDictation } from '../../voice/useDictation';
 import { PositionBanner } from './PositionBanner';
-import type { PromptPosition } from './usePromptPosition';
+import { isPromptTooLong, PromptLengthError } from './PromptLengthError';
 import { SendButton } from './SendButton';
 import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
 import { useComposerModel } from './useComposerModel';
+import type { PromptPosition } from './usePromptPosition';
 import { useSubmitPrompt } from './useSubmitPrompt';
 
 interface PromptInputProps {
@@ -41,6 +42,7 @@ export function PromptInput({
   const isSending = useIsSending(conversationId);
   const { type, lastMessage, draftKey } = position;
   const { text, setText } = usePromptDraft(draftKey);
+  const isTooLong = isPromptTooLong(text);
   const dictation = useDictation({ text, onChangeText: setText });
   const model = useComposerModel(conversationId);
   const { isDraftReady, submitPrompt } = useSubmitPrompt(conversationId, position, model);
@@ -68,6 +70,7 @@ export function PromptInput({
         onChangeText={setText}
         style={[styles.input, { maxHeight }]}
       />
+      {isTooLong && <PromptLengthError />}
       <View style={styles.toolbar}>
         <AttachButton draftKey={draftKey} isDisabled={isOffline} />
         <ModelChip
@@ -85,7 +88,7 @@ export function PromptInput({
         <DictationButton dictation={dictation} isDisabled={isOffline} />
         <SendButton
           runningReply={lastMessage && isReplyRunning(lastMessage) ? lastMessage : undefined}
-          isDraftReady={isDraftReady}
+          isDraftReady={isDraftReady && !isTooLong}
           disabled={isOffline || isSending}
           onSend={handleSend}
         />

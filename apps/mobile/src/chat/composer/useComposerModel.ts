@@ -1,4 +1,5 @@
 import { useConversationSettings } from '../../messages/useConversationSettings';
+import { useModels } from '../../models/useModels';
 import { usePersona } from '../../personas/usePersonas';
 import { useComposerOption, useSetComposerOptions } from './composerStore';
 
@@ -18,12 +19,19 @@ export function useComposerModel(conversationId: string): ComposerModel {
   const selectedModelId = useComposerOption(conversationId, 'textModelId');
   const persona = usePersona(useConversationSettings(conversationId).personaId);
   const textModelId = selectedModelId === undefined ? persona?.defaultModelId : selectedModelId;
+  const preferredModelId = generatesImage ? imageModelId : (textModelId ?? null);
 
   return {
-    modelId: generatesImage ? imageModelId : (textModelId ?? null),
+    modelId: useListedModelId(preferredModelId),
     generatesImage,
     setModelId: (modelId) =>
       setOptions(generatesImage ? { imageModelId: modelId } : { textModelId: modelId }),
     setGeneratesImage: (isSelected) => setOptions({ generatesImage: isSelected }),
   };
+}
+
+/** Returns `modelId`, or Auto if the catalogue does not list it. */
+export function useListedModelId(modelId: string | null): string | null {
+  const { data: models } = useModels();
+  return models?.every(({ id }) => id !== modelId) ? null : modelId;
 }

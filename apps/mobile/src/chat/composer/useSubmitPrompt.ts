@@ -4,8 +4,8 @@ import { useDraftAttachments } from '../../attachments/useDraftAttachments';
 import { usePromptDraft } from '../../messages/usePromptDraft';
 import { useSendPrompt } from '../../messages/useSendPrompt';
 import { useSetComposerOptions } from './composerStore';
-import type { PromptPosition } from './usePromptPosition';
 import type { ComposerModel } from './useComposerModel';
+import type { PromptPosition } from './usePromptPosition';
 
 interface PromptSubmitter {
   isDraftReady: boolean;
@@ -27,7 +27,6 @@ export function useSubmitPrompt(
     const attachments = draftAttachments.storedAttachments;
     Keyboard.dismiss();
     draftAttachments.clear();
-    setOptions({ target: null });
 
     const isAccepted = await draft.submitText((text) =>
       sendPrompt({

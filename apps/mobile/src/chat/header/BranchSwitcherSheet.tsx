@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { Branch } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
+import { getMessagePreview } from '../../messages/messageText';
 import { getBranchLeaves } from '../../messages/treeTraversal';
 import { useStackNavigation } from '../../navigation/routes';
-import { getMessagePreview } from '../../messages/messageText';
 import { useOpenBranch } from '../useOpenBranch';
 
 interface BranchRowsProps {

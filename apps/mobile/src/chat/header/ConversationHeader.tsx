@@ -1,6 +1,6 @@
-import { getBranchTone, IconButton, StackHeader } from '@branchlight/design';
+import { getBranchTone, IconButton, spacing, StackHeader } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Branch, Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
@@ -70,7 +70,12 @@ export function ConversationHeader({
               />
             )}
             {branch && hasMenu && (
-              <IconButton icon="dots-vertical" label="Chat options" onPress={onOpenMenu} />
+              <IconButton
+                icon="dots-vertical"
+                label="Chat options"
+                onPress={onOpenMenu}
+                style={styles.menu}
+              />
             )}
           </>
         }
@@ -100,3 +105,7 @@ function findBranch(tree: ConversationTree, lastMessage: Message | undefined): B
   }
   return message && tree.branchesById.get(message.branchId);
 }
+
+const styles = StyleSheet.create({
+  menu: { marginLeft: -spacing.xs, marginRight: -spacing.sm },
+});

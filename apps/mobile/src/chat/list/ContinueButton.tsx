@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Message } from '../../api/schema';
 import { useSendPrompt } from '../../messages/useSendPrompt';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { useListedModelId } from '../composer/useComposerModel';
 
 interface ContinueButtonProps {
   reply: Message;
@@ -13,6 +14,7 @@ const CONTINUE_PROMPT = { content: 'Continue from where you stopped.' };
 
 export function ContinueButton({ reply }: ContinueButtonProps): ReactElement {
   const { mutate: sendPrompt } = useSendPrompt(reply.conversationId);
+  const modelId = useListedModelId(reply.modelId);
   const isOffline = useConnectionStatus() !== 'online';
 
   return (
@@ -22,7 +24,7 @@ export function ContinueButton({ reply }: ContinueButtonProps): ReactElement {
       variant={reply.finishReason === 'length' ? 'primary' : 'secondary'}
       disabled={isOffline}
       onPress={() =>
-        sendPrompt({ parentId: reply.id, prompt: CONTINUE_PROMPT, modelIds: [reply.modelId] })
+        sendPrompt({ parentId: reply.id, prompt: CONTINUE_PROMPT, modelIds: [modelId] })
       }
     />
   );

@@ -1,15 +1,27 @@
 import { timings, useTheme } from '@branchlight/design';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
 
-const VISIBLE_DURATION_MS = 1500;
+const HIGHLIGHT_DURATION_MS = 2000;
+const FADE_DELAY_MS = 1200;
+
+/** Returns `messageId` until its highlight has faded, so that a recycled row does not repeat it. */
+export function useHighlightedMessageId(messageId: string | null): string | null {
+  const [highlightedId, setHighlightedId] = useState(messageId);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return highlightedId;
+}
 
 /** Briefly tints the row that a search result, a tree node or a citation opened. */
 export function FocusHighlight(): ReactElement {
@@ -17,9 +29,7 @@ export function FocusHighlight(): ReactElement {
   const opacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  useEffect(() => {
-    opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, timings.slow), ReduceMotion.Never));
-  }, [opacity]);
+  useEffect(() => opacity.set(withDelay(FADE_DELAY_MS, withTiming(0, timings.slow))), [opacity]);
 
   return (
     <Animated.View

@@ -6,13 +6,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { useIsSending } from '../../messages/pendingMessages';
+import { isReplyRunning } from '../../messages/replyStatus';
 import { getPath } from '../../messages/treeTraversal';
 import { useOpenBranch } from '../useOpenBranch';
+import { useHighlightedMessageId } from './FocusHighlight';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { PathFooter } from './PathFooter';
 import { getRowDetails } from './rowDetails';
 import { useAutoScroll } from './useAutoScroll';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 
 interface MessageListProps {
   tree: ConversationTree;
@@ -36,13 +39,16 @@ export function MessageList({
   const windowHeight = useWindowDimensions().height;
   const path = useMemo(() => getPath(tree, lastMessage.id), [tree, lastMessage.id]);
   const focusedIndex = path.findIndex((message) => message.id === focusedMessageId);
-  const startsAtEnd = focusedIndex === -1;
+  const focusedMessage = path[focusedIndex];
+  const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
+  const highlightedId = useHighlightedMessageId(focusedMessageId);
   const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
   );
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
+  useReplyAnnouncement(lastMessage);
 
   useEffect(() => {
     if (isSending || isForking) {
@@ -72,14 +78,14 @@ export function MessageList({
           <MessageRow
             {...getRowDetails(tree, item)}
             message={item}
-            isHighlighted={item.id === focusedMessageId}
+            isHighlighted={item.id === highlightedId}
             onSelectSibling={selectSibling}
           />
         )}
         initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
         initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
         drawDistance={windowHeight / 2}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
         ListFooterComponent={

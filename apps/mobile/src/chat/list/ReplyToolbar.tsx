@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
 import { canExcerptMessage } from '../../merge/canExcerptMessage';
+import { getUncitedContent } from '../../merge/getUncitedContent';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { useMessageCommands } from '../actions/messageCommands';
 import { useClipboard } from '../actions/useClipboard';
-import { getUncitedContent } from '../../merge/getUncitedContent';
 import type { RowDetails } from './rowDetails';
 
 interface ReplyToolbarProps {

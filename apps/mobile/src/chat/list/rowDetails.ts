@@ -1,8 +1,8 @@
 import type { Branch, MergeJob, Message } from '../../api/schema';
-import type { ConversationTree } from '../../messages/conversationTree';
-import { getSiblings } from '../../messages/treeTraversal';
 import { getUndecidedGroups } from '../../compare/comparisonSelectors';
 import { findMergeJob } from '../../merge/findMergeJob';
+import type { ConversationTree } from '../../messages/conversationTree';
+import { getSiblings } from '../../messages/treeTraversal';
 import { findPrompt } from '../findPrompt';
 
 /**
