@@ -11,7 +11,7 @@ interface UploadFile {
 const BAR_HEIGHTS = [120, 180, 150, 260, 330, 400];
 
 const REPORT_HTML = `
-  <body style="font: 20px sans-serif; margin: 48px">
+  <body style="font: 20px sans-serif; margin: 48px; background: white">
     <h1>Orders per month</h1>
     <div style="display: flex; gap: 24px; align-items: end">
       ${BAR_HEIGHTS.map((height) => `<div style="flex: 1; height: ${height}px; background: teal"></div>`).join('')}

@@ -11,6 +11,9 @@ export function DraftAttachmentList({ draftKey }: { draftKey: string }): ReactNo
   const items = useDraftAttachmentList(draftKey);
   const editor = useDraftAttachmentEditor(draftKey);
   const scrollViewRef = useRef<ScrollView>(null);
+  // A failed upload blocks sending, so it comes first.
+  const failedItems = items.filter((item) => item.uploadState === 'failed');
+  const otherItems = items.filter((item) => item.uploadState !== 'failed');
 
   function renderChip(item: DraftAttachment): ReactNode {
     const name = item.uploadState === 'stored' ? item.attachment.fileName : item.file.name;
@@ -34,8 +37,10 @@ export function DraftAttachmentList({ draftKey }: { draftKey: string }): ReactNo
     );
   }
 
-  function revealNewItem(): void {
-    if (items.at(-1)?.uploadState !== 'stored') {
+  function revealUnstoredItem(): void {
+    if (failedItems.length > 0) {
+      scrollViewRef.current?.scrollTo({ x: 0 });
+    } else if (items.at(-1)?.uploadState !== 'stored') {
       scrollViewRef.current?.scrollToEnd();
     }
   }
@@ -49,11 +54,11 @@ export function DraftAttachmentList({ draftKey }: { draftKey: string }): ReactNo
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealNewItem}
+      onContentSizeChange={revealUnstoredItem}
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {items.map(renderChip)}
+      {[...failedItems, ...otherItems].map(renderChip)}
     </ScrollView>
   );
 }

@@ -102,6 +102,18 @@ test('uploads a failed file again on retry', async () => {
   expect(await findStoredChip()).toBeOnTheScreen();
 });
 
+test('lists a failed file before the others', async () => {
+  const app = await renderComposer();
+  await attachFiles(app);
+  await findStoredChip();
+  app.apiMock.onPost('/attachments').networkError();
+
+  await attachFiles(app, [buildPickedFile({ name: 'second.pdf' })]);
+  await screen.findByText(/Upload failed/);
+
+  expect(screen.getAllByText(/\.pdf$/)[0]).toHaveTextContent('second.pdf');
+});
+
 test('removes a file that the server rejects and gives the reason', async () => {
   const app = await renderComposer();
   app.apiMock.onPost('/attachments').reply(422, { code: 'attachment_unreadable' });
