@@ -5,6 +5,7 @@ import {
   createReportFiles,
   createTextFile,
   pickFiles,
+  UPLOAD_TIMEOUT_MS,
 } from './support/attachmentActions';
 import { getButton, getPrompt, openChat, openNewChat, sendPrompt } from './support/chatActions';
 import { getLatestMessagePage } from './support/compareActions';
@@ -57,7 +58,7 @@ test('a failed upload succeeds on retry', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Retry orders.csv' }).click();
 
-  await expect(getButton(page, 'Send')).toBeEnabled();
+  await expect(getButton(page, 'Send')).toBeEnabled({ timeout: UPLOAD_TIMEOUT_MS });
 });
 
 test('an unsupported file is refused with the reason', async ({ page }) => {
@@ -65,7 +66,9 @@ test('an unsupported file is refused with the reason', async ({ page }) => {
 
   await pickFiles(page, [{ name: 'data.bin', mimeType: 'application/octet-stream', buffer }]);
 
-  await expect(page.getByText('That kind of file isn’t supported')).toBeVisible();
+  await expect(page.getByText('That kind of file isn’t supported')).toBeVisible({
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
   await expect(getButton(page, 'Remove data.bin')).toBeHidden();
 });
 

@@ -16,6 +16,9 @@ import {
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
 
+// Chromium's PDF viewer does not tell the page when it has drawn.
+const PDF_RENDER_DELAY_MS = 3000;
+
 const CSV_FILE = createTextFile('orders-by-region-and-month-final-version.csv');
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -54,6 +57,7 @@ test('viewers', async ({ page }) => {
   await captureScreen(page, 'attachment-download-failed');
   await page.unrouteAll();
   await pressButton(page, 'Try again');
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
   await captureScreen(page, 'attachment-pdf');
   await pressButton(page, 'Back');
   await pressButton(page, `Open ${CSV_FILE.name}`);

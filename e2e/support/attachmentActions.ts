@@ -8,6 +8,9 @@ interface UploadFile {
   buffer: Buffer;
 }
 
+// A server's first upload also starts its parser process.
+export const UPLOAD_TIMEOUT_MS = 60_000;
+
 const BAR_HEIGHTS = [120, 180, 150, 260, 330, 400];
 
 const REPORT_HTML = `
@@ -44,7 +47,7 @@ export async function pickFiles(page: Page, files: UploadFile[]): Promise<void> 
 export async function attachFiles(page: Page, files: UploadFile[]): Promise<void> {
   await pickFiles(page, files);
   for (const { name } of files) {
-    await expect(getButton(page, `Open ${name}`)).toBeVisible();
+    await expect(getButton(page, `Open ${name}`)).toBeVisible({ timeout: UPLOAD_TIMEOUT_MS });
   }
 }
 
