@@ -16,6 +16,7 @@ export type FakeNativeServices = ReturnType<typeof createFakeNativeServices>;
 /** In-memory device services. Commands are Jest mocks, so tests can assert on or override them. */
 export function createFakeNativeServices() {
   return {
+    appearance: { setColorScheme: jest.fn() },
     billing: jest.mocked<Billing>({
       store: 'apple',
       listPacks: createAsyncMock([]),

@@ -21,6 +21,7 @@ import { createScriptedSpeech } from './createScriptedSpeech';
 export function createBrowserServices(): NativeServices {
   const query = new URLSearchParams(window.location.search);
   return {
+    appearance: { setColorScheme: () => undefined },
     billing: createFakeBilling({ outcome: query.get('purchase') }),
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     fileCache: browserFileCache,

@@ -1,4 +1,4 @@
-export type HapticEffect = 'longPress' | 'selection' | 'success' | 'error';
+export type HapticEffect = 'longPress' | 'selection' | 'success';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from './appearance';
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { FileCache, FilePicker } from './files';
@@ -14,6 +15,7 @@ import type { KeyValueStorage, SessionStorage } from './storage';
 
 /** Every device capability that the app uses. Each entry point supplies its own implementation. */
 export interface NativeServices {
+  appearance: Appearance;
   billing: Billing;
   clipboard: Clipboard;
   fileCache: FileCache;

@@ -22,7 +22,7 @@ const ThemeSettingContext = createContext<ThemeSetting | null>(null);
 
 /** Applies the device's saved theme. It renders nothing until that is known, to avoid a flash. */
 export function ThemePreferenceProvider({ children }: ThemePreferenceProviderProps): ReactNode {
-  const { keyValueStorage } = useNativeServices();
+  const { appearance, keyValueStorage } = useNativeServices();
   const [preference, setPreference] = useState<ThemePreference | null>(null);
 
   useEffect(() => {
@@ -31,6 +31,7 @@ export function ThemePreferenceProvider({ children }: ThemePreferenceProviderPro
       .then((entries) => setPreference(preferenceSchema.parse(entries[STORAGE_KEY] ?? 'system')))
       .catch(() => setPreference('system'));
   }, [keyValueStorage]);
+  useEffect(() => appearance.setColorScheme(preference ?? 'system'), [appearance, preference]);
 
   const setting = useMemo(() => {
     function savePreference(newPreference: ThemePreference): void {

@@ -1,4 +1,5 @@
 import type { NativeServices } from '../nativeServices';
+import { deviceAppearance } from './appearance';
 import { deviceClipboard } from './clipboard';
 import { DevicePdfView } from './DevicePdfView';
 import { deviceFileCache } from './fileCache';
@@ -12,6 +13,7 @@ import { deviceKeyValueStorage, keychainSessionStorage } from './storage';
 
 /** The services that work without an Apple or Google developer account. */
 export const deviceServices: Omit<NativeServices, 'billing' | 'identity'> = {
+  appearance: deviceAppearance,
   clipboard: deviceClipboard,
   fileCache: deviceFileCache,
   filePicker: deviceFilePicker,

@@ -6,7 +6,6 @@ const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
   longPress: HapticFeedbackTypes.impactMedium,
   selection: HapticFeedbackTypes.selection,
   success: HapticFeedbackTypes.notificationSuccess,
-  error: HapticFeedbackTypes.notificationError,
 };
 
 export const deviceHaptics: Haptics = {
