@@ -7,11 +7,23 @@ import type { ConversationTree } from '../messages/conversationTree';
 import { useStackNavigation } from '../navigation/routes';
 import { AnswerName } from './AnswerName';
 import { getAnswerStatus } from './answerStatus';
-import { findComparison, summarizeComparison } from './comparisonSelectors';
+import { findComparison, summarizeComparison, type Answer } from './comparisonSelectors';
 
 interface ComparisonCardProps {
   group: CompareGroup;
   tree: ConversationTree;
+}
+
+function AnswerRow({ answer }: { answer: Answer }): ReactNode {
+  const { label, color } = getAnswerStatus(answer.reply);
+  return (
+    <View style={styles.row}>
+      <AnswerName answer={answer} />
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
 }
 
 /** Stands in Chat for a comparison in which no answer has been kept, and reopens it. */
@@ -23,6 +35,7 @@ export function ComparisonCard({ group, tree }: ComparisonCardProps): ReactNode 
   }
 
   const { conversationId } = comparison.prompt;
+  const isEndOfPath = tree.activeLeafId === group.promptMessageId;
   return (
     <Touchable
       onPress={() => navigation.navigate('Compare', { conversationId, compareGroupId: group.id })}
@@ -31,25 +44,23 @@ export function ComparisonCard({ group, tree }: ComparisonCardProps): ReactNode 
         <View style={styles.row}>
           <IconTile icon="view-column-outline" tone="blue" />
           <View style={styles.titles}>
-            <Text variant="rowStrong">Choose an answer to keep</Text>
+            <Text variant="rowStrong">
+              {isEndOfPath ? 'Choose an answer to keep' : 'Compared answers'}
+            </Text>
             <Text variant="caption" color="textSecondary">
               {summarizeComparison(comparison)}
             </Text>
           </View>
           <Icon name="chevron-right" color="textTertiary" />
         </View>
-        <Divider />
-        {comparison.answers.map((answer) => {
-          const { label, color } = getAnswerStatus(answer.reply);
-          return (
-            <View key={answer.reply.id} style={styles.row}>
-              <AnswerName answer={answer} />
-              <Text variant="caption" color={color}>
-                {label}
-              </Text>
-            </View>
-          );
-        })}
+        {isEndOfPath && (
+          <>
+            <Divider />
+            {comparison.answers.map((answer) => (
+              <AnswerRow key={answer.reply.id} answer={answer} />
+            ))}
+          </>
+        )}
       </Card>
     </Touchable>
   );

@@ -13,19 +13,18 @@ export function SourceLabel({ excerptNumber, source }: SourceLabelProps): ReactE
   return (
     <View style={styles.row}>
       <IconTile size="small" text={String(excerptNumber)} tone={source.tone} />
-      <View style={styles.names}>
-        <Text variant="captionStrong" numberOfLines={1}>
-          {source.author}
-        </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>
-          {source.branchName}
-        </Text>
-      </View>
+      <Text variant="captionStrong" numberOfLines={1} style={styles.author}>
+        {source.author}
+      </Text>
+      <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.branchName}>
+        {source.branchName}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  author: { flexShrink: 1 },
+  branchName: { flex: 1 },
 });

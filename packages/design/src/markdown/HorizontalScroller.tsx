@@ -1,38 +1,67 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius, spacing } from '../theme/tokens';
 
 interface HorizontalScrollerProps {
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
+const THUMB_INSET = spacing.sm;
+
 /**
  * Scrolls only when its content overflows, and otherwise leaves horizontal swipes to an enclosing
  * pager. On Android, a pager would intercept the swipes of React Native's own `ScrollView`.
  */
 export function HorizontalScroller({ contentStyle, children }: HorizontalScrollerProps): ReactNode {
+  const styles = useStyles();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const hasOverflow = contentWidth > viewportWidth + 1;
+  const [thumbOffset] = useState(() => new Animated.Value(0));
+  const hasOverflow = viewportWidth > 0 && contentWidth > viewportWidth + 1;
+  const thumbScale = (viewportWidth - 2 * THUMB_INSET) / contentWidth;
 
   return (
-    <ScrollView
-      horizontal
-      scrollEnabled={hasOverflow}
-      tabIndex={hasOverflow ? 0 : -1}
-      bounces={false}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={(width) => setContentWidth(width)}
-      style={styles.viewport}
-      contentContainerStyle={[styles.content, contentStyle]}
-    >
-      {children}
-    </ScrollView>
+    <View>
+      <ScrollView
+        horizontal
+        scrollEnabled={hasOverflow}
+        tabIndex={hasOverflow ? 0 : -1}
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={(event) => thumbOffset.setValue(event.nativeEvent.contentOffset.x * thumbScale)}
+        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </ScrollView>
+      {/* The system's indicator appears only during a scroll, so it cannot signal hidden content. */}
+      {hasOverflow && (
+        <Animated.View
+          style={[
+            styles.thumb,
+            { width: viewportWidth * thumbScale, transform: [{ translateX: thumbOffset }] },
+          ]}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flexGrow: 0 },
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, flexDirection: 'column' },
-});
+  thumb: {
+    position: 'absolute',
+    bottom: 2,
+    left: THUMB_INSET,
+    height: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.borderStrong,
+    pointerEvents: 'none',
+  },
+}));

@@ -41,6 +41,12 @@ test('lays out an Arabic paragraph from right to left', () => {
   });
 });
 
+test('gives bold CJK text a font that has a bold weight', () => {
+  renderMarkdown({ text: '**注意：**正文' });
+
+  expect(screen.getByText('注意：')).toHaveStyle({ fontWeight: '700' });
+});
+
 test('draws a formula with its TeX as the label', async () => {
   renderMarkdown({ text: 'Area: $x^2$' });
 

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, type TextStyle } from 'react-native';
 
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -18,12 +18,24 @@ export interface SpanTextProps {
   renderFormula?: (span: FormulaSpan) => ReactNode;
 }
 
-function getFontFamily(span: TextSpan, baseFontFamily: string): string {
-  const isBold = span.isBold ?? baseFontFamily !== fonts.regular;
-  if (span.isItalic) {
-    return isBold ? fonts.semiBoldItalic : fonts.italic;
+/** Scripts that Inter lacks. Their fallback font does not inherit the weight of an Inter face. */
+const FALLBACK_SCRIPT = /[\u0530-\u1cff\u2e80-\ud7af\ufb1d-\ufdff]/;
+const SYSTEM_BOLD_FONT: TextStyle = { fontFamily: 'System', fontWeight: '700' };
+
+/** Returns `undefined` if the span has the font of the text around it. */
+function getFontStyle(span: TextSpan, variant: TextVariant): TextStyle | undefined {
+  const isBold = span.isBold ?? typography[variant].fontFamily !== fonts.regular;
+  if (span.isCode) {
+    const { fontFamily, fontVariant } = typography.code;
+    return { fontFamily, fontVariant, fontSize: typography[variant].fontSize - 2 };
   }
-  return span.isBold ? fonts.semiBold : baseFontFamily;
+  if (isBold && FALLBACK_SCRIPT.test(span.text)) {
+    return SYSTEM_BOLD_FONT;
+  }
+  if (span.isItalic) {
+    return { fontFamily: isBold ? fonts.semiBoldItalic : fonts.italic };
+  }
+  return span.isBold ? { fontFamily: fonts.semiBold } : undefined;
 }
 
 /** Draws spans as one text view. */
@@ -46,8 +58,9 @@ export function SpanText({
       return renderCitation ? renderCitation(span.citationNumber) : `[${span.citationNumber}]`;
     }
 
-    const { text, isBold, isItalic, isStrikethrough, isCode, url } = span;
-    if (!isBold && !isItalic && !isStrikethrough && !isCode && !url) {
+    const { text, isStrikethrough, isCode, url } = span;
+    const fontStyle = getFontStyle(span, variant);
+    if (!fontStyle && !isStrikethrough && !url) {
       return text;
     }
 
@@ -57,8 +70,8 @@ export function SpanText({
         role={openLink && 'link'}
         onPress={openLink}
         style={[
-          { fontFamily: getFontFamily(span, typography[variant].fontFamily) },
-          isCode && [styles.code, { fontSize: typography[variant].fontSize - 2 }],
+          fontStyle,
+          isCode && styles.code,
           url !== undefined && styles.link,
           isStrikethrough && styles.strikethrough,
         ]}
@@ -83,11 +96,7 @@ export function SpanText({
 }
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
-  code: {
-    fontFamily: fonts.mono,
-    fontVariant: typography.code.fontVariant,
-    backgroundColor: tints.neutral,
-  },
+  code: { backgroundColor: tints.neutral },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   strikethrough: { textDecorationLine: 'line-through' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },

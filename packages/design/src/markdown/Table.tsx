@@ -5,10 +5,10 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { areItemsIdentical } from './areItemsIdentical';
 import { BatchedList } from './BatchedList';
+import { estimateColumnWidths } from './columnWidths';
 import { HorizontalScroller } from './HorizontalScroller';
 import type { ColumnAlignment, Span, TableNode } from './parsing/nodes';
 import { RichText } from './RichText';
-import { getSpanText } from './text/convertToPlainText';
 
 interface TableRowProps {
   cells: Span[][];
@@ -17,35 +17,7 @@ interface TableRowProps {
   columnWidths: number[];
 }
 
-const CHARACTER_WIDTH = 9;
-const MAX_UNWRAPPED_LENGTH = 10;
-const MAX_LINE_LENGTH = 26;
-const TARGET_LINE_COUNT = 3;
-
-const lineLengthsByCell = new WeakMap<Span[], number>();
-
-/** Returns a line length, in characters, at which a cell is a few lines tall and breaks no word. */
-function getLineLength(cell: Span[]): number {
-  let lineLength = lineLengthsByCell.get(cell);
-  if (lineLength === undefined) {
-    const text = cell.map(getSpanText).join('');
-    lineLength = Math.max(
-      Math.min(text.length, MAX_UNWRAPPED_LENGTH),
-      text.length / TARGET_LINE_COUNT,
-      ...text.split(' ').map((word) => word.replace(/[\u2e80-\ud7af]/g, 'xx').length),
-    );
-    lineLengthsByCell.set(cell, lineLength);
-  }
-  return Math.min(Math.ceil(lineLength), MAX_LINE_LENGTH);
-}
-
-/** Native views have no table layout, so each column's width is estimated from its text. */
-function calculateColumnWidths({ alignments, rows }: TableNode, fontScale: number): number[] {
-  return alignments.map((_, columnIndex) => {
-    const lineLengths = rows.map((cells) => getLineLength(cells[columnIndex] ?? []));
-    return Math.max(3, ...lineLengths) * CHARACTER_WIDTH * fontScale + 2 * spacing.lg;
-  });
-}
+const CELL_PADDING = spacing.md;
 
 const TableRow = memo(function TableRow({
   cells,
@@ -87,7 +59,9 @@ export function Table({ table }: { table: TableNode }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const alignments = useStableArray(table.alignments);
-  const columnWidths = useStableArray(calculateColumnWidths(table, fontScale));
+  const columnWidths = useStableArray(
+    estimateColumnWidths(table).map((width) => width * fontScale + 2 * CELL_PADDING),
+  );
   const renderRow = useCallback(
     (cells: Span[][], index: number) => (
       <TableRow
@@ -122,5 +96,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: colors.surfaceRaised },
   bodyRow: { borderTopWidth: sizes.border, borderTopColor: colors.border },
-  cell: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: spacing.sm },
 }));

@@ -61,6 +61,7 @@ export function AnswerPager({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={(event) =>
+          hasHiddenColumns &&
           onColumnChange(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
         }
         onContentSizeChange={() => scrollToColumn(columnIndex, false)}

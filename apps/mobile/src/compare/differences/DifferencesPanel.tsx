@@ -54,7 +54,7 @@ function ReportStatus({ query, hasEnoughAnswers }: ReportStatusProps): ReactElem
         icon="alert-circle-outline"
         tone="danger"
         title="Couldn’t find the differences"
-        message={`You were not charged. ${getErrorCodeText(report.errorCode)}`}
+        message={`${getErrorCodeText(report.errorCode)}\nYou were not charged.`}
       />
     );
   }

@@ -25,14 +25,17 @@ export function NewPromptForm({
   startsBranch,
 }: NewPromptFormProps): ReactElement {
   const isOffline = useConnectionStatus() !== 'online';
-  const { text, setText } = usePromptDraft(conversationId);
+  const { text, getText, setText } = usePromptDraft(conversationId);
   const attachments = useDraftAttachments(conversationId);
   const dictation = useDictation({ text, onChangeText: setText });
   const prompt = { content: text.trimEnd(), attachments: attachments.storedAttachments };
 
   function clearDraft(): void {
     dictation.cancel();
-    setText('');
+    // Text that was typed while the request was in flight has not been sent.
+    if (getText() === text) {
+      setText('');
+    }
     attachments.clear();
   }
 

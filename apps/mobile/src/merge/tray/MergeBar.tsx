@@ -25,7 +25,10 @@ export function MergeBar({ conversationId, tray, isValid }: MergeBarProps): Reac
   const estimate = useMergeEstimate(canMerge ? request : null);
   const merge = useCreateMerge((job) => {
     if (navigation.isFocused()) {
-      navigation.popTo('Conversation', { conversationId, focusMessageId: job.resultMessageId ?? undefined });
+      navigation.popTo('Conversation', {
+        conversationId,
+        focusMessageId: job.resultMessageId ?? undefined,
+      });
     }
     tray.clearTray();
   });

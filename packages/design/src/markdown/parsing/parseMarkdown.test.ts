@@ -69,7 +69,9 @@ function getVisibleText(blocks: Block[]): string {
     if ('code' in block) {
       return block.code;
     }
-    if (!('rows' in block || 'spans' in block)) {return [];}
+    if (!('rows' in block || 'spans' in block)) {
+      return [];
+    }
     const spans = 'rows' in block ? block.rows.flat(2) : block.spans;
     return spans.map((span) => (span.type === 'text' ? span.text : ''));
   });
