@@ -1,6 +1,7 @@
 """The task queue on Celery and Redis."""
 
 import asyncio
+import ssl
 
 import structlog
 from celery import Celery
@@ -40,6 +41,9 @@ def create_celery(settings: Settings) -> Celery:
         # The in-memory scheduler needs no state file.
         beat_scheduler="celery.beat:Scheduler",
     )
+    if settings.redis_url.startswith("rediss:"):
+        # By default, Celery does not verify the certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
 
 

@@ -19,6 +19,8 @@ def _split_on_commas(value: object) -> object:
     return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
 CommaSeparated = Annotated[
     list[ItemT], NoDecode, BeforeValidator(_split_on_commas), Field(min_length=1)
 ]
@@ -33,9 +35,9 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     """The settings of the API and the worker. Each external service has a class of its own."""
 
-    database_url: str = Field(repr=False)
+    database_url: DatabaseUrl = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
-    redis_url: str = Field(repr=False)
+    redis_url: RedisUrl = Field(repr=False)
     requests_per_user_per_minute: int = Field(default=6_000, ge=1)
     sign_ins_per_address_per_minute: int = Field(default=600, ge=1)
     max_concurrent_replies: int = Field(default=16, ge=1)

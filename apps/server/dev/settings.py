@@ -1,6 +1,6 @@
 from pydantic import Field, SecretStr
 
-from branchlight.settings import CommaSeparated, Settings
+from branchlight.settings import CommaSeparated, DatabaseUrl, RedisUrl, Settings
 
 # A stock PostgreSQL admits the local user without a password on its Unix socket, which is in the
 # first of these directories on Linux and in the second on macOS.
@@ -9,7 +9,7 @@ DEV_MASTER_KEY = SecretStr("YnJhbmNobGlnaHQtZGV2ZWxvcG1lbnQtb25seS1rZXk=")
 
 
 class DevSettings(Settings):
-    database_url: str = Field(default=DEFAULT_DATABASE_URL, repr=False)
-    redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
+    database_url: DatabaseUrl = Field(default=DEFAULT_DATABASE_URL, repr=False)
+    redis_url: RedisUrl = Field(default="redis://localhost:6379/0", repr=False)
     provider_key_master_keys: CommaSeparated[SecretStr] = Field(default=[DEV_MASTER_KEY])
     api_port: int = 8000

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from branchlight.conversations.models import MessageRow
 from branchlight.conversations.tasks import purge_deleted_conversations
 from dev.seeding.service import SeedOptions, seed_account
+from test.support.chat import COMPARED_MODEL_IDS
 from test.support.clients import get_json
 from test.support.conversations import get_message_pages, list_contents
 
@@ -58,6 +59,27 @@ async def test_deleting_another_branch_keeps_the_active_leaf(api_client, convers
     assert await get_active_leaf_id(api_client, conversation) == conversation.get_message_id(
         "active"
     )
+
+
+async def test_deleting_the_kept_answer_reopens_its_comparison(chat):
+    prompt = (await chat.send_prompt()).prompt
+    stream = await chat.send_prompt(None, parent=prompt, model_ids=COMPARED_MODEL_IDS)
+    kept_answer = stream.replies_by_model_id[COMPARED_MODEL_IDS[0]]
+    (await chat.keep_answer(kept_answer)).raise_for_status()
+
+    await chat.delete_branch(kept_answer["branchId"])
+
+    [group] = (await chat.get_tree())["compareGroups"]
+    assert group["keptMessageId"] is None
+
+
+async def test_deleting_every_answer_removes_the_comparison(chat):
+    stream = await chat.send_prompt(model_ids=COMPARED_MODEL_IDS)
+
+    for answer in stream.replies_by_model_id.values():
+        await chat.delete_branch(answer["branchId"])
+
+    assert (await chat.get_tree())["compareGroups"] == []
 
 
 async def test_root_branch_cannot_be_deleted(api_client, conversation):

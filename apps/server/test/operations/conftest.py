@@ -3,7 +3,7 @@ import socket
 import pytest
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def closed_port():
     """A port that this test holds, and on which nothing listens."""
     with socket.socket() as bound_socket:

@@ -28,7 +28,7 @@ def directory(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-async def environment(base_settings, directory):
+async def environment(base_settings, directory, closed_port):
     platforms = LoopbackSignInPlatforms()
     google_play = LoopbackGooglePlay(APP_ID)
     async with platforms.server, google_play.server:
@@ -46,7 +46,8 @@ async def environment(base_settings, directory):
             "google_play_package_name": APP_ID,
             "google_play_service_account_path": directory / "publisher.json",
             "google_play_base_url": google_play.base_url,
-            "smtp_host": "smtp.invalid",
+            "smtp_host": "127.0.0.1",
+            "smtp_port": closed_port,
             "mail_from_address": "hello@example.com",
             "mail_operator_address": "team@example.com",
         }
@@ -143,3 +144,14 @@ def test_error_names_every_missing_setting(monkeypatch):
 
     named = {line.split(":")[0].strip() for line in str(exit_info.value).splitlines()[1:]}
     assert named == required_names >= {"DATABASE_URL", "PROVIDER_KEY_MASTER_KEYS", "SMTP_HOST"}
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "PROVIDER_KEY_MASTER_KEYS"])
+def test_error_names_an_invalid_setting_without_its_value(environment, monkeypatch, name):
+    for variable, value in (environment | {name: "mistyped-secret"}).items():
+        monkeypatch.setenv(variable, value)
+
+    with pytest.raises(SystemExit, match=name) as exit_info:
+        load_settings(ProductionSettings)
+
+    assert "mistyped-secret" not in str(exit_info.value)
