@@ -11,20 +11,35 @@ import { getButton, getPrompt, openChat, openNewChat, sendPrompt } from './suppo
 import { getLatestMessagePage } from './support/compareActions';
 import { expect, test } from './support/fixtures';
 
+const WORD_COUNT = 3000;
+const LONG_TEXT_FILE = createTextFile('notes.txt', 'order '.repeat(WORD_COUNT));
+
 test.beforeEach(async ({ page, openApp }) => {
   await openApp();
   await openNewChat(page);
 });
 
 test('the content of an attached file reaches the model', async ({ page, account }) => {
-  const wordCount = 3000;
-  await attachFiles(page, [createTextFile('notes.txt', 'order '.repeat(wordCount))]);
+  await attachFiles(page, [LONG_TEXT_FILE]);
 
   await sendPrompt(page, 'Summarise this');
 
   const { items } = await getLatestMessagePage(account.apiClient);
   const reply = items.find((message) => message.role === 'assistant');
-  expect(reply.tokensIn).toBeGreaterThanOrEqual(wordCount);
+  expect(reply.tokensIn).toBeGreaterThanOrEqual(WORD_COUNT);
+});
+
+test('every compared model receives the attached file', async ({ page, account }) => {
+  await getButton(page, 'Compare').click();
+  await page.getByRole('textbox', { name: 'Prompt' }).fill('Summarise this');
+  await attachFiles(page, [LONG_TEXT_FILE]);
+
+  await getButton(page, 'Compare 3 models').click();
+
+  await expect(async () => {
+    const { items } = await getLatestMessagePage(account.apiClient);
+    expect(items.filter((message) => message.tokensIn >= WORD_COUNT)).toHaveLength(3);
+  }).toPass();
 });
 
 test('a sent PDF opens in the viewer', async ({ page }) => {
