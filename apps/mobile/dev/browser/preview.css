@@ -58,3 +58,12 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. Under the navigator's `display: none`, its list
+ * would measure every row as empty and mount them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
