@@ -2,9 +2,8 @@ from pydantic import Field, SecretStr
 
 from branchlight.settings import CommaSeparated, DatabaseUrl, RedisUrl, Settings
 
-# A stock PostgreSQL admits the local user without a password on its Unix socket, which is in the
-# first of these directories on Linux and in the second on macOS.
-DEFAULT_DATABASE_URL = "postgresql:///branchlight_dev?host=/var/run/postgresql,/tmp"
+# A stock PostgreSQL admits the local user without a password on its Unix socket.
+DEFAULT_DATABASE_URL = "postgresql:///branchlight_dev"
 DEV_MASTER_KEY = SecretStr("YnJhbmNobGlnaHQtZGV2ZWxvcG1lbnQtb25seS1rZXk=")
 
 
