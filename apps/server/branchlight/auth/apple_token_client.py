@@ -23,11 +23,10 @@ class HttpAppleTokenClient:
         self._private_key = jwt.Key.load(settings.apple_sign_in_key_path.read_text(), "ES256")
 
     async def exchange_code(self, *, client_id: str, authorization_code: str) -> str:
-        body = await self._post_form(
-            "/auth/token",
-            client_id,
-            {"grant_type": "authorization_code", "code": authorization_code},
-        )
+        fields = {"grant_type": "authorization_code", "code": authorization_code}
+        if client_id == self._settings.apple_services_id:
+            fields["redirect_uri"] = self._settings.apple_redirect_url
+        body = await self._post_form("/auth/token", client_id, fields)
         try:
             return _TokenResponse.model_validate_json(body).refresh_token
         except ValidationError:

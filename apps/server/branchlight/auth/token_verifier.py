@@ -83,7 +83,7 @@ class PlatformIdentityVerifier:
             self._apple_keys.get_signing_key_from_jwt(id_token),
             algorithms=["RS256"],
             issuer=APPLE_ISSUER,
-            audience=self._settings.apple_client_ids,
+            audience=[self._settings.apple_bundle_id, self._settings.apple_services_id],
             leeway=CLOCK_SKEW_SECONDS,
             options={"require": ["exp", "sub"]},
         )

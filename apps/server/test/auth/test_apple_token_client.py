@@ -17,6 +17,18 @@ async def test_authorization_code_is_exchanged_for_a_refresh_token(token_client)
     assert token == "refresh-token"
 
 
+@pytest.mark.parametrize(
+    ("client_id", "expected_uri"),
+    [("apple-bundle", None), ("apple-services", "https://example.com/return")],
+)
+async def test_only_the_web_flow_repeats_its_redirect_uri(
+    token_client, platforms, client_id, expected_uri
+):
+    await token_client.exchange_code(client_id=client_id, authorization_code="valid-code")
+
+    assert platforms.received_forms[0].get("redirect_uri") == expected_uri
+
+
 async def test_refused_authorization_code_raises(token_client):
     with pytest.raises(AppleTokenError):
         await token_client.exchange_code(client_id="bundle", authorization_code="used-code")
