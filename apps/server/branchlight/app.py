@@ -14,9 +14,11 @@ from branchlight.conversations.router import router as conversations_router
 from branchlight.credits.router import router as credits_router
 from branchlight.error_handling import add_error_handler
 from branchlight.errors import ErrorBody
+from branchlight.exports.router import router as exports_router
 from branchlight.external_services import ExternalServices
 from branchlight.feedback.router import router as feedback_router
 from branchlight.health import router as health_router
+from branchlight.imports.router import router as imports_router
 from branchlight.limits import BodyLimitMiddleware
 from branchlight.logs import RequestLogMiddleware
 from branchlight.memories.router import router as memories_router
@@ -42,6 +44,8 @@ ROUTERS = [
     memories_router,
     credits_router,
     provider_keys_router,
+    exports_router,
+    imports_router,
 ]
 
 

@@ -54,6 +54,17 @@ class ErrorCode(StrEnum):
     ATTACHMENT_ENCRYPTED = auto()
     ATTACHMENT_OVER_LIMIT = auto()
 
+    # Imports
+    IMPORT_IN_PROGRESS = auto()
+    IMPORT_UNSUPPORTED = auto()
+    IMPORT_VERSION_UNSUPPORTED = auto()
+    IMPORT_DAMAGED = auto()
+    IMPORT_ENCRYPTED = auto()
+    IMPORT_NESTED_ARCHIVE = auto()
+    IMPORT_EXPANDS_TOO_FAR = auto()
+    IMPORT_TOO_DEEP = auto()
+    IMPORT_TEXT_TOO_LONG = auto()
+
 
 class ErrorBody(Schema):
     code: ErrorCode

@@ -15,6 +15,7 @@ from branchlight.context import ServerContext
 from branchlight.conversations.tasks import purge_deleted_conversations
 from branchlight.external_services import ExternalServices
 from branchlight.feedback.tasks import retry_feedback_mail, send_feedback_mail
+from branchlight.imports.tasks import resume_stalled_imports, run_import
 from branchlight.replies.tasks import fail_stalled_replies
 from branchlight.settings import Settings
 from branchlight.task_queue import Task
@@ -27,6 +28,8 @@ TASK_INTERVALS: dict[Task, timedelta | None] = {
     purge_expired_sessions: timedelta(hours=1),
     purge_account: None,
     retry_account_purges: timedelta(minutes=5),
+    run_import: None,
+    resume_stalled_imports: timedelta(seconds=15),
     send_feedback_mail: None,
     retry_feedback_mail: timedelta(minutes=15),
 }

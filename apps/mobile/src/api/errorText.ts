@@ -42,6 +42,18 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   attachment_empty: 'That file has nothing to read',
   attachment_encrypted: 'That file is protected by a password',
   attachment_over_limit: 'That file has too many pages or pixels',
+
+  import_in_progress: 'Another import is still running.',
+  import_unsupported: 'That file isn’t a ChatGPT, Claude or Branchlight export.',
+  import_version_unsupported:
+    'That export is from a version of Branchlight that can’t be read here.',
+  import_damaged: 'That file is damaged or incomplete. Download the export again.',
+  import_encrypted: 'That zip has a password. Unzip it and choose conversations.json.',
+  import_nested_archive: 'That zip holds another zip. Unzip it and choose the one inside.',
+  import_expands_too_far:
+    'That zip holds over 1 GB of chats, or too many files. Unzip it and import one conversations file at a time.',
+  import_too_deep: 'That file’s data is nested more than 64 levels deep.',
+  import_text_too_long: 'That file has a single text of over 16 million characters.',
 };
 
 /** Returns the user-facing text for `code`. A newer server can send a code that is not listed. */

@@ -16,6 +16,8 @@ from branchlight.auth.identity import AppleTokenError
 from branchlight.auth.models import UserSessionRow
 from branchlight.context import ServerContext
 from branchlight.database import get_current_time
+from branchlight.imports.cleanup import delete_import_files
+from branchlight.imports.models import ImportJobRow
 from branchlight.replies.cancellation import request_cancellation
 from branchlight.replies.models import IS_RUNNING, ReplyAttemptRow
 
@@ -51,7 +53,9 @@ async def purge_closed_account(context: ServerContext, *, user_id: UUID) -> None
             if get_current_time() - user.deleted_at < REVOCATION_RETRY_PERIOD:
                 return
 
+    storage = context.services.attachment_storage
     async with context.session_factory.begin() as session:
-        await delete_user_attachments(session, context.services.attachment_storage, user_id=user_id)
+        await delete_user_attachments(session, storage, user_id=user_id)
+        await delete_import_files(session, storage, condition=ImportJobRow.user_id == user_id)
         # Foreign keys delete every other row, and detach feedback from the user.
         await session.execute(delete(UserRow).where(UserRow.id == user_id))

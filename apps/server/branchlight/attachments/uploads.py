@@ -41,7 +41,7 @@ async def parse_upload(source: BinaryIO, *, raw_file_name: str) -> ParsedUpload:
     size_bytes = source.seek(0, SEEK_END)
     if size_bytes == 0:
         raise InvalidRequestError(ErrorCode.ATTACHMENT_EMPTY, "file has 0 bytes.")
-    file_name = _clean_file_name(raw_file_name)
+    file_name = clean_file_name(raw_file_name)
     source.seek(0)
     with NamedTemporaryFile(buffering=0) as copy:
         await asyncio.to_thread(shutil.copyfileobj, source, copy)
@@ -91,7 +91,7 @@ async def save_upload(
         await storage.save(row.text_storage_key, BytesIO(upload.details.utf8_text))
 
 
-def _clean_file_name(raw_file_name: str) -> str:
+def clean_file_name(raw_file_name: str) -> str:
     # React Native percent-encodes the name of a multipart file.
     printable_name = _UNPRINTABLE_PATTERN.sub("", unquote(raw_file_name))
     name = PurePosixPath(printable_name.replace("\\", "/")).name.strip() or "file"

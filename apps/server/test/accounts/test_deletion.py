@@ -33,6 +33,7 @@ class TestOnEmptyDatabase:
         self, api_client, session, run_queued_tasks
     ):
         await populate_account(api_client)
+        await run_queued_tasks()
         assert await list_tables_with_rows(session) == set(Base.metadata.tables)
 
         await api_client.delete("/me")

@@ -4,6 +4,7 @@ from test.support.attachments import upload_file
 from test.support.chat import COMPARED_MODEL_IDS, Chat, create_id
 from test.support.clients import get_json
 from test.support.credits import purchase_pack
+from test.support.imports import build_chatgpt_chat, start_import
 from test.support.provider_keys import put_provider_key
 from test.support.waiting import wait_until
 
@@ -25,6 +26,7 @@ async def populate_account(client, *, text="Some text"):
     feedback = await create_record(
         client, "/feedback", text=text, reportedMessageId=first_answer["id"]
     )
+    import_job = await start_import(client, [build_chatgpt_chat(text)])
 
     return {
         "activeLeafId": first_answer["id"],
@@ -35,6 +37,7 @@ async def populate_account(client, *, text="Some text"):
         "feedbackId": feedback["id"],
         "groupId": first_answer["compareGroupId"],
         "ids": memory_item["id"],
+        "importId": import_job["id"],
         "memoryId": memory_item["id"],
         "mergeId": merge_job["id"],
         "messageId": first_answer["id"],
