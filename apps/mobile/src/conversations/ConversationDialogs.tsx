@@ -2,6 +2,7 @@ import { ActionSheet, ConfirmationDialog, formatCount, TextInputDialog } from '@
 import type { ReactNode } from 'react';
 
 import { useQueueEdit } from '../offline/editQueue';
+import { ShareConversationSheet } from '../transfer/export/ShareConversationSheet';
 import type { ConversationActions } from './useConversationActions';
 
 const MAX_TITLE_LENGTH = 80;
@@ -31,6 +32,11 @@ export function ConversationDialogs({
         title={title}
         actions={[
           {
+            label: 'Share',
+            icon: 'export-variant',
+            onPress: () => startAction('share', conversation),
+          },
+          {
             label: 'Rename',
             icon: 'pencil-outline',
             onPress: () => startAction('rename', conversation),
@@ -42,6 +48,11 @@ export function ConversationDialogs({
             onPress: () => startAction('delete', conversation),
           },
         ]}
+        onClose={endAction}
+      />
+      <ShareConversationSheet
+        conversation={conversation}
+        isOpen={activeAction === 'share'}
         onClose={endAction}
       />
       <TextInputDialog

@@ -4,7 +4,7 @@ import type { Conversation } from '../api/schema';
 import { useNativeServices } from '../native/NativeServicesProvider';
 import { useStackNavigation } from '../navigation/routes';
 
-export type ConversationAction = 'open' | 'showMenu' | 'rename' | 'delete';
+export type ConversationAction = 'open' | 'showMenu' | 'share' | 'rename' | 'delete';
 
 export type ConversationActionHandler = (
   action: ConversationAction,

@@ -8,7 +8,9 @@ import { ContextPreviewScreen } from '../screens/ContextPreviewScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { CreditHistoryScreen } from '../screens/CreditHistoryScreen';
 import { ExcerptPickerScreen } from '../screens/ExcerptPickerScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { MergeTrayScreen } from '../screens/MergeTrayScreen';
 import { PersonaEditorScreen } from '../screens/PersonaEditorScreen';
 import { TreeScreen } from '../screens/TreeScreen';
@@ -27,6 +29,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="PersonaEditor" component={PersonaEditorScreen} />
       <Stack.Screen name="ContextPreview" component={ContextPreviewScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       {/* iOS 26 starts a back swipe anywhere on the screen, which would interrupt panning. */}
       <Stack.Screen
         name="Tree"

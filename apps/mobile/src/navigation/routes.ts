@@ -36,6 +36,8 @@ export type StackParamList = {
   };
   MergeTray: { conversationId: string };
   Feedback: undefined;
+  Import: undefined;
+  Export: undefined;
   Attachment: { attachment: Attachment };
 };
 

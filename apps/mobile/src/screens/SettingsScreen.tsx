@@ -12,6 +12,7 @@ import { AccountSummary } from '../settings/AccountSummary';
 import { DeleteAccountRow } from '../settings/DeleteAccountRow';
 import { SignOutRow } from '../settings/SignOutRow';
 import { ThemeSelector } from '../settings/ThemeSelector';
+import { TransferRows } from '../transfer/TransferRows';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -20,6 +21,8 @@ export function SettingsScreen(): ReactElement {
         <AccountSummary />
         <SectionHeader title="Appearance" />
         <ThemeSelector />
+        <SectionHeader title="Your data" />
+        <TransferRows />
         <SectionHeader title="About" />
         <AboutRows />
         <SectionHeader title="Account" />

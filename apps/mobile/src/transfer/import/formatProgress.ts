@@ -1,0 +1,3 @@
+export function formatProgress(progress: number): string {
+  return `${Math.floor(progress * 100)}%`;
+}
