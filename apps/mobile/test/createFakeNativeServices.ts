@@ -9,7 +9,7 @@ import type { NativeServices } from '../src/native/nativeServices';
 import type { PdfViewProps } from '../src/native/pdfView';
 import type { Sharing } from '../src/native/sharing';
 import type { Speech, SpeechErrorReason, SpeechListener } from '../src/native/speech';
-import type { KeyValueStorage, SessionStorage } from '../src/native/storage';
+import { createMemoryKeyValueStorage, createMemorySessionStorage } from './memoryStorage';
 
 export type FakeNativeServices = ReturnType<typeof createFakeNativeServices>;
 
@@ -64,36 +64,6 @@ export function createFakeNativeServices() {
 
 function createAsyncMock<Result>(result: Result) {
   return jest.fn(() => Promise.resolve(result));
-}
-
-function createMemorySessionStorage(): SessionStorage {
-  let storedValue: string | null = null;
-  function storeValue(value: string | null) {
-    storedValue = value;
-    return Promise.resolve();
-  }
-  return {
-    read: () => Promise.resolve(storedValue),
-    write: storeValue,
-    clear: () => storeValue(null),
-  };
-}
-
-function createMemoryKeyValueStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getAllKeys: () => Promise.resolve([...values.keys()]),
-    getMany: (keys) =>
-      Promise.resolve(Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null]))),
-    setMany(entries) {
-      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
-      return Promise.resolve();
-    },
-    removeMany(keys) {
-      keys.forEach((key) => values.delete(key));
-      return Promise.resolve();
-    },
-  };
 }
 
 function createFakeNetwork() {

@@ -1,5 +1,6 @@
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,6 +11,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// Animations of React Native's `Animated`, such as a toast's, finish at once.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
