@@ -1,5 +1,5 @@
 import { EmptyState, formatCount, IconButton, Screen, StackHeader } from '@branchlight/design';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { Message } from '../api/schema';
 import type { ConversationTree } from '../messages/conversationTree';
@@ -18,10 +18,13 @@ export function TreeScreen({ navigation, route }: StackScreenProps<'Tree'>): Rea
   const isOnline = useConnectionStatus() === 'online';
   const [isOutline, setIsOutline] = useState(false);
 
-  function openMessage(message: Message): void {
-    switchBranch(message.id);
-    navigation.popTo('Conversation', { conversationId, focusMessageId: message.id });
-  }
+  const openMessage = useCallback(
+    (message: Message) => {
+      switchBranch(message.id);
+      navigation.popTo('Conversation', { conversationId, focusMessageId: message.id });
+    },
+    [conversationId, navigation, switchBranch],
+  );
 
   function renderContent(): ReactElement {
     if (status === 'loading' || (tree?.isComplete === false && isOnline && !error)) {

@@ -20,11 +20,17 @@ export function TreeExplorer({ tree, isOutline, onOpenMessage }: TreeExplorerPro
   const model = useMemo(() => buildTreeModel(tree), [tree]);
   const [menu, setMenu] = useState<{ branch: Branch; isOpen: boolean }>();
 
-  function showBranchMenu(branchId: string): void {
-    const branch = tree.branchesById.get(branchId);
-    haptics.playEffect('longPress');
-    setMenu(branch && { branch, isOpen: true });
-  }
+  const actions = useMemo(
+    (): TreeActions => ({
+      onOpenMessage,
+      onShowBranchMenu(branchId) {
+        const branch = tree.branchesById.get(branchId);
+        haptics.playEffect('longPress');
+        setMenu(branch && { branch, isOpen: true });
+      },
+    }),
+    [haptics, onOpenMessage, tree],
+  );
 
   function openBranch(branch: Branch): void {
     const leaf = model.leavesByBranchId.get(branch.id);
@@ -32,8 +38,6 @@ export function TreeExplorer({ tree, isOutline, onOpenMessage }: TreeExplorerPro
       onOpenMessage(leaf);
     }
   }
-
-  const actions: TreeActions = { onOpenMessage, onShowBranchMenu: showBranchMenu };
 
   return (
     <>
