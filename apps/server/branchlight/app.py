@@ -27,6 +27,7 @@ from branchlight.personas.router import router as personas_router
 from branchlight.provider_keys.router import router as provider_keys_router
 from branchlight.replies.router import router as replies_router
 from branchlight.replies.runner import ReplyRunner
+from branchlight.search.router import router as search_router
 from branchlight.settings import Settings
 
 ROUTERS = [
@@ -35,6 +36,7 @@ ROUTERS = [
     accounts_router,
     catalog_router,
     conversations_router,
+    search_router,
     replies_router,
     comparisons_router,
     merges_router,

@@ -17,12 +17,14 @@ from branchlight.external_services import ExternalServices
 from branchlight.feedback.tasks import retry_feedback_mail, send_feedback_mail
 from branchlight.imports.tasks import resume_stalled_imports, run_import
 from branchlight.replies.tasks import fail_stalled_replies
+from branchlight.search.tasks import index_search_documents
 from branchlight.settings import Settings
 from branchlight.task_queue import Task
 
 # A task without an interval runs only when it is queued.
 TASK_INTERVALS: dict[Task, timedelta | None] = {
     fail_stalled_replies: timedelta(seconds=10),
+    index_search_documents: timedelta(seconds=10),
     purge_deleted_conversations: timedelta(minutes=10),
     purge_unused_attachments: timedelta(minutes=10),
     purge_expired_sessions: timedelta(hours=1),

@@ -1,7 +1,7 @@
 import { createThemedStyles } from '@branchlight/design';
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -13,6 +13,7 @@ import type { ConversationAction, ConversationActionHandler } from './useConvers
 interface ConversationRowProps {
   conversation: Conversation;
   updateTime: string;
+  searchTerms?: string[];
   onAction: ConversationActionHandler;
 }
 
@@ -26,6 +27,7 @@ const ACCESSIBILITY_ACTIONS = SWIPE_ACTIONS.map(({ name, label }) => ({ name, la
 export const ConversationRow = memo(function ConversationRow({
   conversation,
   updateTime,
+  searchTerms,
   onAction,
 }: ConversationRowProps): ReactElement {
   const styles = useStyles();
@@ -36,6 +38,7 @@ export const ConversationRow = memo(function ConversationRow({
   useLayoutEffect(() => swipeableRef.current?.reset(), [conversation.id]);
 
   function runAction(action: ConversationAction): void {
+    Keyboard.dismiss();
     swipeableRef.current?.close();
     onAction(action, conversation);
   }
@@ -68,7 +71,11 @@ export const ConversationRow = memo(function ConversationRow({
         onLongPress={() => runAction('showMenu')}
         style={({ pressed }) => (pressed ? styles.pressedRow : styles.row)}
       >
-        <ConversationSummary conversation={conversation} updateTime={updateTime} />
+        <ConversationSummary
+          conversation={conversation}
+          updateTime={updateTime}
+          searchTerms={searchTerms}
+        />
       </Pressable>
     </Swipeable>
   );

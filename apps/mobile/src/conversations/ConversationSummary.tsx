@@ -3,16 +3,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Conversation } from '../api/schema';
+import { HighlightedSegments } from '../search/HighlightedSegments';
+import { splitAtMatches } from '../search/titleMatching';
 import { BranchGlyph } from './BranchGlyph';
 
 interface ConversationSummaryProps {
   conversation: Conversation;
   updateTime: string;
+  /** Highlighted in the title, which then wraps so that no match is truncated. */
+  searchTerms?: string[];
 }
 
 export function ConversationSummary({
   conversation,
   updateTime,
+  searchTerms,
 }: ConversationSummaryProps): ReactElement {
   const { title, preview, branchCount, personaName } = conversation;
   const details = [formatCount(branchCount, 'branch', 'branches'), personaName].filter(Boolean);
@@ -22,8 +27,12 @@ export function ConversationSummary({
       <BranchGlyph branchCount={branchCount} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="rowStrong" numberOfLines={1} style={styles.fill}>
-            {title}
+          <Text variant="rowStrong" numberOfLines={searchTerms ? undefined : 1} style={styles.fill}>
+            {searchTerms ? (
+              <HighlightedSegments segments={splitAtMatches(title, searchTerms)} />
+            ) : (
+              title
+            )}
           </Text>
           <Text variant="caption" color="textTertiary">
             {updateTime}

@@ -15,8 +15,8 @@ import { applyConversationEdits } from './conversationListItems';
 
 export type ConversationListQuery = UseInfiniteQueryResult<Conversation[]>;
 
-/** Lists the conversations whose title contains `titleQuery`. The full list is kept offline. */
-export function useConversationList(titleQuery = ''): ConversationListQuery {
+/** Lists the conversations whose title matches `titleQuery`. The full list is kept offline. */
+export function useConversationList(titleQuery = '', isEnabled = true): ConversationListQuery {
   const apiClient = useApiClient();
   const pendingEdits = usePendingEdits();
   const selectConversations = useCallback(
@@ -35,6 +35,7 @@ export function useConversationList(titleQuery = ''): ConversationListQuery {
     getNextPageParam: (page) => page.nextCursor,
     select: selectConversations,
     placeholderData: keepPreviousData,
+    enabled: isEnabled,
     meta: { isPersisted: titleQuery === '' },
   });
 }

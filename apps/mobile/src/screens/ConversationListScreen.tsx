@@ -1,12 +1,18 @@
-import { IconButton, LargeTitleHeader, Screen } from '@branchlight/design';
-import type { ReactElement } from 'react';
+import { IconButton, LargeTitleHeader, Screen, SearchInput, spacing } from '@branchlight/design';
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { MAX_SEARCH_QUERY_LENGTH } from '../api/searchApi';
 import { RecentConversations } from '../conversations/RecentConversations';
+import { SearchResults } from '../conversations/SearchResults';
 import { useStartConversation } from '../messages/newConversationStore';
 import type { TabScreenProps } from '../navigation/routes';
+import { useSearchQuery } from '../search/useSearchQuery';
 
 export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>): ReactElement {
   const startConversation = useStartConversation();
+  const [query, setQuery] = useSearchQuery();
+  const deferredQuery = useDeferredValue(query.trim());
 
   function openNewConversation(): void {
     navigation.navigate('Conversation', { conversationId: startConversation() });
@@ -17,7 +23,22 @@ export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>):
   );
   return (
     <Screen header={<LargeTitleHeader title="Chats" actions={newButton} />}>
-      <RecentConversations onStartConversation={openNewConversation} />
+      <SearchInput
+        placeholder="Search chats"
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_SEARCH_QUERY_LENGTH}
+        style={styles.searchInput}
+      />
+      {deferredQuery === '' ? (
+        <RecentConversations onStartConversation={openNewConversation} />
+      ) : (
+        <SearchResults query={deferredQuery} onClear={() => setQuery('')} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchInput: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+});

@@ -14,6 +14,7 @@ from branchlight.database import list_dicts
 from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor
 from branchlight.personas.models import PersonaRow
+from branchlight.search.terms import parse_terms
 
 PAGE_SIZE = 20
 
@@ -69,8 +70,8 @@ async def list_conversations(
     connection: AsyncConnection, *, user_id: UUID, title_query: str, cursor: str | None
 ) -> ConversationPage:
     statement = _SELECT_PAGE
-    if title_query:
-        statement = statement.where(ConversationRow.title.icontains(title_query, autoescape=True))
+    for term in parse_terms(title_query):
+        statement = statement.where(func.strpos(ConversationRow.folded_title, term) > 0)
     if cursor is not None:
         position = TimeCursor.decode(cursor)
         statement = statement.where(

@@ -54,6 +54,7 @@ class FinishReason(StrEnum):
 
 class ConversationRow(EditableRow):
     __tablename__ = "conversations"
+    __mapper_args__ = MappingProxyType({"eager_defaults": False})
     __table_args__ = (
         Index(None, "user_id", "updated_at", "id"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
@@ -62,6 +63,9 @@ class ConversationRow(EditableRow):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
+    folded_title: Mapped[str] = mapped_column(
+        Computed("fold_search_text(title::text)", persisted=True), deferred=True
+    )
     persona_id: Mapped[UUID | None] = mapped_column(
         references("personas.id", ondelete="SET NULL"), index=True
     )

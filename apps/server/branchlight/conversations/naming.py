@@ -39,9 +39,12 @@ def create_branch_name(text: str, *, used_names: Set[str]) -> str:
 
 
 def create_preview(markdown: str) -> str:
+    return shorten_text(strip_markdown(markdown), MAX_PREVIEW_LENGTH)
+
+
+def strip_markdown(markdown: str) -> str:
     text = _LINK_PATTERN.sub(r"\1", strip_citations(markdown))
-    text = _INLINE_MARKER_PATTERN.sub("", _LINE_MARKER_PATTERN.sub("", text))
-    return shorten_text(text, MAX_PREVIEW_LENGTH)
+    return _INLINE_MARKER_PATTERN.sub("", _LINE_MARKER_PATTERN.sub("", text))
 
 
 def shorten_text(text: str, max_length: int) -> str:

@@ -19,6 +19,7 @@ from branchlight.database import MAX_INTEGER
 from branchlight.dependencies import Context, CurrentUser, DatabaseSession
 from branchlight.edits import apply_edit
 from branchlight.schemas import StorableText
+from branchlight.search.terms import MAX_QUERY_LENGTH
 
 router = APIRouter(tags=["conversations"])
 
@@ -41,13 +42,15 @@ async def create_conversation(
 async def list_conversations(
     user: CurrentUser,
     context: Context,
-    query: Annotated[StorableText, Query(max_length=200, description="Part of the title.")] = "",
+    query: Annotated[
+        StorableText, Query(max_length=MAX_QUERY_LENGTH, description="Parts of the title.")
+    ] = "",
     cursor: str | None = None,
 ) -> ConversationPage:
     """List the user's conversations, last updated first."""
     async with context.autocommit_engine.connect() as connection:
         return await listing.list_conversations(
-            connection, user_id=user.id, title_query=query.strip(), cursor=cursor
+            connection, user_id=user.id, title_query=query, cursor=cursor
         )
 
 
