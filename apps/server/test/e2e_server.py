@@ -8,7 +8,6 @@ from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from aiohttp import web
 from aiohttp.test_utils import get_unused_port_socket
 
 from branchlight.attachments.disk_storage import DiskStorage
@@ -16,7 +15,7 @@ from dev.api import run_api
 from dev.gateway import FAKE_TOKEN_INTERVAL_SECONDS, create_fake_gateway
 from dev.services import create_dev_services
 from dev.worker import run_worker
-from test.loopback_providers.server import LoopbackProviders
+from test.loopback_providers.server import serve_providers
 from test.support.providers import create_loopback_gateway
 from test.support.settings import create_temporary_settings
 
@@ -72,13 +71,11 @@ def start_process(function, *arguments):
 
 @contextmanager
 def start_loopback_providers():
-    with get_unused_port_socket("127.0.0.1") as listener, start_process(serve_providers, listener):
+    with (
+        get_unused_port_socket("127.0.0.1") as listener,
+        start_process(serve_providers, listener, FAKE_TOKEN_INTERVAL_SECONDS),
+    ):
         yield listener.getsockname()[1]
-
-
-def serve_providers(listener):
-    providers = LoopbackProviders(token_interval_seconds=FAKE_TOKEN_INTERVAL_SECONDS)
-    web.run_app(providers.create_app(), sock=listener, handler_cancellation=True, print=None)
 
 
 def run_entry(run_server, settings, storage, provider_port):

@@ -20,7 +20,7 @@ _KINDS_BY_BODY_PATTERN = {
         FailureKind.INVALID_KEY
     ),
     "insufficient_quota|credit.balance|billing_(error|hard_limit)|spend_limit_reached"
-    "|specified.{0,20}usage limits|PerDay": FailureKind.QUOTA_EXHAUSTED,
+    "|specified.{0,20}usage limits|PerDay|quota_exceeded": FailureKind.QUOTA_EXHAUSTED,
     "rate_limit|slow_down|overloaded": FailureKind.BUSY,
     "context_length_exceeded|maximum context length|prompt is too long|input token count": (
         FailureKind.CONTEXT_OVERFLOW
@@ -28,6 +28,7 @@ _KINDS_BY_BODY_PATTERN = {
     "moderation_blocked|content_policy_violation|content_filter|invalid_prompt": (
         FailureKind.REFUSED
     ),
+    '"(image_)?(safety|recitation|prohibited_content|blocklist|spii)"': FailureKind.REFUSED,
 }
 
 _KINDS_BY_STATUS = {
@@ -67,6 +68,8 @@ def translate_errors(sdk_error_class: type[Exception]) -> Iterator[None]:
     """Raise `GatewayError` for each failure of a provider call, without its cause's message."""
     try:
         yield
+    except GatewayError:
+        raise
     except (sdk_error_class, *_CONNECTION_ERRORS) as error:
         response = getattr(error, "response", None)
         if isinstance(response, httpx2.Response):

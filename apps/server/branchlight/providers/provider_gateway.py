@@ -3,14 +3,14 @@
 import asyncio
 from collections.abc import AsyncGenerator, Mapping
 from pkgutil import resolve_name
+from typing import Any
 
 import httpx2
 from openai import DefaultAioHttpClient
-from pydantic_core import from_json
 
 from branchlight.catalog.catalog import Catalog, WireProtocol
 from branchlight.providers.adapters.base import Adapter
-from branchlight.providers.failures import classify_stream_failure, translate_errors
+from branchlight.providers.failures import translate_errors
 from branchlight.providers.gateway import (
     ChatRequest,
     FailureKind,
@@ -58,14 +58,8 @@ class ProviderGateway:
         adapter = await self._get_adapter(model.provider)
         decoder = adapter.decoder_class()
         with translate_errors(adapter.sdk_error_class):
-            async with adapter.open_stream(model, request, key) as response:
-                # Events stay dictionaries: building the SDKs' models is most of their CPU time.
-                async for server_sent_event in httpx2.EventSource(response):
-                    if server_sent_event.data in ("", "[DONE]"):
-                        continue
-                    event = from_json(server_sent_event.data)
-                    if error := event.get("error"):
-                        raise classify_stream_failure(error)
+            async with adapter.open_stream(model, request, key) as events:
+                async for event in events:
                     for delta in decoder.decode_event(event):
                         # PostgreSQL cannot store NUL in text.
                         if text := delta.text.replace("\0", ""):
@@ -102,14 +96,14 @@ class ProviderGateway:
             raise GatewayError(FailureKind.PROVIDER_ERROR, f"{provider_id} has no operator key")
         return operator_key.get_secret_value()
 
-    async def _get_adapter(self, provider_id: str) -> Adapter:
+    async def _get_adapter(self, provider_id: str) -> Adapter[Any]:
         if provider_id not in self._adapters:
             self._adapters[provider_id] = await asyncio.to_thread(self._create_adapter, provider_id)
         return self._adapters[provider_id]
 
-    def _create_adapter(self, provider_id: str) -> Adapter:
+    def _create_adapter(self, provider_id: str) -> Adapter[Any]:
         provider = self._providers[provider_id]
         adapter_name = f"branchlight.providers.adapters.{_ADAPTER_NAMES[provider.protocol]}"
-        adapter_class: type[Adapter] = resolve_name(adapter_name)
+        adapter_class: type[Adapter[Any]] = resolve_name(adapter_name)
         base_url = self._provider_settings[provider_id].base_url or provider.base_url
         return adapter_class(base_url=str(base_url).rstrip("/"), http_client=self._http_client)

@@ -58,3 +58,18 @@ class GeminiFormat(WireFormat):
         reason = {"stop": "STOP", "length": "MAX_TOKENS", "refusal": "SAFETY"}[finish.reason]
         counts = {"promptTokenCount": usage.tokens_in, "candidatesTokenCount": usage.tokens_out}
         return [{**build_chunk({"text": ""}, finishReason=reason), "usageMetadata": counts}]
+
+
+class InteractionsFormat(GeminiFormat):
+    """The API that generates images, whose error codes are strings."""
+
+    errors: ClassVar = {
+        kind: (status, {"error": {"code": code, "message": "The request failed."}})
+        for kind, status, code in [
+            (FailureKind.INVALID_KEY, 401, "authentication"),
+            (FailureKind.QUOTA_EXHAUSTED, 429, "quota_exceeded"),
+            (FailureKind.BUSY, 429, "rate_limit_exceeded"),
+            (FailureKind.REFUSED, 400, "image_safety"),
+            (FailureKind.PROVIDER_ERROR, 500, "api_error"),
+        ]
+    }

@@ -15,6 +15,7 @@ from collections.abc import AsyncGenerator, Awaitable, Callable, Mapping
 from contextlib import aclosing
 from dataclasses import dataclass
 from functools import partial
+from socket import socket
 
 from aiohttp import web
 
@@ -29,7 +30,7 @@ from branchlight.providers.gateway import (
 )
 from test.fakes.gateway import FakeGateway
 from test.loopback_providers.anthropic_format import MessagesFormat
-from test.loopback_providers.gemini_format import GeminiFormat, build_chunk
+from test.loopback_providers.gemini_format import GeminiFormat, InteractionsFormat
 from test.loopback_providers.openai_formats import ChatCompletionsFormat, ResponsesFormat
 from test.loopback_providers.wire_format import JsonObject, WireFormat, encode_events
 from test.support.catalog import CATALOG_WITH_LOCAL_PROVIDER
@@ -81,7 +82,7 @@ class LoopbackProviders:
 
     def create_app(self) -> web.Application:
         openai, local = ResponsesFormat(), ChatCompletionsFormat()
-        anthropic, gemini = MessagesFormat(), GeminiFormat()
+        anthropic, gemini, interactions = MessagesFormat(), GeminiFormat(), InteractionsFormat()
         gemini_models = "/google/{version}/models"
         routes: list[tuple[str, str, WireFormat, Responder]] = [
             ("POST", "/openai/v1/responses", openai, self._stream_reply),
@@ -92,12 +93,7 @@ class LoopbackProviders:
             ("POST", "/anthropic/v1/messages", anthropic, self._stream_reply),
             ("GET", "/anthropic/v1/models", anthropic, self._list_models),
             ("POST", gemini_models + "/{model}:streamGenerateContent", gemini, self._stream_reply),
-            (
-                "POST",
-                gemini_models + "/{model}:generateContent",
-                gemini,
-                self._generate_gemini_image,
-            ),
+            ("POST", "/google/{version}/interactions", interactions, self._generate_gemini_image),
             ("GET", gemini_models, gemini, self._list_models),
         ]
         app = web.Application(client_max_size=100 * 1024 * 1024)
@@ -129,10 +125,10 @@ class LoopbackProviders:
         return web.json_response({"created": 0, "data": [{"b64_json": data}]})
 
     async def _generate_gemini_image(self, request: ReceivedRequest) -> web.Response:
-        prompt = request.body["contents"][0]["parts"][0]["text"]
-        data = await self._generate_base64_image(request, prompt)
-        part = {"inlineData": {"mimeType": "image/png", "data": data}}
-        return web.json_response(build_chunk(part, finishReason="STOP"))
+        data = await self._generate_base64_image(request, request.body["input"])
+        image = {"type": "image", "mime_type": "image/png", "data": data}
+        steps = [{"type": "model_output", "content": [image]}]
+        return web.json_response({"status": "completed", "steps": steps})
 
     async def _generate_base64_image(self, request: ReceivedRequest, prompt: str) -> str:
         image = await self.fake_gateway.generate_image(request.model_id, prompt, request.key)
@@ -162,6 +158,19 @@ class LoopbackProviders:
         if match := _TIMED_TOKENS_PATTERN.search(request.turns[-1].text):
             return _generate_timed_tokens(int(match[1]), tokens_per_second=int(match[2]))
         return self.fake_gateway.stream(request, key)
+
+
+def serve_providers(listener: socket, token_interval_seconds: float = 0) -> None:
+    """Serve on `listener` until the process is interrupted."""
+    web.run_app(
+        LoopbackProviders(token_interval_seconds=token_interval_seconds).create_app(),
+        sock=listener,
+        print=None,
+        access_log=None,
+        handler_cancellation=True,
+        shutdown_timeout=1,
+        backlog=1024,
+    )
 
 
 class _StreamWriter:

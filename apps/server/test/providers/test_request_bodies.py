@@ -80,7 +80,7 @@ async def test_gemini_receives_the_conversation(gateway, providers):
             {"role": "model", "parts": [{"text": "A1"}]},
             {"role": "user", "parts": [{"text": "Q2"}]},
         ],
-        "generationConfig": {"maxOutputTokens": 99, "thinkingConfig": {"includeThoughts": True}},
+        "generationConfig": {"maxOutputTokens": 99, "thinkingConfig": {"include_thoughts": True}},
     }
 
 

@@ -13,6 +13,7 @@ from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_base64,
+    read_json_events,
 )
 from branchlight.providers.gateway import (
     AudioPart,
@@ -37,7 +38,7 @@ _FINISHES_BY_STOP_REASON = {
 _INPUT_COUNT_NAMES = ("input_tokens", "cache_creation_input_tokens", "cache_read_input_tokens")
 
 
-class MessagesDecoder(StreamDecoder):
+class MessagesDecoder(StreamDecoder[JsonObject]):
     def __init__(self) -> None:
         self._counts: JsonObject = {}
         self._stop_reason = ""
@@ -65,7 +66,7 @@ class MessagesDecoder(StreamDecoder):
         self.usage = Usage(tokens_in, self._counts.get("output_tokens", 0))
 
 
-class MessagesAdapter(Adapter):
+class MessagesAdapter(Adapter[JsonObject]):
     decoder_class = MessagesDecoder
     sdk_error_class = anthropic.APIError
 
@@ -77,7 +78,7 @@ class MessagesAdapter(Adapter):
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AsyncIterator[httpx2.Response]:
+    ) -> AsyncIterator[AsyncIterator[JsonObject]]:
         messages = [
             {"role": turn.role, "content": [_encode_part(part) for part in turn.parts]}
             for turn in request.turns
@@ -96,7 +97,7 @@ class MessagesAdapter(Adapter):
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": messages},
         ) as response:
-            yield response.http_response
+            yield read_json_events(response.http_response)
 
     async def check_key(self, key: str) -> None:
         await self._client.with_options(api_key=key).models.list(limit=1)

@@ -2,13 +2,15 @@
 
 from abc import ABC, abstractmethod
 from base64 import b64encode
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import AbstractAsyncContextManager
-from typing import Any, ClassVar
+from typing import Any, ClassVar, Generic, TypeVar
 
 import httpx2
+from pydantic_core import from_json
 
 from branchlight.catalog.catalog import Model
+from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
     ChatRequest,
     FailureKind,
@@ -21,13 +23,14 @@ from branchlight.providers.gateway import (
 )
 
 JsonObject = dict[str, Any]
+EventT = TypeVar("EventT")
 
 # SDK clients are created with this key, so that none reads one from the environment. Every call
 # replaces it.
 UNSET_KEY = "unset"
 
 
-class StreamDecoder(ABC):
+class StreamDecoder(ABC, Generic[EventT]):
     """The state of one response stream."""
 
     usage: Usage | None = None
@@ -35,12 +38,12 @@ class StreamDecoder(ABC):
     """Stays `None` until the provider's terminal event."""
 
     @abstractmethod
-    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
+    def decode_event(self, event: EventT) -> Iterator[TextDelta | ReasoningDelta]:
         """Yield the deltas of one server-sent event, and update `usage` and `finish`."""
 
 
-class Adapter(ABC):
-    decoder_class: ClassVar[type[StreamDecoder]]
+class Adapter(ABC, Generic[EventT]):
+    decoder_class: type[StreamDecoder[EventT]]
     sdk_error_class: ClassVar[type[Exception]]
 
     @abstractmethod
@@ -49,14 +52,25 @@ class Adapter(ABC):
     @abstractmethod
     def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AbstractAsyncContextManager[httpx2.Response]:
-        """Send `request`, and provide the successful response with its body unread."""
+    ) -> AbstractAsyncContextManager[AsyncIterator[EventT]]:
+        """Send `request` and provide the response's events. Exiting closes the response."""
 
     @abstractmethod
     async def check_key(self, key: str) -> None: ...
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")
+
+
+async def read_json_events(response: httpx2.Response) -> AsyncIterator[JsonObject]:
+    """Yield server-sent events as dictionaries. Building an SDK's models costs three times more."""
+    async for server_sent_event in httpx2.EventSource(response):
+        if server_sent_event.data in ("", "[DONE]"):
+            continue
+        event = from_json(server_sent_event.data)
+        if error := event.get("error"):
+            raise classify_stream_failure(error)
+        yield event
 
 
 def encode_base64(data: bytes) -> str:

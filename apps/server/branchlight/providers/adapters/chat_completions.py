@@ -3,7 +3,6 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 
-import httpx2
 from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
 
 from branchlight.catalog.catalog import Model
@@ -12,6 +11,7 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_base64,
     encode_data_url,
+    read_json_events,
 )
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
 from branchlight.providers.gateway import (
@@ -30,7 +30,7 @@ from branchlight.providers.gateway import (
 _FINISHES_BY_REASON = {"length": Finish("length"), "content_filter": Finish("refusal")}
 
 
-class ChatCompletionsDecoder(StreamDecoder):
+class ChatCompletionsDecoder(StreamDecoder[JsonObject]):
     _default_finish = Finish("stop")
 
     def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
@@ -56,7 +56,7 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AsyncIterator[httpx2.Response]:
+    ) -> AsyncIterator[AsyncIterator[JsonObject]]:
         async with self._client.chat.completions.with_streaming_response.create(
             model=model.id,
             messages=[],
@@ -68,7 +68,7 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": list(_encode_messages(request))},
         ) as response:
-            yield response.http_response
+            yield read_json_events(response.http_response)
 
 
 def _encode_messages(request: ChatRequest) -> Iterator[ChatCompletionMessageParam]:

@@ -1,7 +1,9 @@
-"""Gemini's generateContent API, which stores no conversation."""
+"""Gemini's generateContent API for text, and its Interactions API for images."""
 
+import asyncio
+from base64 import b64decode
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import httpx2
 from google import genai
@@ -15,6 +17,7 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_base64,
 )
+from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
     ChatRequest,
     FailureKind,
@@ -26,23 +29,13 @@ from branchlight.providers.gateway import (
     ReasoningDelta,
     TextDelta,
     TextPart,
+    Turn,
     Usage,
 )
 
 _API_VERSION = "v1beta"
-_KEY_HEADER = "x-goog-api-key"
 
-_REFUSAL_REASONS = (
-    "SAFETY",
-    "RECITATION",
-    "PROHIBITED_CONTENT",
-    "BLOCKLIST",
-    "SPII",
-    "IMAGE_SAFETY",
-    "IMAGE_RECITATION",
-    "IMAGE_PROHIBITED_CONTENT",
-    "NO_IMAGE",
-)
+_REFUSAL_REASONS = ("SAFETY", "RECITATION", "PROHIBITED_CONTENT", "BLOCKLIST", "SPII")
 _FINISHES_BY_REASON = {
     "STOP": Finish("stop"),
     "MAX_TOKENS": Finish("length"),
@@ -51,100 +44,114 @@ _FINISHES_BY_REASON = {
 }
 
 
-class GeminiDecoder(StreamDecoder):
-    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
-        if counts := event.get("usageMetadata"):
-            tokens_out = counts.get("candidatesTokenCount", 0) + counts.get("thoughtsTokenCount", 0)
-            self.usage = Usage(counts.get("promptTokenCount", 0), tokens_out)
-        if "blockReason" in event.get("promptFeedback", ()):
+class GeminiDecoder(StreamDecoder[types.GenerateContentResponse]):
+    def decode_event(
+        self, event: types.GenerateContentResponse
+    ) -> Iterator[TextDelta | ReasoningDelta]:
+        if counts := event.usage_metadata:
+            tokens_out = (counts.candidates_token_count or 0) + (counts.thoughts_token_count or 0)
+            self.usage = Usage(counts.prompt_token_count or 0, tokens_out)
+        if event.prompt_feedback and event.prompt_feedback.block_reason:
             self.finish = Finish("refusal")
-        for candidate in event.get("candidates", ()):
-            for part in candidate.get("content", {}).get("parts", ()):
-                if text := part.get("text"):
-                    yield ReasoningDelta(text) if part.get("thought") else TextDelta(text)
-            if reason := candidate.get("finishReason"):
-                if reason not in _FINISHES_BY_REASON:
-                    raise GatewayError(FailureKind.PROVIDER_ERROR, f"finishReason={reason}")
-                self.finish = _FINISHES_BY_REASON[reason]
+        for part in event.parts or ():
+            if part.text:
+                yield ReasoningDelta(part.text) if part.thought else TextDelta(part.text)
+        if event.candidates and (reason := event.candidates[0].finish_reason):
+            if reason.value not in _FINISHES_BY_REASON:
+                raise GatewayError(FailureKind.PROVIDER_ERROR, f"finishReason={reason.value}")
+            self.finish = _FINISHES_BY_REASON[reason.value]
 
 
-class GeminiAdapter(Adapter):
+class GeminiAdapter(Adapter[types.GenerateContentResponse]):
     decoder_class = GeminiDecoder
-    sdk_error_class = errors.APIError
+    # The errors of the Interactions API have no public base class.
+    sdk_error_class = Exception
 
     def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
-        self._base_url = base_url
-        self._http_client = http_client
         self._client = genai.Client(
             vertexai=False,
             api_key=UNSET_KEY,
             http_options=types.HttpOptions(
-                base_url=base_url, api_version=_API_VERSION, httpx_async_client=http_client
+                base_url=base_url,
+                api_version=_API_VERSION,
+                httpx_async_client=http_client,
+                retry_options=types.HttpRetryOptions(attempts=1),
             ),
         )
 
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AsyncIterator[httpx2.Response]:
-        # This is the request of the SDK's `generate_content_stream`. That method does not expose
-        # the response, so it cannot be closed on Stop, and it builds models for every chunk.
-        async with self._http_client.stream(
-            "POST",
-            f"{self._base_url}/{_API_VERSION}/models/{model.id}:streamGenerateContent?alt=sse",
-            headers={_KEY_HEADER: key},
-            json=_encode_request(model, request),
-        ) as response:
-            if not response.is_success:
-                await response.aread()
-                response.raise_for_status()
-            yield response
+    ) -> AsyncIterator[AsyncIterator[types.GenerateContentResponse]]:
+        # Unlike the other SDKs, this one offers no access to the raw events.
+        chunks = await self._client.aio.models.generate_content_stream(
+            model=model.id, contents="", config=_build_config(model, request, key)
+        )
+        try:
+            yield chunks
+        except errors.APIError as error:
+            # An error inside the stream has no HTTP response to classify.
+            raise classify_stream_failure({"code": error.code, "body": error.details}) from None
+        finally:
+            await _abort_stream(chunks)
 
     async def check_key(self, key: str) -> None:
+        http_options = types.HttpOptions(headers=_build_key_headers(key))
         await self._client.aio.models.list(
-            config=types.ListModelsConfig(page_size=1, http_options=_build_key_options(key))
+            config=types.ListModelsConfig(page_size=1, http_options=http_options)
         )
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
-        response = await self._client.aio.models.generate_content(
+        # The first access imports 30 MiB of modules, which would block the loop for a second.
+        interactions = await asyncio.to_thread(lambda: self._client.aio.interactions)
+        interaction = await interactions.create(
             model=model.id,
-            contents=prompt,
-            config=types.GenerateContentConfig(
-                response_modalities=["IMAGE"], http_options=_build_key_options(key)
-            ),
+            input=prompt,
+            store=False,
+            stream=False,
+            extra_headers=_build_key_headers(key),
         )
-        for part in response.parts or ():
-            # A part marked as a thought holds a draft of the image.
-            if part.inline_data and part.inline_data.data and not part.thought:
-                mime = part.inline_data.mime_type or "image/png"
-                return GeneratedImage(mime, part.inline_data.data)
-        reason = response.candidates[0].finish_reason if response.candidates else None
-        is_blocked = response.prompt_feedback and response.prompt_feedback.block_reason
-        is_refused = is_blocked or reason in ("STOP", *_REFUSAL_REASONS)
+        image = interaction.output_image
+        if image and image.data:
+            return GeneratedImage(image.mime_type or "image/png", b64decode(image.data))
+        # A model that declines a prompt completes the interaction with text.
+        is_refused = interaction.status == "completed"
         kind = FailureKind.REFUSED if is_refused else FailureKind.PROVIDER_ERROR
-        raise GatewayError(kind, f"response has no image, finish_reason={reason}")
+        raise GatewayError(kind, f"response has no image, status={interaction.status}")
 
 
-def _build_key_options(key: str) -> types.HttpOptions:
-    return types.HttpOptions(headers={_KEY_HEADER: key})
+async def _abort_stream(chunks: AsyncIterator[object]) -> None:
+    """Cancel a read of `chunks`. That closes their response, which their `aclose` does not."""
+    with suppress(TimeoutError):
+        async with asyncio.timeout(0):
+            async for _ in chunks:
+                pass
 
 
-def _encode_request(model: Model, request: ChatRequest) -> JsonObject:
-    body: JsonObject = {
-        "contents": [
-            {
-                "role": "user" if turn.role == "user" else "model",
-                "parts": [_encode_part(part) for part in turn.parts],
-            }
-            for turn in request.turns
-        ],
-        "generationConfig": {"maxOutputTokens": request.max_output_tokens},
-    }
-    if model.has_reasoning:
-        body["generationConfig"]["thinkingConfig"] = {"includeThoughts": True}
-    if request.system_text:
-        body["systemInstruction"] = {"role": "user", "parts": [{"text": request.system_text}]}
-    return body
+def _build_key_headers(key: str) -> dict[str, str]:
+    return {"x-goog-api-key": key}
+
+
+def _build_config(model: Model, request: ChatRequest, key: str) -> types.GenerateContentConfig:
+    thinking_config = types.ThinkingConfig(include_thoughts=True) if model.has_reasoning else None
+    return types.GenerateContentConfig(
+        system_instruction=request.system_text,
+        max_output_tokens=request.max_output_tokens,
+        thinking_config=thinking_config,
+        # A continuation is a further billed request, for which no credits are reserved.
+        automatic_continuation=False,
+        automatic_function_calling=types.AutomaticFunctionCallingConfig(disable=True),
+        http_options=types.HttpOptions(
+            headers=_build_key_headers(key),
+            # Replaces `contents`, and skips the SDK's slow conversion of each turn.
+            extra_body={"contents": [_encode_turn(turn) for turn in request.turns]},
+        ),
+    )
+
+
+def _encode_turn(turn: Turn) -> JsonObject:
+    role = "user" if turn.role == "user" else "model"
+    return {"role": role, "parts": [_encode_part(part) for part in turn.parts]}
 
 
 def _encode_part(part: Part) -> JsonObject:

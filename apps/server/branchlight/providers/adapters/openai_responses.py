@@ -4,12 +4,16 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from functools import partial
 
-import httpx2
 import openai
 from openai.types.responses import EasyInputMessageParam, ResponseInputContentParam
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import JsonObject, StreamDecoder, encode_data_url
+from branchlight.providers.adapters.base import (
+    JsonObject,
+    StreamDecoder,
+    encode_data_url,
+    read_json_events,
+)
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
 from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
@@ -29,7 +33,7 @@ from branchlight.providers.gateway import (
 )
 
 
-class ResponsesDecoder(StreamDecoder):
+class ResponsesDecoder(StreamDecoder[JsonObject]):
     _has_refused = False
 
     def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
@@ -64,7 +68,7 @@ class ResponsesAdapter(OpenAiSdkAdapter):
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AsyncIterator[httpx2.Response]:
+    ) -> AsyncIterator[AsyncIterator[JsonObject]]:
         create_response = partial(
             self._client.responses.with_streaming_response.create,
             model=model.id,
@@ -85,7 +89,7 @@ class ResponsesAdapter(OpenAiSdkAdapter):
                 if error.param != "reasoning.summary":
                     raise
                 response = await stack.enter_async_context(create_response(reasoning=openai.omit))
-            yield response.http_response
+            yield read_json_events(response.http_response)
 
 
 def _encode_turn(turn: Turn) -> EasyInputMessageParam:

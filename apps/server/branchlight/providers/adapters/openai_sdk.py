@@ -6,11 +6,11 @@ import httpx2
 import openai
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import UNSET_KEY, Adapter
+from branchlight.providers.adapters.base import UNSET_KEY, Adapter, JsonObject
 from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
 
 
-class OpenAiSdkAdapter(Adapter):
+class OpenAiSdkAdapter(Adapter[JsonObject]):
     sdk_error_class = openai.APIError
 
     def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
