@@ -1,3 +1,5 @@
+from collections.abc import Collection
+
 from pydantic import HttpUrl, SecretStr
 
 from branchlight.providers.provider_gateway import ProviderGateway
@@ -8,7 +10,9 @@ from test.support.catalog import CATALOG_WITH_LOCAL_PROVIDER
 OPERATOR_KEY = "operator-key"
 
 
-def create_loopback_gateway(port, *, operator_provider_ids=CATALOG_WITH_LOCAL_PROVIDER.providers):
+def create_loopback_gateway(
+    port: int, *, operator_provider_ids: Collection[str] = CATALOG_WITH_LOCAL_PROVIDER.providers
+) -> ProviderGateway:
     """Return the real adapters, addressed to the loopback providers on `port`."""
     provider_settings = {
         provider_id: ProviderSettings(

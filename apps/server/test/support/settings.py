@@ -1,4 +1,6 @@
+from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from redis import Redis
 
@@ -10,7 +12,7 @@ from test.support.catalog import CATALOG_PATH
 
 
 @contextmanager
-def create_temporary_settings(**overrides):
+def create_temporary_settings(**overrides: Any) -> Iterator[DevSettings]:
     """Yield settings with a new database and Redis key prefix, and remove both afterwards.
 
     `.env` is ignored. DATABASE_URL and REDIS_URL in the environment choose the servers.
@@ -25,7 +27,7 @@ def create_temporary_settings(**overrides):
             delete_redis_keys(settings)
 
 
-def delete_redis_keys(settings):
+def delete_redis_keys(settings: DevSettings) -> None:
     with Redis.from_url(settings.redis_url) as redis:
         for key in redis.scan_iter(f"{get_redis_key_prefix(settings)}*"):
             redis.delete(key)

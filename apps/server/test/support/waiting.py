@@ -1,10 +1,12 @@
 import asyncio
 import inspect
+from collections.abc import Callable
+from typing import Any
 
 POLL_INTERVAL_SECONDS = 0.01
 
 
-async def wait_until(condition, *, timeout_seconds=60):
+async def wait_until(condition: Callable[[], Any], *, timeout_seconds: float = 60) -> Any:
     """Call `condition`, which may be async, until it returns a truthy value. Return that value."""
     async with asyncio.timeout(timeout_seconds):
         while True:
