@@ -159,7 +159,7 @@ test.describe('from Chat', () => {
 
   test('a streaming reply is not offered to the tray', async ({ page }) => {
     await submitPrompt(page, 'Which database? /stall-midway');
-    await expect(getLatestReply(page)).toContainText('Postgres');
+    await expect(getLatestReply(page)).toContainText('PostgreSQL');
 
     const actions = await openMessageActions(page, getLatestReply(page));
 

@@ -4,8 +4,8 @@ import { createMessageChain, createTree } from '../../test/conversationFixtures'
 import { createTestApp } from '../../test/createTestApp';
 import { useMergeTray } from './useMergeTray';
 
-const TREE = createTree(createMessageChain(2));
-const TREE_WITHOUT_SOURCE = createTree(createMessageChain(1));
+const TREE = { ...createTree(createMessageChain(2)), isComplete: true };
+const TREE_WITHOUT_SOURCE = { ...createTree(createMessageChain(1)), isComplete: true };
 
 function createExcerpts(excerptCount: number) {
   return Array.from({ length: excerptCount }, (_, index) => ({
