@@ -13,11 +13,9 @@ export function SourceLabel({ excerptNumber, source }: SourceLabelProps): ReactE
   return (
     <View style={styles.row}>
       <IconTile size="small" text={String(excerptNumber)} tone={source.tone} />
-      <Text variant="captionStrong" numberOfLines={1} style={styles.author}>
+      <Text variant="captionStrong" numberOfLines={1} style={styles.names}>
         {source.author}
-      </Text>
-      <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.branchName}>
-        {source.branchName}
+        <Text variant="caption" color="textTertiary">{`  ${source.branchName}`}</Text>
       </Text>
     </View>
   );
@@ -25,6 +23,5 @@ export function SourceLabel({ excerptNumber, source }: SourceLabelProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  author: { flexShrink: 1 },
-  branchName: { flex: 1 },
+  names: { flex: 1 },
 });
