@@ -10,6 +10,7 @@ from branchlight.search.terms import build_term_pattern, fold_text
 # Short enough that the match is within two lines of a small phone, also in full-width characters.
 LEADING_CONTEXT_LENGTH = 24
 TRAILING_CONTEXT_LENGTH = 220
+CHUNK_LENGTH = 500
 ELLIPSIS = "…"
 
 
@@ -28,13 +29,16 @@ def _count_matches(text: str, pattern: str) -> int:
 
 
 def _find_match_index(content: str, pattern: str) -> int:
-    folded_content = fold_text(content)
-    match = re.search(pattern, folded_content)
-    # Folding preserves line breaks, so only the matching line needs its offsets mapped.
-    *preceding_lines, line_prefix = folded_content[: match.start() if match else 0].split("\n")
-    remainder = content.split("\n", len(preceding_lines))[-1]
-    line = remainder.partition("\n")[0]
-    return len(content) - len(remainder) + _get_source_index(line, len(line_prefix))
+    match = re.search(pattern, fold_text(content))
+    folded_index = match.start() if match else 0
+    # `_get_source_index` folds its text many times, so it is given only the chunk with the match.
+    for chunk_start in range(0, len(content), CHUNK_LENGTH):
+        chunk = content[chunk_start : chunk_start + CHUNK_LENGTH]
+        folded_length = len(fold_text(chunk))
+        if folded_index < folded_length:
+            return chunk_start + _get_source_index(chunk, folded_index)
+        folded_index -= folded_length
+    return 0
 
 
 def _extract_context(content: str, match_index: int) -> str:

@@ -6,6 +6,7 @@ Each takes the keys of candidate documents in order, and tests their text until 
 from typing import Any
 
 from sqlalchemy import (
+    ColumnElement,
     Integer,
     Select,
     Subquery,
@@ -27,10 +28,7 @@ from branchlight.search.models import SearchDocumentRow
 _IS_USERS_DOCUMENT = SearchDocumentRow.user_id == bindparam("user_id")
 _VECTOR = func.build_search_vector(SearchDocumentRow.user_id, SearchDocumentRow.folded_text)
 
-_SELECT_KEYS = select(SearchDocumentRow.created_at, SearchDocumentRow.message_id).where(
-    tuple_(SearchDocumentRow.created_at, SearchDocumentRow.message_id)
-    < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
-)
+_SELECT_KEYS = select(SearchDocumentRow.created_at, SearchDocumentRow.message_id)
 _SELECT_DELETED_CONVERSATION_IDS = select(ConversationRow.id).where(
     ConversationRow.user_id == bindparam("user_id"), ConversationRow.deleted_at.is_not(None)
 )
@@ -49,11 +47,16 @@ def _select_newest_first(keys: Subquery) -> Select[Any, Any]:
     )
 
 
+def _match_keys_after_cursor(keys: Subquery) -> ColumnElement[bool]:
+    cursor = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    return tuple_(keys.c.created_at, keys.c.message_id) < cursor
+
+
 def _select_results(candidates: Subquery) -> Select[*tuple[Any, ...]]:
     is_match = select(_IS_MATCH).where(SearchDocumentRow.message_id == candidates.c.message_id)
     matches = (
         _select_newest_first(candidates)
-        .where(is_match.scalar_subquery())
+        .where(_match_keys_after_cursor(candidates), is_match.scalar_subquery())
         # With a parameter, the generic plan would expect many rows and join whole tables.
         .limit(bindparam("row_count", type_=Integer, literal_execute=True))
         .subquery()
@@ -86,7 +89,10 @@ _INDEX_KEYS = union_all(
 ).subquery()
 
 SELECT_FROM_RECENT_DOCUMENTS = _select_results(
-    _select_newest_first(_USERS_KEYS).limit(bindparam("recent_document_count")).subquery()
+    _select_newest_first(_USERS_KEYS)
+    .where(_match_keys_after_cursor(_USERS_KEYS))
+    .limit(bindparam("recent_document_count"))
+    .subquery()
 )
-# OFFSET 0 makes PostgreSQL sort the candidates before it tests them.
+# OFFSET 0 stops PostgreSQL from applying the outer conditions before it has sorted the candidates.
 SELECT_FROM_INDEX = _select_results(_select_newest_first(_INDEX_KEYS).offset(0).subquery())
