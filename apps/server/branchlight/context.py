@@ -19,7 +19,9 @@ class ServerContext:
         self.user_rate_limiter = RateLimiter(settings.requests_per_user_per_minute)
         self.sign_in_rate_limiter = RateLimiter(settings.sign_ins_per_address_per_minute)
         self.engine = create_database_engine(
-            settings.database_url, pool_size=settings.database_pool_size
+            settings.database_url,
+            pool_size=settings.database_pool_size,
+            timeout_seconds=settings.database_timeout_seconds,
         )
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         # For a single statement, which then needs no round trips for BEGIN and COMMIT.

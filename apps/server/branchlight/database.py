@@ -1,9 +1,12 @@
 """The declarative base of the ORM models, and the engine."""
 
 import enum
+import time
 from datetime import UTC, datetime
 from typing import Any, ClassVar, Literal
 
+import psycopg
+from psycopg import AsyncConnection
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, make_url
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -14,6 +17,7 @@ MAX_INTEGER = 2**31 - 1
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 15
+TCP_KEEPALIVE_SECONDS = 5
 TCP_TIMEOUT_MILLISECONDS = 15_000
 
 # A lost connection, a deadlock or an exhausted pool. The same transaction can succeed later.
@@ -62,7 +66,46 @@ def list_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     return [dict(zip(column_names, row, strict=True)) for row in result]
 
 
-def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+class _ConnectionWithTimeout(AsyncConnection):
+    """Closes itself if PostgreSQL does not answer in time.
+
+    libpq has no such setting, and TCP detects nothing while a hung server or a proxy in front of it
+    keeps the connection open.
+    """
+
+    timeout_seconds: float | None = None
+
+    async def wait(self, *arguments: Any, **options: Any) -> Any:
+        options.setdefault("timeout", self.timeout_seconds)
+        start_time = time.monotonic()
+        try:
+            return await super().wait(*arguments, **options)
+        except psycopg.OperationalError:
+            if self.timeout_seconds and time.monotonic() - start_time >= self.timeout_seconds:
+                await self.close()
+            raise
+
+
+def create_database_engine(
+    database_url: str, *, pool_size: int, timeout_seconds: float | None = None
+) -> AsyncEngine:
+    """`timeout_seconds` limits each statement, in this process and in PostgreSQL."""
+
+    async def open_connection(*arguments: Any, **options: Any) -> AsyncConnection:
+        connection = await _ConnectionWithTimeout.connect(*arguments, **options)
+        connection.timeout_seconds = timeout_seconds
+        return connection
+
+    server_settings = {
+        "timezone": "UTC",
+        # JIT compilation costs more than any statement of this server takes to run.
+        "jit": "off",
+        "statement_timeout": f"{timeout_seconds or 0}s",
+        # By default, PostgreSQL keeps the locks of a host that has vanished for two hours.
+        "tcp_keepalives_idle": TCP_KEEPALIVE_SECONDS,
+        "tcp_keepalives_interval": TCP_KEEPALIVE_SECONDS,
+        "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
+    }
     return create_async_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
@@ -73,9 +116,11 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         # Statement parameters contain prompts, which must not reach the logs.
         hide_parameters=True,
         connect_args={
+            "async_creator_fn": open_connection,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "keepalives_idle": TCP_KEEPALIVE_SECONDS,
+            "keepalives_interval": TCP_KEEPALIVE_SECONDS,
             "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
-            # JIT compilation costs more than any statement of this server takes to run.
-            "options": "-c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in server_settings.items()),
         },
     )

@@ -37,6 +37,8 @@ class Settings(EnvironmentSettings):
 
     database_url: DatabaseUrl = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
+    # For each statement of the API. The worker has a longer, fixed timeout.
+    database_timeout_seconds: float = Field(default=15, gt=0)
     redis_url: RedisUrl = Field(repr=False)
     requests_per_user_per_minute: int = Field(default=6_000, ge=1)
     sign_ins_per_address_per_minute: int = Field(default=600, ge=1)

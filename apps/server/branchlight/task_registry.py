@@ -21,6 +21,9 @@ from branchlight.search.tasks import index_search_documents
 from branchlight.settings import Settings
 from branchlight.task_queue import Task
 
+# The purge of a large account is one statement.
+TASK_DATABASE_TIMEOUT_SECONDS = 600
+
 # A task without an interval runs only when it is queued.
 TASK_INTERVALS: dict[Task, timedelta | None] = {
     fail_stalled_replies: timedelta(seconds=10),
@@ -39,8 +42,11 @@ TASK_INTERVALS: dict[Task, timedelta | None] = {
 
 def create_worker(settings: Settings, services: ExternalServices) -> Celery:
     celery = create_celery(settings)
+    task_settings = settings.model_copy(
+        update={"database_timeout_seconds": TASK_DATABASE_TIMEOUT_SECONDS}
+    )
     for task in TASK_INTERVALS:
-        _register_task(celery, task, settings, services)
+        _register_task(celery, task, task_settings, services)
     celery.conf.beat_schedule = {
         # Runs that were scheduled while no worker was up expire instead of accumulating.
         task.__name__: {
