@@ -1,62 +1,23 @@
 """The behaviour that every `AttachmentStorage` shares."""
 
-import asyncio
 import random
-import shutil
 import socket
 from io import BytesIO
 
 import pytest
 
 from branchlight.attachments.disk_storage import DiskStorage
-from branchlight.attachments.s3_storage import S3Storage
 from branchlight.attachments.storage import StorageError, read_bytes
 from test.fakes.storage import MemoryStorage
-from test.support.waiting import wait_until
+from test.support.s3 import create_s3_storage, run_s3_server
 
 KEY = "ab/file"
-S3_ACCESS_KEY_ID = "test-id"
-S3_SECRET = "test-secret"
-
-
-def create_s3_storage(port, *, secret=S3_SECRET):
-    return S3Storage(
-        bucket="attachments",
-        region="us-east-1",
-        endpoint_url=f"http://127.0.0.1:{port}",
-        access_key_id=S3_ACCESS_KEY_ID,
-        secret_access_key=secret,
-    )
-
-
-def is_listening(port):
-    with socket.socket() as connection:
-        return connection.connect_ex(("127.0.0.1", port)) == 0
-
-
-@pytest.fixture(autouse=True)
-def disable_instance_metadata(monkeypatch):
-    monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
 
 
 @pytest.fixture
-async def s3_port(tmp_path, unused_tcp_port):
-    program = shutil.which("rclone") or pytest.fail("rclone 1.65 or later is not on PATH")
-    (tmp_path / "attachments").mkdir()
-    process = await asyncio.create_subprocess_exec(
-        program,
-        "serve",
-        "s3",
-        tmp_path,
-        f"--addr=127.0.0.1:{unused_tcp_port}",
-        f"--auth-key={S3_ACCESS_KEY_ID},{S3_SECRET}",
-    )
-    try:
-        await wait_until(lambda: is_listening(unused_tcp_port))
-        yield unused_tcp_port
-    finally:
-        process.kill()
-        await process.wait()
+async def s3_port(tmp_path):
+    async with run_s3_server(tmp_path) as port:
+        yield port
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 import asyncio
 import os
+import socket
 from contextlib import asynccontextmanager, suppress
 
 import httpx
@@ -29,6 +30,11 @@ async def wait_for_server(process, client, path):
             return (await client.get(path)).is_success
 
     await wait_until(is_ready)
+
+
+def is_listening(port):
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
 def create_loopback_client(port):

@@ -1,0 +1,92 @@
+import pytest
+
+from branchlight.accounts.models import UserRow
+from test.faults.background_work import wait_until_no_rows
+from test.faults.live_stream import start_stream
+from test.support.attachments import post_file, upload_file
+from test.support.chat import create_id
+from test.support.credits import get_credit_balance
+from test.support.replies import INITIAL_BALANCE
+from test.support.s3 import S3_BUCKET
+
+pytestmark = pytest.mark.integration
+
+STORAGE_ERROR = {"code": "service_unavailable", "message": "The attachment storage is unavailable."}
+
+
+@pytest.fixture
+async def s3(cluster):
+    return await cluster.start_s3()
+
+
+@pytest.fixture
+def api(cluster, s3):
+    return cluster.start_api()
+
+
+async def test_upload_and_download_get_a_clear_error(s3, api_client):
+    attachment = await upload_file(api_client)
+    s3.cut_connections()
+
+    responses = [
+        await post_file(api_client, "notes.txt", b"Some notes"),
+        await api_client.get(f"/attachments/{attachment['id']}"),
+    ]
+
+    assert [(item.status_code, item.json()) for item in responses] == [(503, STORAGE_ERROR)] * 2
+
+
+async def test_failed_upload_can_be_repeated_after_an_outage(s3, api_client):
+    attachment_id = create_id()
+    s3.cut_connections()
+    await post_file(api_client, "notes.txt", b"Some notes", id=attachment_id)
+
+    s3.restore_connections()
+    await upload_file(api_client, "notes.txt", b"Some notes", id=attachment_id)
+
+    assert (await api_client.get(f"/attachments/{attachment_id}")).content == b"Some notes"
+
+
+async def test_running_reply_about_a_file_finishes(s3, chat, provider_resume):
+    stream = start_stream(chat, chat.build_request(files=[await upload_file(chat.client)]))
+    await stream.wait_for_text("a b")
+
+    s3.cut_connections()
+    provider_resume.set()
+
+    assert (await stream.wait_for_reply())["status"] == "complete"
+
+
+async def test_reply_that_cannot_read_its_file_can_be_retried_after_an_outage(s3, chat):
+    attachment = await upload_file(chat.client)
+    s3.cut_connections()
+    failed_reply = (await chat.send_prompt(files=[attachment])).reply
+
+    s3.restore_connections()
+    reply = (await chat.retry_reply(failed_reply)).reply
+
+    assert (failed_reply["errorCode"], reply["status"]) == ("service_unavailable", "complete")
+
+
+async def test_image_that_cannot_be_stored_is_refunded(s3, chat):
+    s3.cut_connections()
+
+    reply = (await chat.send_prompt("A lighthouse", model_ids=[None], generatesImage=True)).reply
+
+    assert reply["errorCode"] == "service_unavailable"
+    assert await get_credit_balance(chat.client) == INITIAL_BALANCE
+
+
+async def test_account_deleted_during_an_outage_loses_its_files_after_it(
+    cluster, s3, context, api_client, tmp_path
+):
+    await upload_file(api_client)
+    s3.cut_connections()
+    await api_client.delete("/me")
+    cluster.start_worker()
+    await s3.wait_for_connections(2)
+
+    s3.restore_connections()
+
+    await wait_until_no_rows(context, UserRow)
+    assert not list((tmp_path / S3_BUCKET).glob("*/*"))
