@@ -63,7 +63,7 @@ def get_current_time() -> datetime:
 def list_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Return the rows as dictionaries, which Pydantic reads several times faster than objects."""
     column_names = list(map(str, result.keys()))
-    return [dict(zip(column_names, row, strict=True)) for row in result]
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 class _ConnectionWithTimeout(AsyncConnection):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,6 +8,14 @@ from branchlight.accounts.models import UserRow
 from branchlight.auth.identity import Identity
 
 DEFAULT_DISPLAY_NAME = "Branchlight user"
+
+# FOR NO KEY UPDATE does not block the inserts of rows that refer to the user.
+_LOCK_USER = (
+    select(UserRow)
+    .where(UserRow.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def upsert_user(
@@ -38,7 +46,4 @@ async def upsert_user(
 
 async def lock_user(session: AsyncSession, *, user_id: UUID) -> UserRow:
     """Lock the user's row until the transaction ends. Lock a conversation before its user."""
-    # FOR NO KEY UPDATE does not block the inserts of rows that refer to the user.
-    return await session.get_one(
-        UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return (await session.scalars(_LOCK_USER, {"user_id": user_id})).one()

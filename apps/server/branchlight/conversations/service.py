@@ -15,6 +15,9 @@ from branchlight.personas.models import PersonaRow
 from branchlight.replies.cancellation import request_cancellation
 from branchlight.replies.models import ReplyAttemptRow
 
+# Built once, because it runs before the first token of each new chat.
+_INSERT_CONVERSATION = insert(ConversationRow).on_conflict_do_nothing().returning(ConversationRow)
+
 
 async def create_conversation(
     session: AsyncSession,
@@ -23,27 +26,28 @@ async def create_conversation(
     conversation_id: UUID,
     persona_id: UUID | None = None,
     memory_enabled: bool = True,
-) -> None:
-    """Create a conversation with an empty root branch, unless any user has `conversation_id`."""
+) -> ConversationRow | None:
+    """Create a conversation with an empty root branch. Return None if any user has its id.
+
+    The new row needs no lock, because no other transaction sees it before the commit.
+    """
     await _check_persona(session, user_id=user_id, persona_id=persona_id)
-    inserted_id = await session.scalar(
-        insert(ConversationRow)
-        .values(
-            id=conversation_id,
-            user_id=user_id,
-            title=DEFAULT_TITLE,
-            persona_id=persona_id,
-            memory_enabled=memory_enabled,
-        )
-        .on_conflict_do_nothing()
-        .returning(ConversationRow.id)
-    )
-    if inserted_id is not None:
+    values = {
+        "id": conversation_id,
+        "user_id": user_id,
+        "title": DEFAULT_TITLE,
+        "persona_id": persona_id,
+        "memory_enabled": memory_enabled,
+        "revision": 1,
+    }
+    conversation = await session.scalar(_INSERT_CONVERSATION, values)
+    if conversation is not None:
         session.add(
             BranchRow(
                 conversation_id=conversation_id, name=ROOT_BRANCH_NAME, is_root=True, color_index=0
             )
         )
+    return conversation
 
 
 async def edit_conversation(

@@ -6,13 +6,15 @@ from uuid import UUID, uuid4
 
 from cryptography.fernet import MultiFernet
 from pydantic import SecretStr
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.errors import NotFoundError
 from branchlight.provider_keys.encryption import decrypt_provider_key, encrypt_provider_key
 from branchlight.provider_keys.models import KeyStatus, ProviderKeyRow
+
+_SELECT_KEYS = select(ProviderKeyRow).where(ProviderKeyRow.user_id == bindparam("user_id"))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -26,7 +28,7 @@ class ActiveKey:
 
 
 async def list_provider_keys(session: AsyncSession, *, user_id: UUID) -> Sequence[ProviderKeyRow]:
-    return (await session.scalars(select(ProviderKeyRow).filter_by(user_id=user_id))).all()
+    return (await session.scalars(_SELECT_KEYS, {"user_id": user_id})).all()
 
 
 async def load_active_keys(

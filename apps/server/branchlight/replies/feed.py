@@ -7,11 +7,11 @@ from branchlight.conversations.schemas import Message
 from branchlight.errors import ErrorCode
 from branchlight.schemas import UNSTORABLE_CHARACTER_PATTERN
 
-PUBLISH_INTERVAL_SECONDS = 0.04
+PUBLISH_INTERVAL_MS = 40
 
 
 class ReplyFeed:
-    """Publishes the first token at once, then at most one chunk every `PUBLISH_INTERVAL_SECONDS`.
+    """Publishes the first token at once, then at most one chunk every `PUBLISH_INTERVAL_MS`.
 
     Subscribers keep their own index into `chunks`, so a slow one neither queues data nor blocks
     the writer.
@@ -60,9 +60,10 @@ class ReplyFeed:
         self._publish_timer = None
         if self._pending_tokens:
             self.flush_text()
-            self._publish_timer = asyncio.get_running_loop().call_later(
-                PUBLISH_INTERVAL_SECONDS, self._publish_periodically
-            )
+            # All feeds publish on the same ticks, so one iteration of the loop serves them all.
+            loop = asyncio.get_running_loop()
+            delay_ms = PUBLISH_INTERVAL_MS - round(loop.time() * 1000) % PUBLISH_INTERVAL_MS
+            self._publish_timer = loop.call_later(delay_ms / 1000, self._publish_periodically)
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:

@@ -40,6 +40,8 @@ logger = structlog.get_logger()
 # The message of a task cancellation that the user did not request.
 SHUTDOWN_MESSAGE = "shutdown"
 
+TIMEOUT_SLACK_SECONDS = 0.25
+
 ERROR_CODES_BY_FAILURE_KIND = {
     FailureKind.INVALID_KEY: ErrorCode.INVALID_KEY,
     FailureKind.QUOTA_EXHAUSTED: ErrorCode.QUOTA_EXHAUSTED,
@@ -83,7 +85,6 @@ async def _stream_text(
         ),
         max_output_tokens=job.max_output_tokens,
     )
-    loop = asyncio.get_running_loop()
     timeout_seconds = context.settings.reply_timeout_seconds
     try:
         async with (
@@ -91,7 +92,7 @@ async def _stream_text(
             aclosing(context.services.model_gateway.stream(request, _get_api_key(job))) as events,
         ):
             async for event in events:
-                timeout.reschedule(loop.time() + timeout_seconds)
+                _extend_timeout(timeout, timeout_seconds)
                 match event:
                     case TextDelta():
                         feed.append_text(event.text)
@@ -105,6 +106,13 @@ async def _stream_text(
     finally:
         feed.flush_text()
         output.text = feed.text
+
+
+def _extend_timeout(timeout: asyncio.Timeout, timeout_seconds: float) -> None:
+    """Leave at least `timeout_seconds`. The slack spares most tokens the cost of a new timer."""
+    deadline = asyncio.get_running_loop().time() + timeout_seconds
+    if (timeout.when() or 0) < deadline:
+        timeout.reschedule(deadline + TIMEOUT_SLACK_SECONDS)
 
 
 async def _generate_image(context: ServerContext, job: ReplyJob, output: ModelOutput) -> None:

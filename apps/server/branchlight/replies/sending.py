@@ -32,9 +32,13 @@ async def send_prompt(
     session: AsyncSession, context: ServerContext, *, user: User, request: SendRequest
 ) -> tuple[StartEvent, list[ReplyJob]]:
     """Return what was stored, and the jobs to start. A repeated request has no jobs."""
-    conversation = await _lock_or_create_conversation(session, user.id, request)
-    if repeated_messages := await _find_repeated_messages(session, request):
-        return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
+    conversation = await _create_requested_conversation(session, user.id, request)
+    if conversation is None:
+        conversation = await tree.lock_conversation(
+            session, user_id=user.id, conversation_id=request.conversation_id
+        )
+        if repeated_messages := await _find_repeated_messages(session, request):
+            return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
 
     planned = await plan_prompt(
         session,
@@ -58,19 +62,18 @@ async def send_prompt(
     return start_event, jobs
 
 
-async def _lock_or_create_conversation(
+async def _create_requested_conversation(
     session: AsyncSession, user_id: UUID, request: SendRequest
-) -> ConversationRow:
-    if request.new_conversation is not None:
-        await create_conversation(
-            session,
-            user_id=user_id,
-            conversation_id=request.conversation_id,
-            persona_id=request.new_conversation.persona_id,
-            memory_enabled=request.new_conversation.memory_enabled,
-        )
-    return await tree.lock_conversation(
-        session, user_id=user_id, conversation_id=request.conversation_id
+) -> ConversationRow | None:
+    """Return None if `request` continues a conversation, or if the conversation exists already."""
+    if request.new_conversation is None:
+        return None
+    return await create_conversation(
+        session,
+        user_id=user_id,
+        conversation_id=request.conversation_id,
+        persona_id=request.new_conversation.persona_id,
+        memory_enabled=request.new_conversation.memory_enabled,
     )
 
 

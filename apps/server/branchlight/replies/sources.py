@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Literal
+from typing import Literal, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.schemas import User
@@ -42,6 +42,16 @@ class ContextSources:
     history: Sequence[SourceMessage] = ()
     persona: PersonaRow | None = None
     memory_items: Sequence[MemoryItemRow] = ()
+
+
+class _PathRow(NamedTuple):
+    """A row of `_SELECT_PATH`. Its attributes are read many times faster than those of a `Row`."""
+
+    id: UUID
+    role: MessageRole
+    content: str
+    has_attachments: bool
+    merge_instructions: str | None
 
 
 _SELECT_PATH = select_path(
@@ -92,7 +102,8 @@ async def load_sources(
 
 
 async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
-    rows = (await session.execute(_SELECT_PATH, {"leaf_id": leaf_id})).all()
+    result = await session.execute(_SELECT_PATH, {"leaf_id": leaf_id})
+    rows = [_PathRow(*row) for row in result.all()]
     attachments_by_message_id = defaultdict(list)
     if message_ids := [row.id for row in rows if row.has_attachments]:
         for attachment in await session.scalars(
@@ -106,9 +117,7 @@ async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMess
     ]
 
 
-def _convert_row(
-    row: Row[*tuple[Any, ...]], attachments: Sequence[AttachmentRow]
-) -> list[SourceMessage]:
+def _convert_row(row: _PathRow, attachments: Sequence[AttachmentRow]) -> list[SourceMessage]:
     if row.role is not MessageRole.ASSISTANT:
         return [SourceMessage("user", row.content, attachments, row.id)]
     if row.merge_instructions is not None:

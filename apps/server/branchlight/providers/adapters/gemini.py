@@ -4,6 +4,7 @@ import asyncio
 from base64 import b64decode
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, suppress
+from typing import TYPE_CHECKING, cast
 
 import httpx2
 from google import genai
@@ -32,6 +33,9 @@ from branchlight.providers.gateway import (
     Turn,
     Usage,
 )
+
+if TYPE_CHECKING:
+    from google.genai.interactions import Interaction
 
 _API_VERSION = "v1beta"
 
@@ -104,13 +108,14 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         # The first access imports 30 MiB of modules, which would block the loop for a second.
         interactions = await asyncio.to_thread(lambda: self._client.aio.interactions)
-        interaction = await interactions.create(
+        response = await interactions.create(
             model=model.id,
             input=prompt,
             store=False,
-            stream=False,
             extra_headers=_build_key_headers(key),
         )
+        # The SDK's return type includes a stream, which this call does not request.
+        interaction = cast("Interaction", response)
         image = interaction.output_image
         if image and image.data:
             return GeneratedImage(image.mime_type or "image/png", b64decode(image.data))
