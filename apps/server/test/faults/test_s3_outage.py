@@ -1,7 +1,11 @@
+import asyncio
+
 import pytest
 
 from branchlight.accounts.models import UserRow
-from test.faults.background_work import wait_until_no_rows
+from branchlight.accounts.tasks import retry_account_purges
+from branchlight.attachments.s3_storage import MAX_CONNECTION_COUNT
+from test.faults.background_work import send_feedback, start_recovery_worker, wait_until_no_rows
 from test.faults.live_stream import start_stream
 from test.support.attachments import post_file, upload_file
 from test.support.chat import create_id
@@ -34,6 +38,21 @@ async def test_upload_and_download_get_a_clear_error(s3, api_client):
     ]
 
     assert [(item.status_code, item.json()) for item in responses] == [(503, STORAGE_ERROR)] * 2
+
+
+async def test_stalled_downloads_do_not_block_other_requests(s3, api_client):
+    path = f"/attachments/{(await upload_file(api_client))['id']}"
+    await s3.reset_connections()
+    s3.stall_connections()
+    downloads = [asyncio.create_task(api_client.get(path)) for _ in range(MAX_CONNECTION_COUNT)]
+    await s3.wait_for_connections(MAX_CONNECTION_COUNT)
+
+    # Queueing its task needs a thread, as sign-in does.
+    await send_feedback(api_client)
+
+    assert not any(download.done() for download in downloads)
+    s3.cut_connections()
+    await asyncio.gather(*downloads)
 
 
 async def test_failed_upload_can_be_repeated_after_an_outage(s3, api_client):
@@ -83,7 +102,7 @@ async def test_account_deleted_during_an_outage_loses_its_files_after_it(
     await upload_file(api_client)
     s3.cut_connections()
     await api_client.delete("/me")
-    cluster.start_worker()
+    start_recovery_worker(cluster, retry_account_purges)
     await s3.wait_for_connections(2)
 
     s3.restore_connections()
