@@ -67,7 +67,8 @@ def _describe_error(error: Exception) -> tuple[int, ErrorCode, str]:
             message = "An id is already in use, or a record that the request refers to is gone."
             return HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message
         case OperationalError() | PoolTimeoutError():
-            logger.error("database_unavailable", reason=str(error).partition("\n")[0])
+            cause = getattr(error, "orig", error)
+            logger.error("database_unavailable", reason=str(cause).partition("\n")[0])
             message = "The database (PostgreSQL) is unavailable."
             return HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, message
         case StorageError():

@@ -1,10 +1,15 @@
-"""Observes what the worker has done."""
+"""Starts background work, and observes its results."""
 
 from sqlalchemy import func, select
 
 from branchlight.feedback.models import FeedbackRow
 from test.support.accounts import create_record
 from test.support.waiting import wait_until
+
+
+def start_recovery_worker(cluster, recovery_task):
+    """Start a worker that runs `recovery_task` often, and soon takes a silent process for dead."""
+    return cluster.start_worker({recovery_task: 2}, reply_heartbeat_expiry_seconds=2)
 
 
 async def count_rows(context, row_class, *conditions):

@@ -57,10 +57,15 @@ class Cluster:
     def start_api(self, **setting_overrides):
         return self._start_process(ApiProcess, setting_overrides)
 
-    def start_worker(self, **setting_overrides):
-        return self._start_process(WorkerProcess, setting_overrides)
+    def start_worker(self, interval_seconds_by_task=None, **setting_overrides):
+        """`interval_seconds_by_task` shortens the schedule, whose intervals are mostly minutes."""
+        return self._start_process(
+            WorkerProcess,
+            setting_overrides,
+            interval_seconds_by_task=interval_seconds_by_task or {},
+        )
 
-    def _start_process(self, process_class, setting_overrides):
+    def _start_process(self, process_class, setting_overrides, **options):
         # Without TLS, the proxy can find a statement in the bytes.
         database_url = _route_url(self.settings.database_url, self.postgresql, sslmode="disable")
         redis_url = _route_url(self.settings.redis_url, self.redis)
@@ -72,7 +77,7 @@ class Cluster:
             provider_port=self._provider_server.port,
             create_storage=self._create_storage,
         )
-        process = process_class(settings, create_services, log_path=self.log_path)
+        process = process_class(settings, create_services, log_path=self.log_path, **options)
         self._exit_stack.push_async_callback(process.kill)
         return process
 

@@ -20,12 +20,18 @@ from dev.worker import run_worker
 from test.support.providers import create_loopback_gateway
 from test.support.waiting import wait_until
 
-# Replaces the intervals of the scheduled tasks, most of which are minutes.
-TASK_INTERVAL = timedelta(seconds=2)
-
 # The fork server imports the modules once, so that each process starts in a fraction of a second.
 _PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
-_PROCESS_CONTEXT.set_forkserver_preload([__name__, "anthropic", "google.genai", "openai"])
+_PROCESS_CONTEXT.set_forkserver_preload(
+    [
+        __name__,
+        "anthropic",
+        "celery.apps.worker",
+        "celery.bin.celery",
+        "google.genai",
+        "openai.resources.responses",
+    ]
+)
 
 
 class ServerProcess:
@@ -57,8 +63,10 @@ class ApiProcess(ServerProcess):
 
 
 class WorkerProcess(ServerProcess):
-    def __init__(self, settings, create_services, *, log_path):
-        super().__init__(_serve_tasks, settings, create_services, log_path=log_path)
+    def __init__(self, settings, create_services, *, interval_seconds_by_task, log_path):
+        super().__init__(
+            _serve_tasks, settings, create_services, interval_seconds_by_task, log_path=log_path
+        )
 
 
 def create_process_services(settings, *, provider_port, create_storage):
@@ -82,6 +90,7 @@ def _serve_api(settings, create_services, listener):
     uvicorn.Server(config).run([listener])
 
 
-def _serve_tasks(settings, create_services):
-    TASK_INTERVALS.update({task: TASK_INTERVAL for task in TASK_INTERVALS if TASK_INTERVALS[task]})
+def _serve_tasks(settings, create_services, interval_seconds_by_task):
+    for task, interval_seconds in interval_seconds_by_task.items():
+        TASK_INTERVALS[task] = timedelta(seconds=interval_seconds)
     run_worker(settings, create_services(settings))

@@ -88,6 +88,8 @@ class TcpProxy:
         with closing(writer), suppress(ConnectionError):
             while chunk := await reader.read(CHUNK_BYTES):
                 await self._is_forwarding.wait()
+                if writer.is_closing():
+                    return
                 writer.write(chunk)
                 if is_from_client and (pattern := self._stall_pattern):
                     searched_data = searched_data[1 - len(pattern) :] + chunk

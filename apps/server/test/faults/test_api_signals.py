@@ -2,6 +2,8 @@ import signal
 
 import pytest
 
+from branchlight.replies.tasks import fail_stalled_replies
+from test.faults.background_work import start_recovery_worker
 from test.support.credits import get_credit_balance
 from test.support.processes import is_listening
 from test.support.replies import INITIAL_BALANCE, list_ledger_deltas, wait_for_attempt
@@ -15,7 +17,7 @@ async def test_reply_of_a_killed_process_fails_with_its_checkpoint_and_one_refun
 
     await api.kill()
     for _ in range(2):
-        cluster.start_worker(reply_heartbeat_expiry_seconds=2)
+        start_recovery_worker(cluster, fail_stalled_replies)
 
     reply = (await chat_on_other_api.resume_replies(stream.reply_id)).reply
     assert (reply["errorCode"], reply["content"]) == ("reply_interrupted", "a b")
@@ -27,7 +29,7 @@ async def test_process_that_was_suspended_does_not_overwrite_a_retry(
     cluster, api, chat_on_other_api, fake_gateway, stream, provider_resume
 ):
     api.send_signal(signal.SIGSTOP)
-    worker = cluster.start_worker(reply_heartbeat_expiry_seconds=2)
+    worker = start_recovery_worker(cluster, fail_stalled_replies)
     failed_reply = (await chat_on_other_api.resume_replies(stream.reply_id)).reply
     await worker.kill()
     fake_gateway.reply_with("Retried")

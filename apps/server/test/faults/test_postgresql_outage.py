@@ -4,6 +4,7 @@ import pytest
 
 from branchlight.replies.models import ReplyAttemptRow
 from branchlight.replies.tasks import fail_stalled_replies
+from test.faults.background_work import start_recovery_worker
 from test.faults.cluster import COMMIT_STATEMENT
 from test.faults.live_stream import resume_stream
 from test.support.credits import get_credit_balance
@@ -119,7 +120,7 @@ async def test_start_whose_commit_is_not_confirmed_keeps_the_prompt_and_is_refun
     await wait_for_attempt(context)
 
     await cluster.postgresql.reset_connections()
-    cluster.start_worker(reply_heartbeat_expiry_seconds=2)
+    start_recovery_worker(cluster, fail_stalled_replies)
 
     assert (await first_response).json() == DATABASE_ERROR
     repeated = await chat.send_request(request)

@@ -4,7 +4,8 @@ import pytest
 from redis import Redis
 
 from branchlight.celery_queue import get_redis_key_prefix
-from test.faults.background_work import send_feedback, wait_for_feedback_mail
+from branchlight.feedback.tasks import retry_feedback_mail
+from test.faults.background_work import send_feedback, start_recovery_worker, wait_for_feedback_mail
 from test.faults.tcp_proxy import TcpProxy
 
 
@@ -22,7 +23,7 @@ async def test_replies_start_and_finish(cluster, chat, stream, provider_resume):
 async def test_task_that_is_requested_during_an_outage_runs_after_it(
     cluster, context, api_client, start_outage
 ):
-    cluster.start_worker()
+    start_recovery_worker(cluster, retry_feedback_mail)
     await send_feedback(api_client)
     await wait_for_feedback_mail(context)
 

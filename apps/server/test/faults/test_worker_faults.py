@@ -1,12 +1,15 @@
 import pytest
 
 from branchlight.accounts.models import UserRow
+from branchlight.accounts.tasks import retry_account_purges
 from branchlight.conversations.models import ConversationRow
 from branchlight.imports.models import ImportJobRow
 from branchlight.imports.reading.file_reader import MAX_BATCH_RECORD_COUNT
+from branchlight.imports.tasks import resume_stalled_imports
 from test.faults.background_work import (
     count_rows,
     send_feedback,
+    start_recovery_worker,
     wait_for_feedback_mail,
     wait_until_no_rows,
 )
@@ -35,7 +38,7 @@ async def test_next_worker_finishes_the_purge_of_a_killed_one(cluster, context, 
     await purging_worker.kill()
     cluster.postgresql.restore_connections()
 
-    cluster.start_worker()
+    start_recovery_worker(cluster, retry_account_purges)
 
     assert await wait_until_no_rows(context, UserRow)
 
@@ -49,7 +52,7 @@ async def test_next_worker_resumes_the_import_of_a_killed_one(cluster, context, 
     assert await count_rows(context, ConversationRow) == MAX_BATCH_RECORD_COUNT
 
     await expire_heartbeat(context, ImportJobRow, job["id"])
-    cluster.start_worker()
+    start_recovery_worker(cluster, resume_stalled_imports)
 
     await wait_until_no_rows(context, ImportJobRow, ImportJobRow.state != "done")
     job = await get_json(api_client, f"/imports/{job['id']}")

@@ -4,6 +4,9 @@ import asyncio
 import signal
 from functools import partial
 
+from branchlight.attachments.tasks import purge_unused_attachments
+from branchlight.conversations.tasks import purge_deleted_conversations
+from branchlight.replies.tasks import fail_stalled_replies
 from test.faults.cluster import COMMIT_STATEMENT
 from test.support.waiting import wait_until
 
@@ -16,12 +19,17 @@ SHORT_TIMEOUTS = {
     "reply_timeout_seconds": 3,
     "shutdown_grace_seconds": 1,
 }
+INTERVAL_SECONDS_BY_TASK = {
+    fail_stalled_replies: 2,
+    purge_deleted_conversations: 10,
+    purge_unused_attachments: 10,
+}
 
 
 class FaultInjector:
     def __init__(self, cluster, random, *, s3_proxy):
         self.apis = [cluster.start_api(**SHORT_TIMEOUTS) for _ in range(API_PROCESS_COUNT)]
-        self._worker = cluster.start_worker(**SHORT_TIMEOUTS)
+        self._worker = cluster.start_worker(INTERVAL_SECONDS_BY_TASK, **SHORT_TIMEOUTS)
         self._cluster = cluster
         self._random = random
         proxies = [proxy for proxy in (cluster.postgresql, cluster.redis, s3_proxy) if proxy]
@@ -70,7 +78,7 @@ class FaultInjector:
 
     async def _restart_worker(self):
         await self._worker.kill()
-        self._worker = self._cluster.start_worker(**SHORT_TIMEOUTS)
+        self._worker = self._cluster.start_worker(INTERVAL_SECONDS_BY_TASK, **SHORT_TIMEOUTS)
 
     async def _sleep_during_outage(self):
         await asyncio.sleep(self._random.uniform(*OUTAGE_SECONDS_RANGE))

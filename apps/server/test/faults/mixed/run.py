@@ -17,8 +17,7 @@ from test.faults.mixed.failover_transport import FailoverTransport
 from test.faults.mixed.fault_injector import FaultInjector
 from test.support.clients import sign_in
 
-ACCOUNT_COUNT = 8
-CLIENT_COUNT = 16
+CLIENTS_PER_ACCOUNT = 3
 ACTIVE_CHAT_COUNT = 2
 OPERATION_TIMEOUT_SECONDS = 120
 
@@ -43,7 +42,7 @@ class Workload:
         self.unexpected_errors = Counter()
         self._accounts = accounts
         self._random = random
-        self._idle_clients = asyncio.Semaphore(CLIENT_COUNT)
+        self._idle_clients = asyncio.Semaphore(len(accounts) * CLIENTS_PER_ACCOUNT)
 
     async def run_operations(self, operation_count, faults):
         """Start the `faults` at even intervals, each after the previous one has been repaired."""
@@ -84,14 +83,16 @@ def _is_expected_error(operation, status):
     return status in EXPECTED_ERROR_STATUSES or is_retried_by_other_client
 
 
-async def run_mixed_operations(cluster, *, seed, operation_count, fault_repeat_count, uses_s3):
+async def run_mixed_operations(
+    cluster, *, seed, account_count, operation_count, fault_repeat_count, uses_s3
+):
     """`fault_repeat_count` is how often each kind of fault occurs."""
     s3_proxy = await cluster.start_s3() if uses_s3 else None
     injector = FaultInjector(cluster, Random(seed), s3_proxy=s3_proxy)
     faults = injector.list_faults(repeat_count=fault_repeat_count)
     database_url = cluster.settings.database_url
     async with FailoverTransport(injector.apis) as transport:
-        accounts = [await _create_account(transport) for _ in range(ACCOUNT_COUNT)]
+        accounts = [await _create_account(transport) for _ in range(account_count)]
         workload = Workload(accounts, Random(seed))
         await workload.run_operations(operation_count, faults)
         chats = [chat for account in accounts for chat in account.chats]
