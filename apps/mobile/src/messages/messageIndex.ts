@@ -18,16 +18,18 @@ export function indexMessages(messages: readonly Message[]): MessageIndex {
 function createIndex(messages: readonly Message[]): MessageIndex {
   const messagesById = new Map<string, Message>();
   const childrenByParentId = new Map<string | null, Message[]>();
+  const forks = new Set<Message[]>();
   for (const message of messages) {
     messagesById.set(message.id, message);
     const siblings = childrenByParentId.get(message.parentId);
     if (siblings) {
       siblings.push(message);
+      forks.add(siblings);
     } else {
       childrenByParentId.set(message.parentId, [message]);
     }
   }
-  childrenByParentId.forEach((children) => children.sort(compareCreationOrder));
+  forks.forEach((siblings) => siblings.sort(compareCreationOrder));
   return { messagesById, childrenByParentId };
 }
 

@@ -9,6 +9,7 @@ import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from './conv
 import type { ConversationSnapshot } from './conversationSnapshot';
 import { applyReplyEvent, type LiveReplies, type LiveReplyEvent } from './liveReplies';
 import { mergeStartEvent } from './mergeStartEvent';
+import { indexMessages } from './messageIndex';
 import { isReplyRunning } from './replyStatus';
 
 /** Where stream events are stored: text in `liveReplies`, and records in the query cache. */
@@ -39,8 +40,11 @@ export function storeReplyEvent(
       return;
   }
   void syncConversation(queryClient, conversationId);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
-  void invalidateBillingQueries(queryClient);
+  // These queries are not on the chat screen, so they start after it has rendered the event.
+  notifyManager.schedule(() => {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
+    void invalidateBillingQueries(queryClient);
+  });
 }
 
 /** Drops the live text of the replies that `snapshot` holds in their final form. */
@@ -48,13 +52,12 @@ export function releaseFinishedReplies(
   { liveReplies }: ReplyCache,
   snapshot: ConversationSnapshot,
 ): void {
-  const replies = { ...liveReplies.getState() };
-  for (const message of snapshot.messages) {
-    if (!isReplyRunning(message)) {
-      delete replies[message.id];
-    }
-  }
-  liveReplies.setState(replies, true);
+  const { messagesById } = indexMessages(snapshot.messages);
+  const runningEntries = Object.entries(liveReplies.getState()).filter(([replyId]) => {
+    const reply = messagesById.get(replyId);
+    return !reply || isReplyRunning(reply);
+  });
+  liveReplies.setState(Object.fromEntries(runningEntries), true);
 }
 
 export function listSnapshots({ queryClient }: ReplyCache): ConversationSnapshot[] {

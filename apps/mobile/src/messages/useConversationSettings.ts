@@ -1,17 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiClient } from '../api/apiClient';
 import { editConversation } from '../api/conversationApi';
 import { queryKeys } from '../api/queryKeys';
 import { useAccountStoreApi } from '../offline/accountStores';
-import { updateSnapshot } from './conversationQuery';
+import { conversationQueryOptions, updateSnapshot } from './conversationQuery';
 import {
   DEFAULT_SETTINGS,
   newConversationStore,
   useNewConversation,
   type ConversationSettings,
 } from './newConversationStore';
-import { useConversationTree } from './useConversationTree';
 
 interface ConversationSettingsResult extends ConversationSettings {
   isNew: boolean;
@@ -24,7 +23,12 @@ export function useConversationSettings(conversationId: string): ConversationSet
   const queryClient = useQueryClient();
   const newConversations = useAccountStoreApi(newConversationStore);
   const newConversation = useNewConversation(conversationId);
-  const { tree } = useConversationTree(conversationId);
+  const { data: savedSettings = DEFAULT_SETTINGS } = useQuery({
+    ...conversationQueryOptions(apiClient, conversationId),
+    enabled: !newConversation,
+    refetchOnMount: false,
+    select: ({ conversation: { personaId, memoryEnabled } }) => ({ personaId, memoryEnabled }),
+  });
 
   const mutation = useMutation({
     scope: { id: `conversationSettings/${conversationId}` },
@@ -46,11 +50,9 @@ export function useConversationSettings(conversationId: string): ConversationSet
         newConversations.setState({ settings: { ...newConversation, ...changes } }),
     };
   }
-  const { personaId, memoryEnabled } = tree?.conversation ?? DEFAULT_SETTINGS;
   const unsavedChanges = mutation.isPending ? mutation.variables : undefined;
   return {
-    personaId,
-    memoryEnabled,
+    ...savedSettings,
     ...unsavedChanges,
     isNew: false,
     updateSettings: mutation.mutate,

@@ -1,7 +1,7 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { MutationObserver, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useApiClient } from '../api/apiClient';
+import { useApiClient, type ApiClient } from '../api/apiClient';
 import { editConversation } from '../api/conversationApi';
 import { getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
 import { indexMessages } from './messageIndex';
@@ -14,22 +14,6 @@ import { getBranchLeaf } from './treeTraversal';
 export function useSwitchBranch(conversationId: string): (messageId: string) => void {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  const mutationKey = ['switchBranch', conversationId];
-
-  const { mutate: saveActiveLeaf } = useMutation({
-    mutationKey,
-    // Mutations in one scope run in order, so the server ends on the last selection.
-    scope: { id: mutationKey.join('/') },
-    mutationFn: (activeLeafId: string) =>
-      editConversation(apiClient, conversationId, { activeLeafId }),
-    // Without a connection, the switch applies to this device only.
-    onError: () => undefined,
-    onSettled() {
-      if (queryClient.isMutating({ mutationKey }) === 1) {
-        void syncConversation(queryClient, conversationId);
-      }
-    },
-  });
 
   return useCallback(
     (messageId) => {
@@ -39,9 +23,35 @@ export function useSwitchBranch(conversationId: string): (messageId: string) => 
       const activeLeafId = message && getBranchLeaf(index, message).id;
       if (snapshot && activeLeafId && activeLeafId !== snapshot.activeLeafId) {
         setSnapshot(queryClient, { ...snapshot, activeLeafId });
-        saveActiveLeaf(activeLeafId);
+        saveActiveLeaf(apiClient, queryClient, conversationId, activeLeafId);
       }
     },
-    [queryClient, conversationId, saveActiveLeaf],
+    [apiClient, queryClient, conversationId],
   );
+}
+
+/**
+ * Not `useMutation`, whose state changes would render the caller. A failure is ignored, so without
+ * a connection the switch applies to this device only.
+ */
+function saveActiveLeaf(
+  apiClient: ApiClient,
+  queryClient: QueryClient,
+  conversationId: string,
+  activeLeafId: string,
+): void {
+  const mutationKey = ['switchBranch', conversationId];
+  const mutation = new MutationObserver(queryClient, {
+    mutationKey,
+    // Mutations in one scope run in order, so the server ends on the last selection.
+    scope: { id: mutationKey.join('/') },
+    mutationFn: () =>
+      editConversation(apiClient, conversationId, { activeLeafId }).catch(() => null),
+    onSettled() {
+      if (queryClient.isMutating({ mutationKey }) === 1) {
+        void syncConversation(queryClient, conversationId);
+      }
+    },
+  });
+  void mutation.mutate();
 }

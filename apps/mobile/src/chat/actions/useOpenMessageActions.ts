@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { Message } from '../../api/schema';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { useNativeServices } from '../../native/NativeServicesProvider';
@@ -11,17 +13,20 @@ interface MessageActionOpeners {
 export function useOpenMessageActions(message: Message): MessageActionOpeners {
   const { haptics } = useNativeServices();
   const { openDialog } = useMessageCommands();
+  const messageId = message.id;
+  const isRunning = isReplyRunning(message);
 
-  function openActions(): void {
-    openDialog({ type: 'actions', messageId: message.id });
-  }
+  const openActions = useCallback(
+    () => openDialog({ type: 'actions', messageId }),
+    [openDialog, messageId],
+  );
 
-  function handleLongPress(): void {
-    if (!isReplyRunning(message)) {
+  const handleLongPress = useCallback(() => {
+    if (!isRunning) {
       haptics.playEffect('longPress');
       openActions();
     }
-  }
+  }, [isRunning, haptics, openActions]);
 
   return { openActions, handleLongPress };
 }

@@ -2,20 +2,18 @@ import { createThemedStyles, radius, sizes, spacing, TextInput } from '@branchli
 import type { ReactElement, RefObject } from 'react';
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 
-import { AttachButton } from '../../attachments/AttachButton';
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
-import { ImageModeToggle } from '../../attachments/ImageModeToggle';
 import { useRequireConsent } from '../../consent/useRequireConsent';
 import { useIsSending } from '../../messages/pendingMessages';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { usePromptDraft } from '../../messages/usePromptDraft';
-import { ModelChip } from '../../models/ModelChip';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';
 import { useDictation } from '../../voice/useDictation';
 import { PositionBanner } from './PositionBanner';
 import { isPromptTooLong, PromptLengthError } from './PromptLengthError';
+import { PromptOptions } from './PromptOptions';
 import { SendButton } from './SendButton';
 import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
 import { useComposerModel } from './useComposerModel';
@@ -72,18 +70,7 @@ export function PromptInput({
       />
       {isTooLong && <PromptLengthError />}
       <View style={styles.toolbar}>
-        <AttachButton draftKey={draftKey} isDisabled={isOffline} />
-        <ModelChip
-          modelId={model.modelId}
-          output={model.generatesImage ? 'image' : 'text'}
-          disabled={isOffline}
-          onChange={model.setModelId}
-        />
-        <ImageModeToggle
-          isSelected={model.generatesImage}
-          isDisabled={isOffline}
-          onChange={model.setGeneratesImage}
-        />
+        <PromptOptions conversationId={conversationId} draftKey={draftKey} disabled={isOffline} />
         <View style={styles.spacer} />
         <DictationButton dictation={dictation} isDisabled={isOffline} />
         <SendButton
@@ -99,6 +86,7 @@ export function PromptInput({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
+    flexShrink: 1,
     marginHorizontal: spacing.md,
     borderRadius: radius.sheet,
     borderWidth: sizes.border,
@@ -106,9 +94,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   input: {
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    marginTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.xs,
   },
   toolbar: {

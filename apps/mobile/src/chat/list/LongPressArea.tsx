@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
@@ -9,7 +9,9 @@ interface LongPressAreaProps {
 
 /** A `Pressable` here would stop the code blocks and tables inside it from scrolling on iOS. */
 export function LongPressArea({ onLongPress, children }: LongPressAreaProps): ReactElement {
-  const gesture = useLongPressGesture({ disableReanimated: true, onActivate: onLongPress });
+  const gesture = useLongPressGesture(
+    useMemo(() => ({ disableReanimated: true, onActivate: onLongPress }), [onLongPress]),
+  );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View testID="message-text" collapsable={false}>
