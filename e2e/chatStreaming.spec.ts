@@ -1,6 +1,7 @@
 import {
   getButton,
   getLatestReply,
+  getPromptInput,
   openChat,
   submitPrompt,
   waitForReply,
@@ -151,5 +152,14 @@ test.describe('in a chat of 2,000 messages', () => {
     await waitForMoreText(page, 400);
 
     await expect(page.getByText('Writing…')).toBeInViewport();
+  });
+
+  test('typing is not interrupted while the list follows a stream', async ({ page }) => {
+    await submitPrompt(page, 'Which offer? /long');
+    await getPromptInput(page).fill('Next question');
+
+    await waitForMoreText(page, 600);
+
+    await expect(getPromptInput(page)).toBeFocused();
   });
 });

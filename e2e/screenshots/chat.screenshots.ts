@@ -139,7 +139,10 @@ test('a chat that cannot be shown', async ({ page, account, openApp }) => {
   await page.getByRole('button', { name: 'Which offer?' }).first().click();
   await captureScreen(page, 'chat-loading');
 
-  await heldRoutes.pop().fulfill({ status: 500, json: { code: 'internal_error' } });
+  const failRequest = (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  await page.route(MESSAGES_URL, failRequest);
+  await failRequest(heldRoutes.pop());
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'chat-error');
 
   await page.unrouteAll();

@@ -13,7 +13,7 @@ export function ConversationSkeleton(): ReactElement {
         <TurnSkeleton />
         <TurnSkeleton />
       </View>
-      <Skeleton height={94} borderRadius={radius.sheet} style={[styles.input, { marginBottom }]} />
+      <Skeleton height={102} borderRadius={radius.sheet} style={[styles.input, { marginBottom }]} />
     </View>
   );
 }

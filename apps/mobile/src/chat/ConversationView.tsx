@@ -88,7 +88,7 @@ export function ConversationView({
             inputRef={inputRef}
           />
         )}
-        <View style={{ paddingBottom: bottomInset + spacing.sm }}>
+        <View style={[styles.composer, { paddingBottom: bottomInset + spacing.sm }]}>
           <View style={styles.trayPill}>
             <MergeTrayPill conversationId={conversationId} tree={tree} />
           </View>
@@ -109,5 +109,7 @@ export function ConversationView({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // Above the keyboard of a small phone, the input shrinks so that Send stays visible.
+  composer: { flexShrink: 1 },
   trayPill: { alignItems: 'center' },
 });

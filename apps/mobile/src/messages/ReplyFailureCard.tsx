@@ -1,5 +1,6 @@
-import { Button } from '@branchlight/design';
+import { Button, IconButton, spacing } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Message } from '../api/schema';
 import { usePaymentPrompts } from '../billing/usePaymentPrompts';
@@ -67,7 +68,13 @@ function KeyActions({
         variant="secondary"
         onPress={() => showKeyEntry(providerId)}
       />
-      <Button {...buttonProps} label="Retry" variant="secondary" onPress={retryReply} />
+      <IconButton
+        icon="refresh"
+        label="Retry"
+        disabled={buttonProps.disabled}
+        onPress={retryReply}
+        style={styles.retryIcon}
+      />
     </>
   );
 }
@@ -106,3 +113,7 @@ function RetryActions({ reply, disabled }: FailureActionsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  retryIcon: { marginLeft: -spacing.xs },
+});

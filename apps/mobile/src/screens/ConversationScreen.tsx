@@ -6,9 +6,10 @@ import { ConversationView } from '../chat/ConversationView';
 import { ConversationHeader } from '../chat/header/ConversationHeader';
 import { ConversationDialogs } from '../conversations/ConversationDialogs';
 import { useConversationActions } from '../conversations/useConversationActions';
+import { useConversationList } from '../conversations/useConversationList';
 import { ConversationUnavailable } from '../messages/ConversationUnavailable';
 import { useConversationTree } from '../messages/useConversationTree';
-import type { StackScreenProps } from '../navigation/routes';
+import { useStackNavigation, type StackScreenProps } from '../navigation/routes';
 
 export function ConversationScreen({
   navigation,
@@ -33,7 +34,7 @@ export function ConversationScreen({
 
   if (status !== 'ready') {
     return (
-      <Screen header={<StackHeader title="Chat" onBack={() => navigation.goBack()} />}>
+      <Screen header={<ListedTitleHeader conversationId={conversationId} />}>
         {status === 'loading' ? (
           <ConversationSkeleton />
         ) : (
@@ -57,4 +58,12 @@ export function ConversationScreen({
       <ConversationDialogs {...actions} />
     </Screen>
   );
+}
+
+/** Shows the title from the cached Chats list while the conversation itself is unavailable. */
+function ListedTitleHeader({ conversationId }: { conversationId: string }): ReactElement {
+  const navigation = useStackNavigation();
+  const { data: conversations } = useConversationList('', false);
+  const title = conversations?.find(({ id }) => id === conversationId)?.title ?? 'Chat';
+  return <StackHeader title={title} onBack={() => navigation.goBack()} />;
 }

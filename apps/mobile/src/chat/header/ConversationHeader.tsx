@@ -1,6 +1,6 @@
 import { getBranchTone, IconButton, spacing, StackHeader } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Branch, Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
@@ -19,9 +19,6 @@ interface ConversationHeaderProps {
   onOpenMenu: () => void;
 }
 
-/** A narrower header needs the space for its title. The Chats list has the same menu. */
-const MIN_WIDTH_FOR_MENU = 360;
-
 export function ConversationHeader({
   conversationId,
   tree,
@@ -32,7 +29,6 @@ export function ConversationHeader({
   const openCompareSetup = useOpenCompareSetup(conversationId, position);
   const isOffline = useConnectionStatus() !== 'online';
   const isSending = useIsSending(conversationId);
-  const hasMenu = useWindowDimensions().width >= MIN_WIDTH_FOR_MENU;
   const [openSheet, setOpenSheet] = useState<'branches' | 'context' | null>(null);
   const branch = findBranch(tree, position.lastMessage);
 
@@ -69,7 +65,7 @@ export function ConversationHeader({
                 onPress={() => navigation.navigate('Tree', { conversationId })}
               />
             )}
-            {branch && hasMenu && (
+            {branch && (
               <IconButton
                 icon="dots-vertical"
                 label="Chat options"
