@@ -27,16 +27,22 @@ async def test_hidden_system_node_leaves_one_path(import_tree):
     assert len(tree["branches"]) == 1
 
 
-async def test_regeneration_becomes_a_branch_named_after_its_model(import_tree):
-    mapping = {
-        "retry": build_node("prompt", "assistant", "Assam.", metadata={"model_slug": "gpt-4o"})
-    }
+async def test_reply_keeps_its_model_label(import_tree):
+    reply = build_node("prompt", "assistant", "Sencha.", metadata={"model_slug": "gpt-4o"})
+
+    tree = await import_tree(build_chatgpt_chat(mapping={"reply": reply}))
+
+    assert find_by_content(tree, "Sencha.")["modelLabel"] == "GPT-4o"
+
+
+async def test_regeneration_becomes_a_branch_named_after_its_prompt(import_tree):
+    mapping = {"retry": build_node("prompt", "assistant", "Assam.")}
 
     tree = await import_tree(build_chatgpt_chat(mapping=mapping))
 
     prompt_id = find_by_content(tree, "Which tea?")["id"]
     forks = [(branch["name"], branch["forkMessageId"]) for branch in tree["branches"]]
-    assert forks == [("Main", None), ("GPT-4o", prompt_id)]
+    assert forks == [("Main", None), ("Which tea?", prompt_id)]
 
 
 async def test_edit_of_the_first_prompt_becomes_a_branch_without_a_fork(import_tree):

@@ -84,3 +84,9 @@ async def test_chat_of_blank_messages_is_skipped_as_empty(import_document):
     job = await import_document([build_chat(build_prompt(""), build_reply("  "))])
 
     assert get_skip_counts(job) == {"empty": 1}
+
+
+async def test_chat_with_an_unknown_sender_is_reported_as_malformed(import_document):
+    job = await import_document([build_chat(build_prompt(sender="visitor"), build_reply())])
+
+    assert get_skip_counts(job) == {"malformed": 1}

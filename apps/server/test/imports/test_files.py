@@ -12,6 +12,7 @@ from test.support.imports import (
     build_node,
     encode_document,
     get_active_path,
+    get_skip_counts,
     list_titles,
 )
 
@@ -160,6 +161,16 @@ async def test_chat_over_the_limit_is_skipped_by_title(import_document, monkeypa
 
     assert job["importedCount"] == 1
     assert job["skipGroups"] == [{"reason": "too_large", "count": 1, "titles": ["Long"]}]
+
+
+@pytest.mark.parametrize(("excess_length", "expected"), [(0, {}), (1, {"too_large": 1})])
+async def test_message_may_be_as_long_as_the_limit(import_document, excess_length, expected):
+    text = " ".join(map(str, range(200_000)))[: limits.MAX_MESSAGE_LENGTH + excess_length]
+    chat = build_chatgpt_chat(mapping={"prompt": build_node("root", "user", text)})
+
+    job = await import_document([chat])
+
+    assert (job["state"], get_skip_counts(job)) == ("done", expected)
 
 
 async def test_truncated_file_fails_and_keeps_every_intact_chat(api_client, import_document):

@@ -6,6 +6,7 @@ from pydantic import ValidationError
 
 from branchlight.conversations.models import MAX_TITLE_LENGTH
 from branchlight.conversations.naming import shorten_text
+from branchlight.imports.limits import MAX_MESSAGE_COUNT, MAX_MESSAGE_LENGTH
 from branchlight.imports.models import ImportSource, SkipReason
 from branchlight.imports.reading.json_stream import OversizedValue
 from branchlight.imports.records import (
@@ -34,11 +35,19 @@ def convert_or_skip(convert_value: Callable[[object], Record], value: object) ->
     if isinstance(value, OversizedValue):
         return SkippedRecord(SkipReason.TOO_LARGE, _get_title(value.partial_value))
     try:
-        return convert_value(value)
+        record = convert_value(value)
     except ValidationError:
         return SkippedRecord(SkipReason.MALFORMED, _get_title(value))
     except UnusableRecordError as error:
         return SkippedRecord(error.reason, _get_title(value))
+    if isinstance(record, ConversationRecord) and _exceeds_message_limits(record):
+        return SkippedRecord(SkipReason.TOO_LARGE, record.conversation.title)
+    return record
+
+
+def _exceeds_message_limits(record: ConversationRecord) -> bool:
+    lengths = [len(message.content) for message in record.conversation.messages]
+    return len(lengths) > MAX_MESSAGE_COUNT or max(lengths) > MAX_MESSAGE_LENGTH
 
 
 def _get_title(value: object) -> str:

@@ -30,6 +30,8 @@ def format_model_label(slug: str) -> str:
 
 def replace_markers(text: str, references: Sequence[object]) -> str:
     """Link the first citation of each source that has a URL in `references`. Remove the others."""
+    if "†" not in text and not _DELIMITER_PATTERN.search(text):
+        return text.rstrip()
     urls_by_marker = _map_markers_to_urls(text, references)
 
     def format_marker(match: re.Match[str]) -> str:

@@ -2,7 +2,7 @@
 
 import re
 from pathlib import PurePosixPath
-from typing import Any
+from typing import Any, Literal
 
 from pydantic import Field
 
@@ -30,7 +30,7 @@ class _File(SourceModel):
 class _Message(SourceModel):
     uuid: str = ""
     parent_message_uuid: str | None = None
-    sender: str
+    sender: Literal["human", "assistant"]
     text: str = ""
     content: list[Any] = Field(default_factory=list)
     attachments: list[_File] = Field(default_factory=list)
@@ -55,8 +55,7 @@ def convert_claude_conversation(value: object) -> ExportedConversation:
         # Older exports have no parent links, and their file order is the chain.
         parent_id = message.parent_message_uuid or (nodes[-1].id if nodes else None)
         node = SourceNode(id=message.uuid or str(index), parent_id=parent_id)
-        if message.sender in {"human", "assistant"}:
-            _populate_node(node, message, model_id=source.model)
+        _populate_node(node, message, model_id=source.model)
         nodes.append(node)
     return build_conversation(
         nodes,

@@ -154,9 +154,11 @@ def _list_branches(messages: Sequence[ExportedMessage]) -> list[ExportedBranch]:
     root_start, *fork_starts = (message for message in messages if message.id == message.branch_id)
     if len(fork_starts) >= MAX_BRANCH_COUNT:
         raise UnusableRecordError(SkipReason.TOO_LARGE, f"There are {len(fork_starts)} forks.")
+    messages_by_id = {message.id: message for message in messages}
     starts_by_name = {ROOT_BRANCH_NAME: root_start}
     for start in sorted(fork_starts, key=lambda message: message.created_at):
-        text = start.model_label or _describe_message(start)
+        prompt_id = start.parent_id if start.role is MessageRole.ASSISTANT else None
+        text = _describe_message(messages_by_id[prompt_id or start.id])
         starts_by_name[create_branch_name(text, used_names=starts_by_name.keys())] = start
     return [
         ExportedBranch(
