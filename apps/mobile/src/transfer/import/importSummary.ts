@@ -29,7 +29,7 @@ export function listImportNotes({ extendedCount, placeholderCount }: ImportJob):
       'image or file wasn’t',
       'images and files weren’t',
     );
-    notes.push(`${subject} imported. A note in the chat marks each one.`);
+    notes.push(`${subject} imported. Your chats show what’s missing.`);
   }
   return notes;
 }
