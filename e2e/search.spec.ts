@@ -2,7 +2,7 @@ import { getPrompt } from './support/chatActions';
 import { createConversation, createTurn } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressDialogButton } from './support/navigation';
-import { getSearchInput, getSearchResult } from './support/searchActions';
+import { getPromptResult, getSearchInput, getSearchResult } from './support/searchActions';
 import { seedAccount } from './support/seed';
 
 const TITLE = 'Which city should host the summit';
@@ -20,8 +20,8 @@ test('a message result opens its branch at that message', async ({ page, openApp
   await openApp();
 
   await getSearchInput(page).fill('ZURICH cafe 京');
-  await expect(getSearchResult(page, 'Zürich')).toContainText('Main · You');
-  await getSearchResult(page, 'Zürich').click();
+  await expect(getPromptResult(page, 'Zürich')).toContainText('Main · You');
+  await getPromptResult(page, 'Zürich').click();
 
   await expect(getPrompt(page, BRANCH_PROMPT)).toBeInViewport();
 });
@@ -30,12 +30,12 @@ test('going back from a result keeps the search', async ({ page, openApp, accoun
   await createConversation(account.apiClient, [TITLE, 'Index user_id first']);
   await openApp();
   await getSearchInput(page).fill('user_id');
-  await getSearchResult(page, 'Index user_id first').click();
+  await getPromptResult(page, 'Index user_id first').click();
 
   await pressButton(page, 'Back');
 
   await expect(getSearchInput(page)).toHaveValue('user_id');
-  await expect(getSearchResult(page, 'Index user_id first')).toBeVisible();
+  await expect(getPromptResult(page, 'Index user_id first')).toBeVisible();
 });
 
 test('a title beyond the loaded pages is found', async ({ page, openApp, account }) => {
@@ -48,15 +48,16 @@ test('a title beyond the loaded pages is found', async ({ page, openApp, account
 });
 
 test('scrolling loads older message results', async ({ page, openApp, account }) => {
-  const prompts = Array.from({ length: 22 }, (_, index) => `Candidate ${index}.`);
+  // Each reply quotes its prompt, so there are 24 matches.
+  const prompts = Array.from({ length: 12 }, (_, index) => `Candidate ${index}.`);
   await createConversation(account.apiClient, [TITLE, ...prompts]);
   await openApp();
   await getSearchInput(page).fill('candidate');
-  await getSearchResult(page, 'Candidate 21.').hover();
+  await getPromptResult(page, 'Candidate 11.').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
-    await expect(getSearchResult(page, 'Candidate 0.')).toBeVisible({ timeout: 500 });
+    await expect(getPromptResult(page, 'Candidate 0.')).toBeVisible({ timeout: 500 });
   }).toPass();
 });
 
@@ -89,5 +90,5 @@ test('an offline search covers saved titles until the connection returns', async
   await expect(getSearchResult(page, TITLE)).toHaveCount(1);
   await context.setOffline(false);
 
-  await expect(getSearchResult(page, 'A summit in Lisbon')).toBeVisible();
+  await expect(getPromptResult(page, 'A summit in Lisbon')).toBeVisible();
 });

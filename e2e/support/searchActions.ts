@@ -7,3 +7,7 @@ export function getSearchInput(page: Page): Locator {
 export function getSearchResult(page: Page, text: string): Locator {
   return page.getByRole('button').filter({ hasText: text });
 }
+
+export function getPromptResult(page: Page, text: string): Locator {
+  return getSearchResult(page, text).filter({ hasText: '· You' });
+}

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createConversation } from '../../test/conversationFixtures';
 import { createTestApp } from '../../test/createTestApp';
 import { pressButton } from '../../test/renderConversation';
-import { renderRoute } from '../../test/renderRoute';
+import { ConversationListScreen } from './ConversationListScreen';
 
 const CACHED_TITLES = ['Café in Zürich', 'Launch email'];
 const INVALID_REQUEST_ERROR = { code: 'invalid_request', message: 'Invalid request.' };
@@ -34,7 +34,7 @@ async function renderChats({ serverTitles = [], messageResults = [] } = {}) {
     .onGet('/conversations')
     .reply(({ params }) => [200, createTitlePage(params.query ? serverTitles : CACHED_TITLES)]);
   app.apiMock.onGet('/search').reply(200, { items: messageResults, nextCursor: null });
-  renderRoute(app, 'Tabs');
+  app.render(<ConversationListScreen />);
   await screen.findByText('Launch email');
   return app;
 }

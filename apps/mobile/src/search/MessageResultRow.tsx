@@ -1,4 +1,4 @@
-import { ColorDot, createThemedStyles, getBranchTone, spacing, Text } from '@branchlight/design';
+import { createThemedStyles, getBranchTone, Icon, spacing, Text } from '@branchlight/design';
 import { memo, type ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
@@ -34,7 +34,7 @@ export const MessageResultRow = memo(function MessageResultRow({
       onPress={openMessage}
       style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
     >
-      <View style={styles.line}>
+      <View style={styles.titleLine}>
         <Text variant="rowStrong" numberOfLines={1} style={styles.fill}>
           {result.conversationTitle}
         </Text>
@@ -45,8 +45,8 @@ export const MessageResultRow = memo(function MessageResultRow({
       <Text variant="row" color="textSecondary" numberOfLines={2}>
         <HighlightedSegments segments={result.snippet} />
       </Text>
-      <View style={styles.line}>
-        <ColorDot tone={getBranchTone(result.branchColorIndex)} />
+      <View style={styles.branchLine}>
+        <Icon name="source-branch" size={14} color={getBranchTone(result.branchColorIndex)} />
         <Text variant="caption" color="textTertiary" numberOfLines={1} style={styles.fill}>
           <Text variant="captionStrong" color="textSecondary">
             {result.branchName}
@@ -61,6 +61,7 @@ export const MessageResultRow = memo(function MessageResultRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   pressedRow: { backgroundColor: colors.surfaceRaised },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  branchLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 }));
