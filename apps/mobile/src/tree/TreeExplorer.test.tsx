@@ -47,6 +47,18 @@ test('a long chat opens on its active leaf and draws only the nodes near it', as
   expect(screen.getAllByRole('button', { name: /Text of/ }).length).toBeLessThan(15);
 });
 
+test('a message with 300 branches labels only those near the viewport', async () => {
+  const replies = Array.from({ length: 300 }, (_, index) =>
+    createReply(`reply-${index}`, 'prompt', { branchId: `branch-${index}` }),
+  );
+
+  await renderTree(
+    createTree([createPrompt('prompt', null), ...replies], { activeLeafId: 'prompt' }),
+  );
+
+  expect(screen.getAllByRole('button', { name: /Text of/ }).length).toBeLessThan(15);
+});
+
 test.each([
   ['Kept', { compareGroupId: 'group', kept: true }],
   ['Compared', { compareGroupId: 'group' }],

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { TreeActions, TreeModel } from '../treeModel';
+import { getNodeBounds, hasOverlap } from './geometry';
 import { GraphShapes } from './GraphShapes';
 import { NodeLabel } from './NodeLabel';
 import { getDetailLevel } from './renderWindow';
@@ -29,6 +30,11 @@ export function GraphContent({
   const { camera } = controller;
   const renderWindow = useRenderWindow(controller);
   const nodes = useMemo(() => getNodesInBounds(layout, renderWindow), [layout, renderWindow]);
+  // `nodes` also has distant nodes whose edges cross the window, and those need no label.
+  const labelledNodes =
+    getDetailLevel(renderWindow.scale) === 'labels'
+      ? nodes.filter((node) => hasOverlap(renderWindow, getNodeBounds(node)))
+      : [];
   const cameraTransform = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
@@ -37,16 +43,15 @@ export function GraphContent({
   return (
     <Animated.View style={[styles.content, cameraTransform]}>
       {nodes.length > 0 && <GraphShapes model={model} nodes={nodes} renderWindow={renderWindow} />}
-      {getDetailLevel(renderWindow.scale) === 'labels' &&
-        nodes.map((node) => (
-          <NodeLabel
-            key={node.message.id}
-            model={model}
-            node={node}
-            isPressed={node === pressedNode}
-            actions={actions}
-          />
-        ))}
+      {labelledNodes.map((node) => (
+        <NodeLabel
+          key={node.message.id}
+          model={model}
+          node={node}
+          isPressed={node === pressedNode}
+          actions={actions}
+        />
+      ))}
     </Animated.View>
   );
 }
