@@ -21,7 +21,7 @@ from branchlight.providers.gateway import (
     Usage,
 )
 from test.fakes.sample_image import draw_sample_image
-from test.fakes.samples import generate_sample
+from test.fakes.samples import generate_sample, get_latest_prompt
 from test.fakes.scripts import ReplyScript, get_key_failure, parse_triggers, split_tokens
 
 IMAGE_DURATION_IN_TOKENS = 60
@@ -119,7 +119,7 @@ class FakeGateway:
     def _select_script(self, request: ChatRequest) -> ReplyScript:
         if queued_scripts := self._scripts.get(request.model_id) or self._scripts.get(None):
             return queued_scripts.popleft()
-        prompt = request.turns[-1].text
+        prompt = get_latest_prompt(request)
         prompt_key = (request.model_id, prompt)
         is_repeated = prompt_key in self._failed_prompts
         script = parse_triggers(prompt, model_id=request.model_id, is_repeated=is_repeated)

@@ -22,6 +22,12 @@ TOPIC_PATTERNS = {
 QUOTE_LENGTH = 60
 
 
+def get_latest_prompt(request: ChatRequest) -> str:
+    """Return the last text of the last turn, which also holds any prompts that got no answer."""
+    texts = [part.text for part in request.turns[-1].parts if isinstance(part, TextPart)]
+    return texts[-1] if texts else ""
+
+
 def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int = 1) -> str:
     """Return `section_count` samples, then a line that names the model and quotes the prompt."""
     texts = [part.text for part in request.turns[-1].parts if isinstance(part, TextPart)]
@@ -43,7 +49,8 @@ def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int =
 
 
 def _select_topic(catalog: Catalog, request: ChatRequest, prompt: str) -> str:
-    if len(request.turns[-1].parts) > 1:
+    parts = request.turns[-1].parts
+    if any(not isinstance(part, TextPart) or part.text.startswith("<file ") for part in parts):
         return "attachment"
     for topic, pattern in TOPIC_PATTERNS.items():
         if pattern.search(prompt):
