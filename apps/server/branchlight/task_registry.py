@@ -13,6 +13,7 @@ from branchlight.auth.tasks import purge_expired_sessions
 from branchlight.celery_queue import create_celery
 from branchlight.context import ServerContext
 from branchlight.conversations.tasks import purge_deleted_conversations
+from branchlight.credits.tasks import apply_google_play_refunds
 from branchlight.external_services import ExternalServices
 from branchlight.feedback.tasks import retry_feedback_mail, send_feedback_mail
 from branchlight.imports.tasks import resume_stalled_imports, run_import
@@ -24,13 +25,15 @@ from branchlight.task_queue import Task
 # The purge of a large account is one statement.
 TASK_DATABASE_TIMEOUT_SECONDS = 600
 
-# A task without an interval runs only when it is queued.
+# A task without an interval runs only when it is queued. The scheduled task that follows it queues
+# it again if Redis or a killed worker lost it.
 TASK_INTERVALS: dict[Task, timedelta | None] = {
     fail_stalled_replies: timedelta(seconds=10),
     index_search_documents: timedelta(seconds=10),
     purge_deleted_conversations: timedelta(minutes=10),
     purge_unused_attachments: timedelta(minutes=10),
     purge_expired_sessions: timedelta(hours=1),
+    apply_google_play_refunds: timedelta(hours=1),
     purge_account: None,
     retry_account_purges: timedelta(minutes=5),
     run_import: None,

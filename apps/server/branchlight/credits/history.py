@@ -1,4 +1,4 @@
-"""Reads the ledger as users see it: one net line for each purchase and each paid reply."""
+"""Reads the ledger as users see it: one net line for each purchase, store refund and reply."""
 
 from collections.abc import Sequence
 from datetime import datetime, time, timedelta, timezone

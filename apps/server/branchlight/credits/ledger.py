@@ -18,6 +18,14 @@ def record_purchase(
     _append_transaction(session, user, transaction)
 
 
+def record_store_refund(
+    session: AsyncSession, *, user: UserRow, delta: int, reference: str
+) -> None:
+    """Debit a refunded purchase (`delta` <= 0), or reverse that debit. `user` must be locked."""
+    transaction = CreditTxnRow(delta=delta, reason=CreditReason.REFUND, reference=reference)
+    _append_transaction(session, user, transaction)
+
+
 def record_usage(
     session: AsyncSession, *, user: UserRow, attempt_id: UUID, phase: AttemptPhase, delta: int
 ) -> None:

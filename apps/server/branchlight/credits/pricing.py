@@ -29,7 +29,7 @@ def calculate_typical_charge(*, model: Model, tokens_in: int) -> int:
 
 
 def calculate_output_limit(*, model: Model, tokens_in: int, credit_budget: int) -> int:
-    """Return the output tokens that `credit_budget` buys after the input, up to the model's limit."""
+    """Return the output tokens that `credit_budget` buys after the input, within model limits."""
     if model.credit_per_1k_out == 0:
         return model.max_output_tokens
     output_millicredits = credit_budget * 1000 - tokens_in * model.credit_per_1k_in

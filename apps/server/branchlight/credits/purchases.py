@@ -23,12 +23,16 @@ def get_pack(catalog: Catalog, *, pack_id: str) -> Pack:
     raise InvalidRequestError(ErrorCode.PURCHASE_REFUSED, "packId is not in the catalogue.")
 
 
+def create_purchase_reference(store: Store, transaction_id: str) -> str:
+    # A Google Play token can exceed the size limit of an index entry; its hash cannot.
+    return f"{store}:{hashlib.sha256(transaction_id.encode()).hexdigest()}"
+
+
 async def credit_purchase(
     session: AsyncSession, *, user_id: UUID, store: Store, transaction_id: str, credit_amount: int
 ) -> PurchaseResult:
     """Add `credit_amount` to the balance, unless `transaction_id` has been credited before."""
-    # A Google Play token can exceed the size limit of an index entry; its hash cannot.
-    reference = f"{store}:{hashlib.sha256(transaction_id.encode()).hexdigest()}"
+    reference = create_purchase_reference(store, transaction_id)
     user = await lock_user(session, user_id=user_id)
     earlier_transaction_id = await session.scalar(
         select(CreditTxnRow.id).filter_by(

@@ -7,6 +7,7 @@ from fastapi.concurrency import run_in_threadpool
 from branchlight.credits import history, purchases
 from branchlight.credits.purchase_verifier import PurchaseClaim
 from branchlight.credits.schemas import (
+    AppStoreNotification,
     CreditHistoryPage,
     CreditPack,
     CreditPackPage,
@@ -14,6 +15,7 @@ from branchlight.credits.schemas import (
     PurchaseRequest,
     PurchaseResult,
 )
+from branchlight.credits.store_refunds import apply_store_refund
 from branchlight.dependencies import Context, CurrentUser, DatabaseSession
 
 MAX_UTC_OFFSET_MINUTES = 14 * 60
@@ -45,6 +47,16 @@ async def verify_purchase(
         transaction_id=purchase.transaction_id,
         credit_amount=pack.credit_amount * purchase.quantity,
     )
+
+
+@router.post("/app-store-notifications", include_in_schema=False)
+async def receive_app_store_notification(
+    body: AppStoreNotification, session: DatabaseSession, context: Context
+) -> None:
+    """Called by Apple, not by the app. The payload's signature authenticates the request."""
+    verifier = context.services.purchase_verifier
+    if refund := await run_in_threadpool(verifier.decode_apple_refund, body.signed_payload):
+        await apply_store_refund(session, refund=refund)
 
 
 @router.get("/history")

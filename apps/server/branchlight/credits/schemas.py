@@ -10,6 +10,7 @@ from branchlight.replies.models import AttemptKind
 from branchlight.schemas import Schema
 
 MAX_RECEIPT_LENGTH = 20_000
+MAX_NOTIFICATION_LENGTH = 100_000
 
 
 class CreditPack(Schema):
@@ -32,6 +33,10 @@ class PurchaseResult(Schema):
     credit_balance: int
 
 
+class AppStoreNotification(Schema):
+    signed_payload: str = Field(max_length=MAX_NOTIFICATION_LENGTH)
+
+
 class CreditUsage(Schema):
     """What a charge paid for. The conversation and message fields are null after a deletion."""
 
@@ -46,7 +51,7 @@ class CreditHistoryEntry(Schema):
     id: UUID
     delta: int
     created_at: datetime
-    usage: CreditUsage | None = Field(description="Null for a purchase.")
+    usage: CreditUsage | None = Field(description="Null for a purchase and for its refund.")
 
 
 class CreditHistoryPage(Page[CreditHistoryEntry]):

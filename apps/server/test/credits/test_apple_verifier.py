@@ -1,16 +1,23 @@
 import time
+from fractions import Fraction
 from uuid import uuid4
 
 import jwt
 import pytest
 
-from branchlight.credits.purchase_verifier import PurchaseClaim, Store, VerifiedPurchase
+from branchlight.credits.purchase_verifier import (
+    PurchaseClaim,
+    Store,
+    StoreRefund,
+    VerifiedPurchase,
+)
 from branchlight.credits.stores.apple import ApplePurchaseVerifier
 from branchlight.errors import ApiError, ErrorCode
 from test.support.app_store import TransactionSigner
 
 USER_ID = uuid4()
 BUNDLE_ID = "test.example.app"
+APP_ID = 1234
 PACK_ID = "credits_small"
 TRUSTED_SIGNER = TransactionSigner()
 
@@ -29,17 +36,33 @@ def create_payload(**overrides):
 
 
 def create_receipt(**overrides):
-    return TRUSTED_SIGNER.sign_transaction(create_payload(**overrides))
+    return TRUSTED_SIGNER.sign_payload(create_payload(**overrides))
 
 
-def verify_receipt(receipt, *, accepts_sandbox=False):
-    verifier = ApplePurchaseVerifier(
+def create_notification(
+    notification_type, *, signer=TRUSTED_SIGNER, environment="Production", **overrides
+):
+    data = {
+        "bundleId": BUNDLE_ID,
+        # Apple omits the app's id in the sandbox.
+        "appAppleId": APP_ID if environment == "Production" else None,
+        "environment": environment,
+        "signedTransactionInfo": create_receipt(environment=environment, **overrides),
+    }
+    return signer.sign_payload({"notificationType": notification_type, "data": data})
+
+
+def create_verifier(*, accepts_sandbox=False):
+    return ApplePurchaseVerifier(
         root_certificate=TRUSTED_SIGNER.root_certificate,
         bundle_id=BUNDLE_ID,
-        app_id=1234,
+        app_id=APP_ID,
         accepts_sandbox=accepts_sandbox,
     )
-    return verifier.verify_purchase(
+
+
+def verify_receipt(receipt, **options):
+    return create_verifier(**options).verify_purchase(
         PurchaseClaim(user_id=USER_ID, store=Store.APPLE, pack_id=PACK_ID, receipt=receipt)
     )
 
@@ -61,7 +84,7 @@ def test_account_token_matches_in_upper_case():
 
 
 def test_chain_from_another_root_is_refused():
-    receipt = TransactionSigner().sign_transaction(create_payload())
+    receipt = TransactionSigner().sign_payload(create_payload())
 
     assert get_refusal_code(receipt) == ErrorCode.PURCHASE_REFUSED
 
@@ -111,3 +134,30 @@ def test_both_environments_verify_when_sandbox_is_accepted(environment):
     receipt = create_receipt(environment=environment)
 
     assert verify_receipt(receipt, accepts_sandbox=True).transaction_id == "2000000123"
+
+
+@pytest.mark.parametrize("environment", ["Production", "Sandbox"])
+def test_refund_notification_names_its_transaction(environment):
+    refund = create_verifier().decode_refund(create_notification("REFUND", environment=environment))
+
+    assert refund == StoreRefund(store=Store.APPLE, transaction_id="2000000123")
+
+
+def test_partial_refund_has_its_fraction():
+    notification = create_notification("REFUND", revocationPercentage=25_000)
+
+    assert create_verifier().decode_refund(notification).fraction == Fraction(1, 4)
+
+
+def test_reversal_notification_is_a_reversed_refund():
+    assert create_verifier().decode_refund(create_notification("REFUND_REVERSED")).is_reversed
+
+
+@pytest.mark.parametrize("notification_type", ["CONSUMPTION_REQUEST", "REFUND_DECLINED", "UNKNOWN"])
+def test_other_notification_is_not_a_refund(notification_type):
+    assert create_verifier().decode_refund(create_notification(notification_type)) is None
+
+
+def test_notification_from_another_root_is_refused():
+    with pytest.raises(ApiError):
+        create_verifier().decode_refund(create_notification("REFUND", signer=TransactionSigner()))

@@ -122,3 +122,12 @@ async def test_unreachable_store_is_reported_as_unavailable(google_play, verifie
     await google_play.server.close()
 
     assert await get_refusal_code(verifier) == ErrorCode.STORE_UNAVAILABLE
+
+
+@pytest.mark.parametrize("voided_tokens", [[], ["first", "second", "third"]])
+async def test_refunds_are_the_voided_purchases_of_every_page(google_play, verifier, voided_tokens):
+    google_play.voided_tokens = voided_tokens
+
+    refunds = await asyncio.to_thread(verifier.list_refunds)
+
+    assert [refund.transaction_id for refund in refunds] == voided_tokens

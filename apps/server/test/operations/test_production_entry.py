@@ -90,6 +90,12 @@ async def test_development_receipt_is_refused(client, store):
     assert (await submit_receipt(client, store=store)).json()["code"] == "purchase_refused"
 
 
+async def test_unsigned_app_store_notification_is_refused(client):
+    response = await client.post("/credits/app-store-notifications", json={"signedPayload": "a"})
+
+    assert response.status_code == 422
+
+
 async def test_seeding_route_does_not_exist(client):
     assert (await client.post("/dev/seed", json={})).status_code == 404
 

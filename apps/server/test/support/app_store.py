@@ -77,7 +77,7 @@ class TransactionSigner:
         self._chain = [self._leaf, intermediate, root]
         self.root_certificate = root.certificate_der
 
-    def sign_transaction(self, payload):
+    def sign_payload(self, payload):
         x5c = [base64.b64encode(key_pair.certificate_der).decode() for key_pair in self._chain]
         signing_key = jwt.Key.load(self._leaf.private_key, "ES256")
         return jwt.encode(payload, signing_key, algorithm="ES256", headers={"x5c": x5c})

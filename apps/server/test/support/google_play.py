@@ -14,11 +14,13 @@ class LoopbackGooglePlay:
     def __init__(self, package_name):
         self.purchases = {}
         self.acknowledged_tokens = []
+        self.voided_tokens = []
         self.failure_status = None
         prefix = f"/applications/{package_name}/purchases"
         app = web.Application()
         app.router.add_post("/token", self._issue_access_token)
         app.router.add_get(prefix + "/productsv2/tokens/{token}", self._get_purchase)
+        app.router.add_get(prefix + "/voidedpurchases", self._list_voided_purchases)
         app.router.add_post(
             prefix + "/products/{product}/tokens/{token}:acknowledge", self._acknowledge_purchase
         )
@@ -53,3 +55,13 @@ class LoopbackGooglePlay:
     async def _acknowledge_purchase(self, request):
         self.acknowledged_tokens.append(request.match_info["token"])
         return web.Response(status=204)
+
+    async def _list_voided_purchases(self, request):
+        """Answer with one purchase a page. Like Google, omit each field that is empty."""
+        index = int(request.query.get("token", 0))
+        page = {}
+        if self.voided_tokens:
+            page["voidedPurchases"] = [{"purchaseToken": self.voided_tokens[index]}]
+        if index + 1 < len(self.voided_tokens):
+            page["tokenPagination"] = {"nextPageToken": str(index + 1)}
+        return web.json_response(page)

@@ -39,6 +39,12 @@ test('a charge in a deleted chat is not a link', async () => {
   expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
+test('a refunded pack says why its credits were removed', async () => {
+  await renderHistory([createEntry('1', { delta: -2500, usage: null })]);
+
+  expect(await screen.findByText('Refunded by the store')).toBeOnTheScreen();
+});
+
 test('each day has one heading', async () => {
   await renderHistory([
     createEntry('1'),

@@ -30,11 +30,18 @@ export function CreditHistoryRow({ entry }: CreditHistoryRowProps): ReactNode {
   const amount = <EntryAmount entry={entry} />;
 
   if (entry.usage === null) {
+    const isRefund = entry.delta < 0;
     return (
       <ListRow
         title="Credit pack"
-        subtitle="Purchase"
-        leading={<IconTile icon="plus" tone="accent" />}
+        subtitle={isRefund ? 'Refunded by the store' : 'Purchase'}
+        leading={
+          isRefund ? (
+            <IconTile icon="minus" tone="neutral" />
+          ) : (
+            <IconTile icon="plus" tone="accent" />
+          )
+        }
         trailing={amount}
       />
     );

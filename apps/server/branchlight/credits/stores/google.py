@@ -1,8 +1,9 @@
-"""Verifies Google Play purchase tokens through the Android Publisher API."""
+"""Verifies Google Play purchase tokens and lists refunds through the Android Publisher API."""
 
 from http import HTTPStatus
 from pathlib import Path
-from urllib.parse import quote
+from typing import TypeVar
+from urllib.parse import quote, urlencode
 
 import requests
 import structlog
@@ -11,7 +12,12 @@ from google.auth.transport.requests import AuthorizedSession
 from google.oauth2.service_account import Credentials
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
-from branchlight.credits.purchase_verifier import PurchaseClaim, VerifiedPurchase
+from branchlight.credits.purchase_verifier import (
+    PurchaseClaim,
+    Store,
+    StoreRefund,
+    VerifiedPurchase,
+)
 from branchlight.credits.stores.transaction import StoreTransaction, check_transaction
 from branchlight.errors import (
     ConflictError,
@@ -25,6 +31,8 @@ logger = structlog.get_logger()
 PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 REQUEST_TIMEOUT_SECONDS = 10
 UNKNOWN_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
+
+ResourceT = TypeVar("ResourceT", bound=BaseModel)
 
 
 class ProductPurchase(BaseModel):
@@ -41,6 +49,17 @@ class ProductPurchase(BaseModel):
     acknowledgement_state: str | None = Field(default=None, validation_alias="acknowledgementState")
 
 
+class VoidedPurchase(BaseModel):
+    purchase_token: str = Field(validation_alias="purchaseToken")
+
+
+class VoidedPurchasePage(BaseModel):
+    items: list[VoidedPurchase] = Field(default=[], validation_alias="voidedPurchases")
+    next_page_token: str | None = Field(
+        default=None, validation_alias=AliasPath("tokenPagination", "nextPageToken")
+    )
+
+
 class GooglePurchaseVerifier:
     def __init__(
         self, *, service_account_path: Path, base_url: str, package_name: str, accepts_sandbox: bool
@@ -54,7 +73,7 @@ class GooglePurchaseVerifier:
 
     def verify_purchase(self, claim: PurchaseClaim) -> VerifiedPurchase:
         quoted_token = quote(claim.receipt, safe="")
-        purchase = self._fetch_purchase(quoted_token)
+        purchase = self._fetch_resource(f"productsv2/tokens/{quoted_token}", ProductPurchase)
         transaction = StoreTransaction(
             product_id=purchase.product_id,
             account_id=purchase.account_id,
@@ -74,12 +93,25 @@ class GooglePurchaseVerifier:
             )
         return VerifiedPurchase(transaction_id=claim.receipt, quantity=purchase.quantity)
 
-    def _fetch_purchase(self, quoted_token: str) -> ProductPurchase:
-        response = self._send_request("GET", f"productsv2/tokens/{quoted_token}")
+    def list_refunds(self) -> list[StoreRefund]:
+        page = self._fetch_resource("voidedpurchases", VoidedPurchasePage)
+        purchases = list(page.items)
+        while page.next_page_token:
+            query = urlencode({"token": page.next_page_token})
+            page = self._fetch_resource(f"voidedpurchases?{query}", VoidedPurchasePage)
+            purchases += page.items
+        return [
+            StoreRefund(store=Store.GOOGLE, transaction_id=purchase.purchase_token)
+            for purchase in purchases
+        ]
+
+    def _fetch_resource(self, path: str, resource_class: type[ResourceT]) -> ResourceT:
+        response = self._send_request("GET", path)
         try:
-            return ProductPurchase.model_validate_json(response.content)
+            return resource_class.model_validate_json(response.content)
         except ValidationError as error:
-            raise _report_store_failure("Google Play returned a malformed purchase.") from error
+            reason = f"Google Play returned a malformed {resource_class.__name__}."
+            raise _report_store_failure(reason) from error
 
     def _send_request(self, method: str, path: str) -> requests.Response:
         try:
