@@ -30,10 +30,10 @@ def get_latest_prompt(request: ChatRequest) -> str:
 
 def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int = 1) -> str:
     """Return `section_count` samples, then a line that names the model and quotes the prompt."""
-    texts = [part.text for part in request.turns[-1].parts if isinstance(part, TextPart)]
-    if texts and (task_sample := generate_task_sample(texts[-1])):
+    latest_prompt = get_latest_prompt(request)
+    if task_sample := generate_task_sample(latest_prompt):
         return task_sample
-    prompt = remove_triggers(texts[-1]) if texts else ""
+    prompt = remove_triggers(latest_prompt)
     variants = SAMPLES[_select_topic(catalog, request, prompt)]
     model = next(model for model in catalog.models if model.id == request.model_id)
     # Models of one provider differ, and so do models of the same tier across providers.
