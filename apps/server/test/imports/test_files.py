@@ -173,6 +173,14 @@ async def test_message_may_be_as_long_as_the_limit(import_document, excess_lengt
     assert (job["state"], get_skip_counts(job)) == ("done", expected)
 
 
+async def test_chat_with_too_many_messages_is_skipped(import_document):
+    mapping = {str(index): {} for index in range(limits.MAX_MESSAGE_COUNT)}
+
+    job = await import_document([build_chatgpt_chat(mapping=mapping)])
+
+    assert get_skip_counts(job) == {"too_large": 1}
+
+
 async def test_truncated_file_fails_and_keeps_every_intact_chat(api_client, import_document):
     truncated = encode_document([build_chatgpt_chat("A"), build_chatgpt_chat("B")])[:-20]
     archive = build_archive({"conversations-000.json": truncated, "conversations-001.json": [CHAT]})

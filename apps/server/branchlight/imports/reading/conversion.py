@@ -34,20 +34,29 @@ def convert_foreign_conversation(value: object) -> ConversationRecord:
 def convert_or_skip(convert_value: Callable[[object], Record], value: object) -> Record:
     if isinstance(value, OversizedValue):
         return SkippedRecord(SkipReason.TOO_LARGE, _get_title(value.partial_value))
+    if _count_messages(value) > MAX_MESSAGE_COUNT:
+        return SkippedRecord(SkipReason.TOO_LARGE, _get_title(value))
     try:
         record = convert_value(value)
     except ValidationError:
         return SkippedRecord(SkipReason.MALFORMED, _get_title(value))
     except UnusableRecordError as error:
         return SkippedRecord(error.reason, _get_title(value))
-    if isinstance(record, ConversationRecord) and _exceeds_message_limits(record):
+    if isinstance(record, ConversationRecord) and _has_oversized_message(record):
         return SkippedRecord(SkipReason.TOO_LARGE, record.conversation.title)
     return record
 
 
-def _exceeds_message_limits(record: ConversationRecord) -> bool:
-    lengths = [len(message.content) for message in record.conversation.messages]
-    return len(lengths) > MAX_MESSAGE_COUNT or max(lengths) > MAX_MESSAGE_LENGTH
+def _has_oversized_message(record: ConversationRecord) -> bool:
+    return any(len(item.content) > MAX_MESSAGE_LENGTH for item in record.conversation.messages)
+
+
+def _count_messages(value: object) -> int:
+    """Count before the conversion, which needs several kilobytes for each message."""
+    match value:
+        case {"mapping": items} | {"chat_messages": items} | {"messages": items}:
+            return len(items) if isinstance(items, dict | list) else 0
+    return 0
 
 
 def _get_title(value: object) -> str:
