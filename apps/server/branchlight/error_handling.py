@@ -3,6 +3,7 @@
 from http import HTTPStatus
 
 import structlog
+from cryptography.fernet import InvalidToken as DecryptionError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -10,15 +11,17 @@ from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
+from structlog.contextvars import get_contextvars
 
 from branchlight.attachments.storage import StorageError
 from branchlight.errors import ApiError, ErrorCode
+from branchlight.logs import REQUEST_ID_HEADER
 
 logger = structlog.get_logger()
 
 MAX_REPORTED_PROBLEM_COUNT = 5
 
-HANDLED_EXCEPTION_CLASSES = (
+EXPECTED_EXCEPTION_CLASSES = (
     ApiError,
     RequestValidationError,
     HTTPException,
@@ -26,8 +29,8 @@ HANDLED_EXCEPTION_CLASSES = (
     OperationalError,
     PoolTimeoutError,
     StorageError,
+    DecryptionError,
     ClientDisconnect,
-    Exception,
 )
 
 # For the errors that the framework raises.
@@ -39,8 +42,9 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 
 
 def add_error_handler(app: FastAPI) -> None:
-    for exception_class in HANDLED_EXCEPTION_CLASSES:
+    for exception_class in EXPECTED_EXCEPTION_CLASSES:
         app.add_exception_handler(exception_class, _handle_error)
+    app.add_exception_handler(Exception, _handle_unexpected_error)
 
 
 async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
@@ -50,6 +54,13 @@ async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
         status_code=status_code,
         headers=getattr(error, "headers", None),
     )
+
+
+async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    """Starlette sends this response outside `RequestLogMiddleware`, so it adds the id itself."""
+    response = await _handle_error(request, error)
+    response.headers[REQUEST_ID_HEADER] = get_contextvars()["request_id"]
+    return response
 
 
 def _describe_error(error: Exception) -> tuple[int, ErrorCode, str]:
@@ -74,6 +85,10 @@ def _describe_error(error: Exception) -> tuple[int, ErrorCode, str]:
         case StorageError():
             logger.error("storage_unavailable", reason=str(error))
             message = "The attachment storage is unavailable."
+            return HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, message
+        case DecryptionError():
+            logger.error("master_key_missing")
+            message = "No configured master key decrypts the user's provider key."
             return HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, message
         case ClientDisconnect():
             return HTTPStatus.BAD_REQUEST, ErrorCode.INVALID_REQUEST, "The body is incomplete."

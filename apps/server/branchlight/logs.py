@@ -14,6 +14,8 @@ from structlog.typing import Processor
 
 logger = structlog.get_logger()
 
+REQUEST_ID_HEADER = "X-Request-Id"
+
 # At INFO these log query strings, each outgoing request, or each run of a scheduled task.
 VERBOSE_LOGGER_NAMES = ["uvicorn.access", "httpx", "httpx2", "google_genai", "botocore", "celery"]
 
@@ -68,7 +70,7 @@ class RequestLogMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message).append("X-Request-Id", request_id)
+                MutableHeaders(scope=message).append(REQUEST_ID_HEADER, request_id)
             await send(message)
 
         try:

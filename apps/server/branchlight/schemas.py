@@ -18,11 +18,12 @@ def _check_text(text: str) -> str:
 
 
 def _check_values(values: Iterable[object]) -> None:
+    """Check strings and lists of strings. No field is a nested list, so this does not recurse."""
     for value in values:
         if isinstance(value, str):
             _check_text(value)
         elif isinstance(value, list):
-            _check_values(value)
+            _check_text("".join(item for item in value if isinstance(item, str)))
 
 
 # For path and query parameters. `Schema` checks its own fields.

@@ -1,3 +1,5 @@
+import sys
+
 import pytest
 from hypothesis import HealthCheck, given, strategies
 from hypothesis import settings as hypothesis_settings
@@ -75,6 +77,17 @@ async def test_body_that_is_not_usable_json_is_an_invalid_request(api_client, bo
     )
 
     assert response.json()["code"] == "invalid_request"
+
+
+async def test_lists_nested_near_the_recursion_limit_are_an_invalid_request(api_client):
+    for depth in range(sys.getrecursionlimit() - 150, sys.getrecursionlimit()):
+        body = '{"id":' + "[" * depth + "]" * depth + "}"
+
+        response = await api_client.post(
+            "/conversations", content=body, headers={"Content-Type": "application/json"}
+        )
+
+        assert response.json()["code"] == "invalid_request", depth
 
 
 async def test_validation_error_names_the_field_without_its_value(api_client):

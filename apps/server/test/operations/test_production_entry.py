@@ -148,8 +148,12 @@ def test_error_names_every_missing_setting(monkeypatch):
     with pytest.raises(SystemExit) as exit_info:
         load_settings(ProductionSettings)
 
-    named = {line.split(":")[0].strip() for line in str(exit_info.value).splitlines()[1:]}
-    assert named == required_names >= {"DATABASE_URL", "PROVIDER_KEY_MASTER_KEYS", "SMTP_HOST"}
+    reported_names = {line.split(":")[0].strip() for line in str(exit_info.value).splitlines()[1:]}
+    assert (
+        reported_names
+        == required_names
+        >= {"DATABASE_URL", "PROVIDER_KEY_MASTER_KEYS", "SMTP_HOST"}
+    )
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "PROVIDER_KEY_MASTER_KEYS"])

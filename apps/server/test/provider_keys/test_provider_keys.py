@@ -99,7 +99,7 @@ async def test_deleted_key_is_gone(api_client):
         ("sk-quota-0000", "quota_exhausted", "valid"),
     ],
 )
-async def test_key_test_records_the_providers_verdict(
+async def test_key_test_stores_the_status_of_its_outcome(
     api_client, key, expected_outcome, expected_status
 ):
     await put_provider_key(api_client, key=key)

@@ -76,3 +76,11 @@ async def test_command_fails_without_data_loss_when_a_master_key_is_missing(
         await run_rotation(settings)
 
     assert await read_api_key(session, user_id, rotation_cipher) == USER_API_KEY
+
+
+async def test_prompt_is_a_service_error_while_a_master_key_is_missing(chat, session, user_id):
+    await store_key_under_old_master_key(session, user_id)
+
+    response = await chat.post_prompt()
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
