@@ -1,14 +1,16 @@
 """The declarative base of the ORM models, and the engine."""
 
 import enum
+import select
 import time
 from datetime import UTC, datetime
 from typing import Any, ClassVar, Literal
 
 import psycopg
 from psycopg import AsyncConnection
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -106,12 +108,11 @@ def create_database_engine(
         "tcp_keepalives_interval": TCP_KEEPALIVE_SECONDS,
         "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
     }
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         pool_use_lifo=True,
         # Statement parameters contain prompts, which must not reach the logs.
         hide_parameters=True,
@@ -124,3 +125,16 @@ def create_database_engine(
             "options": " ".join(f"-c {name}={value}" for name, value in server_settings.items()),
         },
     )
+    event.listen(engine.pool, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(connection: AdaptedConnection, *_arguments: object) -> None:
+    """Make the pool replace a lost connection, as `pool_pre_ping` does but without a round trip.
+
+    An idle socket becomes readable when PostgreSQL closes it or when its TCP keepalives fail.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("the connection was closed while it was idle")
