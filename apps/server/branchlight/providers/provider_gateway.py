@@ -5,9 +5,6 @@ from collections.abc import AsyncGenerator, Mapping
 from pkgutil import resolve_name
 from typing import Any
 
-import httpx2
-from openai import DefaultAioHttpClient
-
 from branchlight.catalog.catalog import Catalog, WireProtocol
 from branchlight.providers.adapters.base import Adapter
 from branchlight.providers.failures import translate_errors
@@ -28,19 +25,12 @@ _ADAPTER_NAMES = {
     WireProtocol.CHAT_COMPLETIONS: "chat_completions:ChatCompletionsAdapter",
 }
 
-_TIMEOUT = httpx2.Timeout(None, connect=10)
-_POOL_LIMITS = httpx2.Limits(max_connections=5_000, keepalive_expiry=30)
-
 
 class ProviderGateway:
     def __init__(self, catalog: Catalog, provider_settings: Mapping[str, ProviderSettings]) -> None:
         self._providers = catalog.providers
         self._models = {model.id: model for model in catalog.models}
         self._provider_settings = provider_settings
-        # One pool serves every provider and key. Its transport is aiohttp, for less CPU a token.
-        self._http_client = DefaultAioHttpClient(
-            timeout=_TIMEOUT, limits=_POOL_LIMITS, follow_redirects=False
-        )
         self._adapters = {
             provider_id: self._create_adapter(provider_id)
             for provider_id in catalog.providers
@@ -84,7 +74,8 @@ class ProviderGateway:
             await adapter.check_key(key)
 
     async def aclose(self) -> None:
-        await self._http_client.aclose()
+        for adapter in self._adapters.values():
+            await adapter.aclose()
 
     def _select_key(self, provider_id: str, user_key: str | None) -> str:
         if user_key is not None:
@@ -98,7 +89,9 @@ class ProviderGateway:
 
     async def _get_adapter(self, provider_id: str) -> Adapter[Any]:
         if provider_id not in self._adapters:
-            self._adapters[provider_id] = await asyncio.to_thread(self._create_adapter, provider_id)
+            adapter = await asyncio.to_thread(self._create_adapter, provider_id)
+            # A concurrent call may have created one, whose pool is then in use.
+            self._adapters.setdefault(provider_id, adapter)
         return self._adapters[provider_id]
 
     def _create_adapter(self, provider_id: str) -> Adapter[Any]:
@@ -106,4 +99,4 @@ class ProviderGateway:
         adapter_name = f"branchlight.providers.adapters.{_ADAPTER_NAMES[provider.protocol]}"
         adapter_class: type[Adapter[Any]] = resolve_name(adapter_name)
         base_url = self._provider_settings[provider_id].base_url or provider.base_url
-        return adapter_class(base_url=str(base_url).rstrip("/"), http_client=self._http_client)
+        return adapter_class(base_url=str(base_url).rstrip("/"))

@@ -4,10 +4,10 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 
 import anthropic
-import httpx2
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
+    HTTP_CLIENT_OPTIONS,
     UNSET_KEY,
     Adapter,
     JsonObject,
@@ -70,7 +70,8 @@ class MessagesAdapter(Adapter[JsonObject]):
     decoder_class = MessagesDecoder
     sdk_error_class = anthropic.APIError
 
-    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
+    def __init__(self, *, base_url: str) -> None:
+        http_client = anthropic.DefaultAioHttpClient(**HTTP_CLIENT_OPTIONS)
         self._client = anthropic.AsyncAnthropic(
             api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
         )
@@ -101,6 +102,9 @@ class MessagesAdapter(Adapter[JsonObject]):
 
     async def check_key(self, key: str) -> None:
         await self._client.with_options(api_key=key).models.list(limit=1)
+
+    async def aclose(self) -> None:
+        await self._client.close()
 
 
 def _encode_part(part: Part) -> JsonObject:

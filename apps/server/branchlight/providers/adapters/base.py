@@ -29,6 +29,13 @@ EventT = TypeVar("EventT")
 # replaces it.
 UNSET_KEY = "unset"
 
+# One pool serves all keys of a provider. Its transport is aiohttp, for less CPU a token.
+HTTP_CLIENT_OPTIONS: dict[str, Any] = {
+    "timeout": httpx2.Timeout(None, connect=10),
+    "limits": httpx2.Limits(max_connections=5_000, keepalive_expiry=30),
+    "follow_redirects": False,
+}
+
 
 class StreamDecoder(ABC, Generic[EventT]):
     """The state of one response stream."""
@@ -47,7 +54,7 @@ class Adapter(ABC, Generic[EventT]):
     sdk_error_class: ClassVar[type[Exception]]
 
     @abstractmethod
-    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None: ...
+    def __init__(self, *, base_url: str) -> None: ...
 
     @abstractmethod
     def open_stream(
@@ -57,6 +64,9 @@ class Adapter(ABC, Generic[EventT]):
 
     @abstractmethod
     async def check_key(self, key: str) -> None: ...
+
+    @abstractmethod
+    async def aclose(self) -> None: ...
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")

@@ -1,12 +1,12 @@
 """Gemini's generateContent API for text, and its Interactions API for images."""
 
 import asyncio
+import json
 from base64 import b64decode
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager, suppress
 from typing import TYPE_CHECKING, cast
 
-import httpx2
 from google import genai
 from google.genai import errors, types
 
@@ -18,7 +18,7 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_base64,
 )
-from branchlight.providers.failures import classify_stream_failure
+from branchlight.providers.failures import classify_failure
 from branchlight.providers.gateway import (
     ChatRequest,
     FailureKind,
@@ -71,14 +71,13 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
     # The errors of the Interactions API have no public base class.
     sdk_error_class = Exception
 
-    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
+    def __init__(self, *, base_url: str) -> None:
         self._client = genai.Client(
             vertexai=False,
             api_key=UNSET_KEY,
             http_options=types.HttpOptions(
                 base_url=base_url,
                 api_version=_API_VERSION,
-                httpx_async_client=http_client,
                 retry_options=types.HttpRetryOptions(attempts=1),
             ),
         )
@@ -92,18 +91,16 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
             model=model.id, contents="", config=_build_config(model, request, key)
         )
         try:
-            yield chunks
-        except errors.APIError as error:
-            # An error inside the stream has no HTTP response to classify.
-            raise classify_stream_failure({"code": error.code, "body": error.details}) from None
+            with _classify_api_errors():
+                yield chunks
         finally:
             await _abort_stream(chunks)
 
     async def check_key(self, key: str) -> None:
         http_options = types.HttpOptions(headers=_build_key_headers(key))
-        await self._client.aio.models.list(
-            config=types.ListModelsConfig(page_size=1, http_options=http_options)
-        )
+        config = types.ListModelsConfig(page_size=1, http_options=http_options)
+        with _classify_api_errors():
+            await self._client.aio.models.list(config=config)
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         # The first access imports 30 MiB of modules, which would block the loop for a second.
@@ -123,6 +120,17 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
         is_refused = interaction.status == "completed"
         kind = FailureKind.REFUSED if is_refused else FailureKind.PROVIDER_ERROR
         raise GatewayError(kind, f"response has no image, status={interaction.status}")
+
+    async def aclose(self) -> None:
+        await self._client.aio.aclose()
+
+
+@contextmanager
+def _classify_api_errors() -> Iterator[None]:
+    try:
+        yield
+    except errors.APIError as error:
+        raise classify_failure(error.code, json.dumps(error.details)) from None
 
 
 async def _abort_stream(chunks: AsyncIterator[object]) -> None:

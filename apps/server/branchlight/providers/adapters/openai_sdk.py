@@ -2,18 +2,18 @@
 
 from base64 import b64decode
 
-import httpx2
 import openai
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import UNSET_KEY, Adapter, JsonObject
+from branchlight.providers.adapters.base import HTTP_CLIENT_OPTIONS, UNSET_KEY, Adapter, JsonObject
 from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
 
 
 class OpenAiSdkAdapter(Adapter[JsonObject]):
     sdk_error_class = openai.APIError
 
-    def __init__(self, *, base_url: str, http_client: httpx2.AsyncClient) -> None:
+    def __init__(self, *, base_url: str) -> None:
+        http_client = openai.DefaultAioHttpClient(**HTTP_CLIENT_OPTIONS)
         self._client = openai.AsyncOpenAI(
             api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
         )
@@ -39,6 +39,9 @@ class OpenAiSdkAdapter(Adapter[JsonObject]):
             raise GatewayError(FailureKind.PROVIDER_ERROR, "response has no b64_json")
         mime = f"image/{response.output_format or 'png'}"
         return GeneratedImage(mime, b64decode(response.data[0].b64_json))
+
+    async def aclose(self) -> None:
+        await self._client.close()
 
 
 def build_key_headers(key: str) -> dict[str, str | openai.Omit]:
