@@ -58,6 +58,14 @@ async def upload_attachment(
     return Attachment.model_validate(row)
 
 
+@router.get("/{attachment_id}/metadata")
+async def get_attachment(
+    user: CurrentUser, session: DatabaseSession, attachment_id: UUID
+) -> Attachment:
+    [row] = await get_owned_attachments(session, user_id=user.id, attachment_ids=[attachment_id])
+    return Attachment.model_validate(row)
+
+
 @router.get("/{attachment_id}", response_class=FileResponse)
 async def download_attachment(
     context: Context,

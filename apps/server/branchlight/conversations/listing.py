@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -82,6 +82,17 @@ async def list_conversations(
     if len(rows) > PAGE_SIZE:
         page.next_cursor = TimeCursor(time=page.items[-1].updated_at, id=page.items[-1].id).encode()
     return page
+
+
+async def list_missing_conversation_ids(
+    session: AsyncSession, *, user_id: UUID, conversation_ids: list[UUID]
+) -> list[UUID]:
+    statement = select(ConversationRow.id).where(
+        ConversationRow.user_id == user_id,
+        ConversationRow.deleted_at.is_(None),
+        ConversationRow.id == any_(bindparam("ids", conversation_ids, type_=ARRAY(Uuid))),
+    )
+    return sorted(set(conversation_ids) - set(await session.scalars(statement)))
 
 
 def _convert_row(row: dict[str, Any]) -> Conversation:

@@ -12,6 +12,7 @@ from branchlight.conversations.schemas import (
     Conversation,
     ConversationCreate,
     ConversationEdit,
+    ConversationIds,
     ConversationPage,
 )
 from branchlight.conversations.tree import lock_branch
@@ -52,6 +53,17 @@ async def list_conversations(
         return await listing.list_conversations(
             connection, user_id=user.id, title_query=query, cursor=cursor
         )
+
+
+@router.post("/conversations/missing")
+async def list_missing_conversations(
+    body: ConversationIds, user: CurrentUser, session: DatabaseSession
+) -> ConversationIds:
+    """Return the `ids` that the user no longer has, so that a device can erase its copies."""
+    missing_ids = await listing.list_missing_conversation_ids(
+        session, user_id=user.id, conversation_ids=body.ids
+    )
+    return ConversationIds(ids=missing_ids)
 
 
 @router.get("/conversations/{conversation_id}")

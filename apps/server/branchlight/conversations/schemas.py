@@ -39,6 +39,10 @@ class ConversationPage(Page[Conversation]):
     pass
 
 
+class ConversationIds(Schema):
+    ids: list[UUID]
+
+
 class ConversationCreate(Schema):
     id: UUID
     persona_id: UUID | None = None

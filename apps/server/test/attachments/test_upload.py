@@ -34,10 +34,19 @@ async def test_owner_downloads_the_original_bytes(api_client):
     assert response.content == data
 
 
-async def test_other_user_cannot_download(api_client, other_api_client):
+async def test_metadata_equals_the_upload_response(api_client):
     attachment = await upload_file(api_client)
 
-    response = await other_api_client.get(f"/attachments/{attachment['id']}")
+    response = await api_client.get(f"/attachments/{attachment['id']}/metadata")
+
+    assert response.json() == attachment
+
+
+@pytest.mark.parametrize("suffix", ["", "/metadata"])
+async def test_other_user_cannot_download(api_client, other_api_client, suffix):
+    attachment = await upload_file(api_client)
+
+    response = await other_api_client.get(f"/attachments/{attachment['id']}{suffix}")
 
     assert response.status_code == 404
 

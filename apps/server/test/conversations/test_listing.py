@@ -91,3 +91,23 @@ async def test_conversation_names_its_persona(api_client, session, user_id):
     )
 
     assert response.json()["personaName"] == "Editor"
+
+
+async def test_only_a_deleted_conversation_is_missing(api_client):
+    kept_id, deleted_id = str(uuid4()), str(uuid4())
+    await api_client.post("/conversations", json={"id": kept_id})
+    await api_client.post("/conversations", json={"id": deleted_id})
+    await api_client.delete(f"/conversations/{deleted_id}")
+
+    response = await api_client.post("/conversations/missing", json={"ids": [kept_id, deleted_id]})
+
+    assert response.json() == {"ids": [deleted_id]}
+
+
+async def test_conversation_of_another_user_is_missing(api_client, other_api_client):
+    body = {"ids": [str(uuid4())]}
+    await api_client.post("/conversations", json={"id": body["ids"][0]})
+
+    response = await other_api_client.post("/conversations/missing", json=body)
+
+    assert response.json() == body
