@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.models import UserRow
 from branchlight.auth.identity import Identity
+from branchlight.errors import ErrorCode, UnauthorizedError
 
 DEFAULT_DISPLAY_NAME = "Branchlight user"
 
@@ -46,4 +47,7 @@ async def upsert_user(
 
 async def lock_user(session: AsyncSession, *, user_id: UUID) -> UserRow:
     """Lock the user's row until the transaction ends. Lock a conversation before its user."""
-    return (await session.scalars(_LOCK_USER, {"user_id": user_id})).one()
+    user = await session.scalar(_LOCK_USER, {"user_id": user_id})
+    if user is None:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The account has been deleted.")
+    return user

@@ -45,12 +45,11 @@ class SampleTreeWriter:
 
     async def add_message(self, sample: SampleMessage) -> None:
         message = self._create_message(sample)
+        parent = self._messages_by_key[sample.parent] if sample.parent else self._previous_message
         await tree.append_message(
             self._session,
             conversation=self._conversation,
-            parent=self._messages_by_key[sample.parent]
-            if sample.parent
-            else self._previous_message,
+            parent=parent,
             message=message,
             branch_name=message.model_label or message.content,
         )

@@ -3,8 +3,10 @@ from sqlalchemy import func, select, update
 
 from branchlight.accounts.deletion import REVOCATION_RETRY_PERIOD
 from branchlight.accounts.models import UserRow
+from branchlight.accounts.service import lock_user
 from branchlight.accounts.tasks import purge_account, retry_account_purges
 from branchlight.database import Base
+from branchlight.errors import UnauthorizedError
 from branchlight.feedback.models import FeedbackRow
 from test.support.accounts import populate_account
 from test.support.clients import get_json, sign_in
@@ -87,6 +89,16 @@ async def test_signing_in_before_the_purge_starts_a_new_account(api_client, run_
     await run_queued_tasks()
 
     assert (await get_json(api_client, "/me"))["id"] != old_user["id"]
+
+
+async def test_request_that_locks_the_user_after_the_purge_is_unauthorized(
+    api_client, session, user_id, run_queued_tasks
+):
+    await api_client.delete("/me")
+    await run_queued_tasks()
+
+    with pytest.raises(UnauthorizedError):
+        await lock_user(session, user_id=user_id)
 
 
 async def test_purge_ignores_an_open_account(context, session, user_id):
