@@ -28,6 +28,7 @@ class Cluster:
         self.settings = settings
         self._directory = directory
         self._create_storage = partial(DiskStorage, directory)
+        self._processes = []
         self._exit_stack = AsyncExitStack()
 
     @asynccontextmanager
@@ -65,6 +66,10 @@ class Cluster:
             interval_seconds_by_task=interval_seconds_by_task or {},
         )
 
+    def list_unexpected_exit_codes(self):
+        exit_codes = [process.unexpected_exit_code for process in self._processes]
+        return [exit_code for exit_code in exit_codes if exit_code is not None]
+
     def _start_process(self, process_class, setting_overrides, **options):
         # Without TLS, the proxy can find a statement in the bytes.
         database_url = _route_url(self.settings.database_url, self.postgresql, sslmode="disable")
@@ -78,6 +83,7 @@ class Cluster:
             create_storage=self._create_storage,
         )
         process = process_class(settings, create_services, log_path=self.log_path, **options)
+        self._processes.append(process)
         self._exit_stack.push_async_callback(process.kill)
         return process
 

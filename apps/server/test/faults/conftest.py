@@ -22,6 +22,7 @@ async def cluster(settings, tmp_path):
         yield cluster
     # pytest shows this if the test has failed.
     print(cluster.log_path.read_text())
+    assert cluster.list_unexpected_exit_codes() == []
 
 
 @pytest.fixture

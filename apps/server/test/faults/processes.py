@@ -1,5 +1,6 @@
 """Starts the API and the worker as child processes, with the real adapters, queue and storage."""
 
+import faulthandler
 import multiprocessing
 import os
 import signal
@@ -40,9 +41,16 @@ class ServerProcess:
             target=_run_with_log_file, args=(log_path, function, *arguments)
         )
         self._process.start()
+        self._is_exit_requested = False
+
+    @property
+    def unexpected_exit_code(self):
+        """None unless the process has exited by itself."""
+        return None if self._is_exit_requested else self._process.exitcode
 
     def send_signal(self, signal_number):
         if self._process.is_alive():
+            self._is_exit_requested |= signal_number in (signal.SIGKILL, signal.SIGTERM)
             with suppress(ProcessLookupError):
                 os.kill(self._process.pid, signal_number)
 
@@ -80,6 +88,7 @@ def create_process_services(settings, *, provider_port, create_storage):
 def _run_with_log_file(log_path, function, *arguments):
     with log_path.open("ab") as log_file:
         os.dup2(log_file.fileno(), sys.stderr.fileno())
+    faulthandler.enable()
     function(*arguments)
 
 

@@ -3,6 +3,7 @@
 import os
 import shutil
 from contextlib import asynccontextmanager
+from subprocess import DEVNULL
 from unittest.mock import patch
 
 from aiohttp.test_utils import unused_port
@@ -26,8 +27,8 @@ async def run_s3_server(directory):
     assert has_s3_server(), "rclone 1.65 or later is not on PATH"
     (directory / S3_BUCKET).mkdir()
     port = unused_port()
-    options = [f"--addr=127.0.0.1:{port}", f"--auth-key={S3_ACCESS_KEY_ID},{S3_SECRET}", "--quiet"]
-    async with run_process("rclone", "serve", "s3", directory, *options):
+    options = [f"--addr=127.0.0.1:{port}", f"--auth-key={S3_ACCESS_KEY_ID},{S3_SECRET}"]
+    async with run_process("rclone", "serve", "s3", directory, *options, stderr=DEVNULL):
         await wait_until(lambda: is_listening(port))
         yield port
 
