@@ -53,5 +53,6 @@ function saveActiveLeaf(
       }
     },
   });
-  void mutation.mutate();
+  // A mutation is garbage-collected only once it has no observer.
+  void mutation.mutate().finally(() => mutation.reset());
 }

@@ -135,3 +135,15 @@ test('a prompt past the length limit is explained and cannot be sent', async () 
   expect(screen.getByText(/up to 200,000 characters/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
+
+test('the image toggle applies to one prompt', async () => {
+  const { streams, acceptRequest } = await renderConversation(MESSAGES);
+  fireEvent.press(screen.getByRole('switch'));
+  submitPrompt('A lighthouse at dusk');
+  const request = await streams.takeRequest();
+
+  await acceptRequest(request);
+
+  expect(request.body.generatesImage).toBe(true);
+  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
+});

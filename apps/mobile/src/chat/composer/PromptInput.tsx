@@ -44,6 +44,7 @@ export function PromptInput({
   const dictation = useDictation({ text, onChangeText: setText });
   const model = useComposerModel(conversationId);
   const { isDraftReady, submitPrompt } = useSubmitPrompt(conversationId, position, model);
+  const placeholder = model.generatesImage ? 'Describe the image' : 'Message';
   const requireConsent = useRequireConsent();
   useBlurOnKeyboardHide(inputRef);
 
@@ -61,7 +62,7 @@ export function PromptInput({
         ref={inputRef}
         aria-label="Message"
         aria-disabled={isOffline}
-        placeholder={isOffline ? 'Connect to send a message' : 'Message'}
+        placeholder={isOffline ? 'Connect to send a message' : placeholder}
         multiline
         readOnly={isOffline}
         value={text}

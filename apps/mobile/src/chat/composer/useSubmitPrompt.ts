@@ -37,11 +37,14 @@ export function useSubmitPrompt(
         generatesImage,
       }),
     );
-    if (!isAccepted) {
-      draftAttachments.restore(attachments);
-      if (type !== 'continue' && lastMessage) {
-        setOptions({ target: { type, messageId: lastMessage.id } });
-      }
+    if (isAccepted) {
+      // An image costs far more than text, so each one is requested explicitly.
+      setOptions({ generatesImage: false });
+      return;
+    }
+    draftAttachments.restore(attachments);
+    if (type !== 'continue' && lastMessage) {
+      setOptions({ target: { type, messageId: lastMessage.id } });
     }
   }
 

@@ -1,6 +1,5 @@
-import { timings, useTheme } from '@branchlight/design';
+import { createThemedStyles, radius, spacing, timings } from '@branchlight/design';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,6 +9,7 @@ import Animated, {
 
 const HIGHLIGHT_DURATION_MS = 2000;
 const FADE_DELAY_MS = 1200;
+const INITIAL_OPACITY = 0.6;
 
 /** Returns `messageId` until its highlight has faded, so that a recycled row does not repeat it. */
 export function useHighlightedMessageId(messageId: string | null): string | null {
@@ -25,15 +25,21 @@ export function useHighlightedMessageId(messageId: string | null): string | null
 
 /** Briefly tints the row that a search result, a tree node or a citation opened. */
 export function FocusHighlight(): ReactElement {
-  const { tints } = useTheme();
-  const opacity = useSharedValue(1);
+  const styles = useStyles();
+  const opacity = useSharedValue(INITIAL_OPACITY);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => opacity.set(withDelay(FADE_DELAY_MS, withTiming(0, timings.slow))), [opacity]);
 
-  return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, { backgroundColor: tints.accent }, fadeStyle]}
-    />
-  );
+  return <Animated.View style={[styles.highlight, fadeStyle]} />;
 }
+
+const useStyles = createThemedStyles(({ tints }) => ({
+  highlight: {
+    position: 'absolute',
+    inset: spacing.xs,
+    bottom: -spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: tints.accent,
+  },
+}));
