@@ -49,6 +49,7 @@ async def start_report(
         model_id=plan.model.id,
         state=JobState.RUNNING,
         message_ids=[answer.id for answer in answers],
+        points=previous_report.points if previous_report else [],
     )
     session.add(report)
     return report, job

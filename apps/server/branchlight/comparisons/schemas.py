@@ -43,7 +43,9 @@ class DifferenceReport(Schema):
     model_id: str
     state: JobState
     message_ids: list[UUID] = Field(description="The answers that the report covers.")
-    points: list[DifferencePoint]
+    points: list[DifferencePoint] = Field(
+        description="Unless the state is done, the points of the report that this one replaces."
+    )
     credits_charged: int
     error_code: ErrorCode | None
 

@@ -76,6 +76,15 @@ async def test_new_request_replaces_a_failed_report(api_client, group_path, fake
     assert (await create_report(api_client, group_path))["state"] == "done"
 
 
+async def test_failed_update_keeps_the_earlier_points(api_client, group_path, fake_gateway):
+    earlier_report = await create_report(api_client, group_path)
+    fake_gateway.fail_after(0)
+
+    report = await create_report(api_client, group_path)
+
+    assert (report["state"], report["points"]) == ("failed", earlier_report["points"])
+
+
 async def test_repeated_request_is_not_charged_again(api_client, group_path):
     report = await create_report(api_client, group_path)
     balance = await get_credit_balance(api_client)

@@ -1,6 +1,5 @@
 """The fake gateway's output for Merge and Differences, derived from the request's own text."""
 
-import json
 import re
 import textwrap
 from collections import Counter
@@ -20,17 +19,16 @@ MAX_AGREEMENT_COUNT = 2
 TITLE_LENGTH = 44
 
 SentencesByAnswer = dict[int, list[str]]
-Point = dict[str, object]
 
 
 def generate_task_sample(prompt: str) -> str | None:
     """Return None unless `prompt` asks for a merge or for differences."""
     if prompt.startswith(MERGE_RULES):
         return _generate_merge(_EXCERPT_PATTERN.findall(prompt))
-    if prompt.startswith(DIFFERENCES_RULES):
+    if prompt.endswith(DIFFERENCES_RULES):
         answers = _ANSWER_PATTERN.findall(prompt)
         sentences = {int(number): _split_sentences(text) for number, text in answers}
-        return json.dumps({"points": _generate_points(sentences)}, ensure_ascii=False)
+        return "\n".join(_generate_points(sentences))
     return None
 
 
@@ -45,23 +43,23 @@ def _generate_merge(excerpts: list[tuple[str, str]]) -> str:
     return "\n\n".join(["## Combined answer", *passages, footer])
 
 
-def _generate_points(sentences: SentencesByAnswer) -> list[Point]:
+def _generate_points(sentences: SentencesByAnswer) -> list[str]:
     """Quote each sentence at most once, by removing it from `sentences`."""
     agreements = []
     while sentence := _find_shared_item(sentences.values()):
         quotes = _extract_sentences(sentences, sentence)
-        agreements.append(_create_point("agreement", _create_title(sentence), quotes))
+        agreements.append(_format_point("agreement", _create_title(sentence), quotes))
 
     openings = {number: remaining.pop(0) for number, remaining in sentences.items() if remaining}
-    disagreement = _create_point("disagreement", "The main recommendation", openings)
+    disagreement = _format_point("disagreement", "The main recommendation", openings)
 
     keywords = [_KEYWORD_PATTERN.findall(" ".join(remaining)) for remaining in sentences.values()]
     if keyword := _find_shared_item(keywords):
         quotes = _extract_sentences(sentences, keyword)
-        agreements.append(_create_point("agreement", f"They mention “{keyword}”", quotes))
+        agreements.append(_format_point("agreement", f"They mention “{keyword}”", quotes))
 
     unique_points = [
-        _create_point("unique", _create_title(remaining[0]), {number: remaining[0]})
+        _format_point("unique", _create_title(remaining[0]), {number: remaining[0]})
         for number, remaining in sentences.items()
         if remaining
     ]
@@ -100,9 +98,6 @@ def _extract_sentences(sentences: SentencesByAnswer, substring: str) -> dict[int
     return quotes
 
 
-def _create_point(kind: str, title: str, quotes: dict[int, str]) -> Point:
-    return {
-        "kind": kind,
-        "title": title,
-        "quotes": [{"answer": number, "text": text} for number, text in quotes.items()],
-    }
+def _format_point(kind: str, title: str, quotes: dict[int, str]) -> str:
+    quote_tags = [f'<quote answer="{number}">{text}</quote>' for number, text in quotes.items()]
+    return "\n".join([f'<point kind="{kind}">', f"<title>{title}</title>", *quote_tags, "</point>"])
