@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from branchlight.conversations.models import MAX_BRANCH_NAME_LENGTH
 from branchlight.job_state import JobState
 from branchlight.schemas import Schema
 
@@ -25,6 +26,11 @@ class MergeEstimateRequest(Schema):
 
 class MergeRequest(MergeEstimateRequest):
     id: UUID
+    branch_name: str | None = Field(
+        default=None,
+        max_length=MAX_BRANCH_NAME_LENGTH,
+        description="Defaults to the first words of `instructions`.",
+    )
 
 
 class MergeJob(Schema):

@@ -49,7 +49,7 @@ async def start_merge(
         conversation=conversation,
         parent=ancestor,
         message=result,
-        branch_name=request.instructions.strip() or DEFAULT_BRANCH_NAME,
+        branch_name=request.branch_name or request.instructions.strip() or DEFAULT_BRANCH_NAME,
         origin=BranchOrigin.MERGE,
     )
     merge_job = MergeJobRow(

@@ -16,7 +16,7 @@ from branchlight.credits.ledger import record_usage
 from branchlight.credits.models import AttemptPhase
 from branchlight.errors import ErrorCode
 from branchlight.job_state import JobState
-from branchlight.merges.citations import remove_invalid_citations
+from branchlight.merges.citations import normalize_citations
 from branchlight.merges.models import MergeJobRow
 from branchlight.provider_keys.models import KeyStatus
 from branchlight.provider_keys.service import ActiveKey, set_key_status
@@ -83,9 +83,7 @@ async def _finish_merge(session: AsyncSession, message: MessageRow) -> None:
     statement = select(MergeJobRow).where(MergeJobRow.result_message_id == message.id)
     merge_job = (await session.scalars(statement)).one()
     merge_job.state = JobState.FAILED if message.status is MessageStatus.FAILED else JobState.DONE
-    message.content = remove_invalid_citations(
-        message.content, excerpt_count=len(merge_job.excerpts)
-    )
+    message.content = normalize_citations(message.content, excerpt_count=len(merge_job.excerpts))
 
 
 async def _update_key_status(session: AsyncSession, key: ActiveKey, outcome: ReplyOutcome) -> None:

@@ -34,6 +34,20 @@ async def test_merge_opens_a_branch_with_one_reply_at_the_common_ancestor(chat, 
     assert (tree["activeLeafId"], tree["mergeJobs"][0]["state"]) == (result["id"], "done")
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_name"),
+    [
+        ({"instructions": ""}, "Merged"),
+        ({"instructions": "Be brief"}, "Be brief"),
+        ({"instructions": "Be brief", "branchName": "Email"}, "Email"),
+    ],
+)
+async def test_branch_is_named_from_the_request(chat, sources, fields, expected_name):
+    result = await chat.merge_messages(*sources, **fields)
+
+    assert (await chat.get_branch(result))["name"] == expected_name
+
+
 async def test_source_is_the_ancestor_of_its_own_descendant(chat, sources):
     descendant = (await chat.send_prompt(parent=sources[1], startsBranch=True)).reply
 
