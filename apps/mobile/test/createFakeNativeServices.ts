@@ -30,6 +30,8 @@ export function createFakeNativeServices() {
       loadFile: jest.fn(({ name, mimeType }) =>
         Promise.resolve({ uri: `file:///cache/${name}`, name, mimeType }),
       ),
+      deleteFile: createAsyncMock(undefined),
+      deleteSharedFile: createAsyncMock(undefined),
       clear: createAsyncMock(undefined),
     }),
     filePicker: jest.mocked<FilePicker>({
@@ -41,6 +43,7 @@ export function createFakeNativeServices() {
         form.append('file', new Blob([name], { type: mimeType }), name);
         return Promise.resolve(form);
       }),
+      releaseFile: createAsyncMock(undefined),
     }),
     haptics: { playEffect: jest.fn() },
     identity: jest.mocked<Identity>({ signIn: createAsyncMock({ idToken: 'test-id-token' }) }),

@@ -1,4 +1,4 @@
-import { clear, createStore, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set } from 'idb-keyval';
 
 import type { FileCache, RemoteFile } from '../../src/native/files';
 import { fetchBlob } from './fetchBlob';
@@ -10,6 +10,9 @@ export const browserFileCache: FileCache = {
     const blob = (await get<Blob>(file.url, blobStore)) ?? (await downloadIntoCache(file));
     return { uri: URL.createObjectURL(blob), name: file.name, mimeType: file.mimeType };
   },
+  deleteFile: (url) => del(url, blobStore),
+  // The preview shares a file as a browser download, and keeps no copy.
+  deleteSharedFile: () => Promise.resolve(),
   clear: () => clear(blobStore),
 };
 

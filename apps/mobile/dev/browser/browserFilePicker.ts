@@ -12,6 +12,10 @@ export const browserFilePicker: FilePicker = {
     form.append('file', await fetchBlob(file.uri), file.name);
     return form;
   },
+  releaseFile(file) {
+    URL.revokeObjectURL(file.uri);
+    return Promise.resolve();
+  },
 };
 
 function openFileDialog(attributes: FileInputAttributes): Promise<PickedFile[]> {

@@ -14,6 +14,14 @@ export function uploadAttachment(
   return uploadForm(apiClient, '/attachments', form, { ...options, timeoutMs: UPLOAD_TIMEOUT_MS });
 }
 
+export async function getAttachment(
+  apiClient: ApiClient,
+  attachmentId: string,
+): Promise<Attachment> {
+  const { data } = await apiClient.get<Attachment>(`/attachments/${attachmentId}/metadata`);
+  return data;
+}
+
 export function getAttachmentFile(apiClient: ApiClient, attachment: Attachment): RemoteFile {
   return {
     ...getRequestTarget(apiClient, `/attachments/${attachment.id}`),

@@ -3,8 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand';
 
 import type { ApiClient } from '../api/apiClient';
-import { ApiError } from '../api/apiError';
-import { uploadAttachment } from '../api/attachmentApi';
+import { ApiError, hasErrorCode } from '../api/apiError';
+import { getAttachment, uploadAttachment } from '../api/attachmentApi';
 import { getErrorText } from '../api/errorText';
 import type { Attachment } from '../api/schema';
 import type { FilePicker, PickedFile } from '../native/files';
@@ -58,6 +58,7 @@ export class DraftAttachmentEditor {
     try {
       const attachment = await this.sendFile(item);
       this.replaceItem({ id: item.id, uploadState: 'stored', attachment });
+      void this.dependencies.filePicker.releaseFile(item.file);
     } catch (error) {
       if (error instanceof ApiError && REJECTED_FILE_STATUSES.includes(error.status ?? 0)) {
         this.removeItem(item.id);
@@ -70,15 +71,20 @@ export class DraftAttachmentEditor {
   }
 
   removeItem(id: string): void {
-    this.dependencies.uploads.getState()[id]?.abort();
-    this.setItems(this.getItems().filter((item) => item.id !== id));
+    const { filePicker, uploads } = this.dependencies;
+    const removedItem = this.getItems().find((item) => item.id === id);
+    this.setItems(this.getItems().filter((item) => item !== removedItem));
+    if (removedItem && removedItem.uploadState !== 'stored') {
+      uploads.getState()[id]?.abort();
+      void filePicker.releaseFile(removedItem.file);
+    }
   }
 
   removeAllItems(): void {
     this.getItems().forEach((item) => this.removeItem(item.id));
   }
 
-  /** Puts `attachments`, which the server already stores, before the draft's other items. */
+  /** Puts `attachments`, which are already uploaded, before the draft's other items. */
   restoreAttachments(attachments: Attachment[]): void {
     const restoredItems = attachments.map((attachment): DraftAttachment => ({
       id: attachment.id,
@@ -89,6 +95,21 @@ export class DraftAttachmentEditor {
       (item) => !attachments.some(({ id }) => id === item.id),
     );
     this.setItems([...restoredItems, ...otherItems]);
+    for (const attachment of attachments.filter(({ messageId }) => messageId === null)) {
+      void this.removeIfExpired(attachment);
+    }
+  }
+
+  /** The server deletes an upload that stays unsent for too long, and then refuses its prompt. */
+  private async removeIfExpired({ id, fileName }: Attachment): Promise<void> {
+    try {
+      await getAttachment(this.dependencies.apiClient, id);
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) {
+        this.removeItem(id);
+        showToast({ type: 'error', title: `${fileName} has expired`, message: 'Attach it again.' });
+      }
+    }
   }
 
   private async sendFile({ id, file }: UnstoredDraftAttachment): Promise<Attachment> {

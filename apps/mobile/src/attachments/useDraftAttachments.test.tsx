@@ -20,7 +20,10 @@ function TestComposer({ draftKey, onSend }) {
       <DraftAttachmentList draftKey={draftKey} />
       <AttachButton draftKey={draftKey} isDisabled={false} />
       <Button label="Send" disabled={!isReady} onPress={() => onSend(storedAttachments)} />
-      <Button label="Restore" onPress={() => restore([buildImageAttachment({ id: 'sent' })])} />
+      <Button
+        label="Restore"
+        onPress={() => restore([buildImageAttachment({ id: 'refused', messageId: null })])}
+      />
     </>
   );
 }
@@ -162,6 +165,25 @@ test('keeps a newer file when the files of a refused prompt are restored', async
   await pressButton('Restore');
 
   expect(await screen.findAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
+});
+
+test('names the expired file of a refused prompt and removes it', async () => {
+  const app = await renderComposer();
+  app.apiMock.onGet('/attachments/refused/metadata').reply(404, { code: 'not_found' });
+
+  await pressButton('Restore');
+
+  expect(await screen.findByText('chart.png has expired')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove chart.png' })).toBeNull();
+});
+
+test('deletes the local copy of an uploaded file', async () => {
+  const app = await renderComposer();
+
+  await attachFiles(app);
+  await findStoredChip();
+
+  expect(app.services.filePicker.releaseFile).toHaveBeenCalledWith(buildPickedFile());
 });
 
 test('keeps an uploaded file after a restart', async () => {

@@ -32,12 +32,17 @@ export interface FilePicker {
   pickDocuments(options: { allowsMultiple: boolean; maxSizeBytes: number }): Promise<PickedFile[]>;
   /** Builds a multipart request body whose field `file` is the content of `file`. */
   createUploadForm(file: PickedFile): Promise<FormData>;
+  /** Deletes the app's copy of `file`. */
+  releaseFile(file: PickedFile): Promise<void>;
 }
 
 /** A device cache for immutable server files, keyed by URL. */
 export interface FileCache {
   /** Returns the cached copy of `file`, downloading it first on a cache miss. */
   loadFile(file: RemoteFile): Promise<LocalFile>;
+  deleteFile(url: string): Promise<void>;
+  /** Deletes the file that `Sharing` last created for the share sheet. */
+  deleteSharedFile(): Promise<void>;
   /** Deletes every downloaded, picked and shared file. */
   clear(): Promise<void>;
 }

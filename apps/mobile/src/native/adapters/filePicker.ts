@@ -14,9 +14,16 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { v4 as createUuid } from 'uuid';
 
 import { CameraError, type FilePicker, type LocalFile, type PickedFile } from '../files';
-import { convertPathToUri, convertUriToPath, prepareFilePath } from './cacheDirectory';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  deletePath,
+  PICKED_DIRECTORY,
+  prepareFilePath,
+} from './cacheDirectory';
 
 // Converts HEIC to JPEG and keeps a 48-megapixel photo far below the upload limit.
 const PHOTO_OPTIONS: OptionsCommon = {
@@ -58,6 +65,8 @@ export const deviceFilePicker: FilePicker = {
     form.append('file', { uri: file.uri, name: file.name, type: file.mimeType } as unknown as Blob);
     return Promise.resolve(form);
   },
+
+  releaseFile: (file) => deletePath(convertUriToPath(file.uri)),
 };
 
 function importPhotos(response: ImagePickerResponse): Promise<PickedFile[]> {
@@ -97,7 +106,7 @@ async function importDocument(
 
 /** Moves a picker's copy into the directory that `FileCache.clear` deletes. */
 async function moveIntoCache(file: LocalFile): Promise<PickedFile> {
-  const path = await prepareFilePath(file.name);
+  const path = await prepareFilePath(`${PICKED_DIRECTORY}/${createUuid()}`, file.name);
   await moveFile(convertUriToPath(file.uri), path);
   const { size } = await stat(path);
   return { ...file, uri: convertPathToUri(path), sizeBytes: size };

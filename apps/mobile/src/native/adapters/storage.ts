@@ -7,8 +7,13 @@ const KEYCHAIN_SERVICE = 'app.branchlight.session';
 
 export const keychainSessionStorage: SessionStorage = {
   async read() {
-    const credentials = await Keychain.getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await Keychain.getGenericPassword({ service: KEYCHAIN_SERVICE });
+      return credentials ? credentials.password : null;
+    } catch {
+      // Android's Keystore can lose its key for good. Signing in again replaces the entry.
+      return null;
+    }
   },
   async write(value) {
     await Keychain.setGenericPassword('session', value, {

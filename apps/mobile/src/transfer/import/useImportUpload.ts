@@ -67,6 +67,9 @@ export function useImportUploadActions(): ImportUploadActions {
       const errorText = getErrorText(error);
       setUpload(signal.aborted ? { status: 'idle' } : { status: 'failed', file, errorText });
     }
+    if (store.getState().upload.status !== 'failed') {
+      void filePicker.releaseFile(file);
+    }
     // The server can have started a job whose response was lost.
     await queryClient.invalidateQueries({ queryKey: LATEST_IMPORT_QUERY_KEY });
   }
