@@ -137,6 +137,22 @@ test('a deleted chat is erased from the device', async ({ page, openApp }) => {
   await waitUntilStored(page, TITLE, { isStored: false });
 });
 
+test('a chat deleted on another device is erased with its draft', async ({
+  page,
+  openApp,
+  conversation,
+}) => {
+  await openDownloadedApp(page, openApp);
+  await openChat(page, TITLE);
+  await getPromptInput(page).fill(`Draft about ${TITLE}`);
+  await waitUntilStored(page, 'Draft about');
+
+  await conversation.deleteOnOtherDevice();
+  await page.reload();
+
+  await waitUntilStored(page, TITLE, { isStored: false });
+});
+
 test.describe('a rename made offline', () => {
   test.beforeEach(async ({ page, context, openApp }) => {
     await openDownloadedApp(page, openApp);

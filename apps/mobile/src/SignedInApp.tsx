@@ -5,7 +5,9 @@ import { useEffect, type ReactElement } from 'react';
 import type { Account } from './auth/account';
 import { BillingHost } from './billing/BillingHost';
 import { ConsentSheet } from './consent/ConsentSheet';
+import { startConversationCleanup } from './conversations/conversationCleanup';
 import { ReplyStreamProvider } from './messages/ReplyStreamProvider';
+import { useNativeServices } from './native/NativeServicesProvider';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { ConnectionBanner } from './offline/ConnectionBanner';
@@ -20,7 +22,9 @@ const CONNECTION_BANNER = <ConnectionBanner />;
 
 export function SignedInApp({ account }: SignedInAppProps): ReactElement {
   const navigationTheme = useNavigationTheme();
+  const { fileCache } = useNativeServices();
   useEffect(() => startEditSync(account), [account]);
+  useEffect(() => startConversationCleanup(account, fileCache), [account, fileCache]);
 
   return (
     <NavigationContainer theme={navigationTheme}>

@@ -36,3 +36,10 @@ export function isTransientError(error: unknown): boolean {
     (error.code === 'network_error' || error.status === 429 || error.status === 503)
   );
 }
+
+/** A rejection handler for a request whose purpose is already met if its record is gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}

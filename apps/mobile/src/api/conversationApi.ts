@@ -1,5 +1,5 @@
 import type { ApiClient } from './apiClient';
-import type { Conversation, ConversationEdit, ConversationPage } from './schema';
+import type { Conversation, ConversationEdit, ConversationIds, ConversationPage } from './schema';
 
 interface ConversationListOptions {
   /** Part of the title. An empty string lists every conversation. */
@@ -30,4 +30,13 @@ export async function deleteConversation(
   conversationId: string,
 ): Promise<void> {
   await apiClient.delete(`/conversations/${conversationId}`);
+}
+
+/** Returns the `ids` whose conversations no longer exist. */
+export async function listMissingConversationIds(
+  apiClient: ApiClient,
+  ids: string[],
+): Promise<string[]> {
+  const { data } = await apiClient.post<ConversationIds>('/conversations/missing', { ids });
+  return data.ids;
 }

@@ -56,6 +56,15 @@ test('an expired session keeps its data for the same user', async () => {
   expect(await account.storage.getItem('draft')).toBe('Unsent text');
 });
 
+test('an expired session keeps its files for the same user', async () => {
+  const { manager } = await createExpiredSession();
+  manager.services.fileCache.clear.mockClear();
+
+  await manager.startSession({ userId: 'user-1', sessionToken: 'token-2' });
+
+  expect(manager.services.fileCache.clear).not.toHaveBeenCalled();
+});
+
 test('signing in erases the data of another user', async () => {
   const { manager } = await createExpiredSession();
 

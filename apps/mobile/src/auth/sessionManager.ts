@@ -5,7 +5,7 @@ import { createApiClient } from '../api/apiClient';
 import type { ApiError } from '../api/apiError';
 import { parseStoredJson } from '../common/parseStoredJson';
 import type { NativeServices } from '../native/nativeServices';
-import { eraseAccountStorage } from '../offline/accountStorage';
+import { createAccountStorage, eraseAccountStorage } from '../offline/accountStorage';
 import { closeAccount, openAccount, type Account } from './account';
 
 const credentialsSchema = z.object({ userId: z.string(), sessionToken: z.string() });
@@ -48,6 +48,10 @@ export function createSessionManager({
     }
   }
 
+  async function eraseDeviceData(): Promise<void> {
+    await Promise.all([eraseAccountStorage(keyValueStorage), fileCache.clear()]);
+  }
+
   function handleApiError(error: ApiError, sessionToken: string): void {
     if (error.code === 'network_error' || error.code === 'service_unavailable') {
       onServerFailure();
@@ -81,17 +85,20 @@ export function createSessionManager({
       }
     },
     async startSession(credentials) {
-      // An expired session leaves its cache and queued edits behind, for the same user only.
-      await Promise.all([
-        eraseAccountStorage(keyValueStorage, credentials.userId),
-        fileCache.clear(),
-      ]);
+      // The device holds one user's data. An expired session leaves it behind for that user only.
+      const storedNames = await createAccountStorage(
+        keyValueStorage,
+        credentials.userId,
+      ).listNames();
+      if (storedNames.length === 0) {
+        await eraseDeviceData();
+      }
       await sessionStorage.write(JSON.stringify(credentials));
       return openSession(credentials);
     },
     async endSession() {
       await closeSession('signedOut');
-      await Promise.all([eraseAccountStorage(keyValueStorage, null), fileCache.clear()]);
+      await eraseDeviceData();
     },
   };
 }

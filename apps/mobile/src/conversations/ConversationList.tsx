@@ -35,9 +35,13 @@ export function ConversationList({
       .finally(() => setIsPulled(false));
   }
 
-  function loadNextPage(): void {
-    if (listQuery.hasNextPage && !listQuery.isFetchingNextPage) {
-      listQuery.fetchNextPage({ throwOnError: true }).catch(showErrorToast);
+  async function loadNextPage(): Promise<void> {
+    // A query runs one fetch at a time. Cancelling a refetch would leave the loaded pages stale.
+    if (listQuery.isRefetching) {
+      await listQuery.refetch({ cancelRefetch: false });
+    }
+    if (listQuery.hasNextPage) {
+      await listQuery.fetchNextPage({ cancelRefetch: false, throwOnError: true });
     }
   }
 
@@ -64,7 +68,7 @@ export function ConversationList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage().catch(showErrorToast)}
       ListFooterComponent={
         listQuery.isFetchingNextPage ? (
           <SkeletonRows label="Loading more chats" rowCount={2} hasTile />

@@ -22,7 +22,10 @@ const SWIPE_ACTIONS = [
   { name: 'delete', label: 'Delete', icon: 'trash-can-outline', tone: 'danger' },
 ] as const;
 
-const ACCESSIBILITY_ACTIONS = SWIPE_ACTIONS.map(({ name, label }) => ({ name, label }));
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'share', label: 'Share' },
+  ...SWIPE_ACTIONS.map(({ name, label }) => ({ name, label })),
+];
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,

@@ -27,8 +27,11 @@ export function useConversationList(titleQuery = '', isEnabled = true): Conversa
     [pendingEdits],
   );
 
+  const isSearch = titleQuery !== '';
   return useInfiniteQuery({
-    queryKey: [...queryKeys.conversationList, titleQuery],
+    queryKey: isSearch
+      ? [...queryKeys.conversationSearch, 'titles', titleQuery]
+      : queryKeys.allConversations,
     queryFn: ({ pageParam, signal }) =>
       listConversations(apiClient, { query: titleQuery, cursor: pageParam, signal }),
     initialPageParam: null as string | null,
@@ -36,6 +39,7 @@ export function useConversationList(titleQuery = '', isEnabled = true): Conversa
     select: selectConversations,
     placeholderData: keepPreviousData,
     enabled: isEnabled,
-    meta: { isPersisted: titleQuery === '' },
+    gcTime: isSearch ? 0 : undefined,
+    meta: { isPersisted: !isSearch },
   });
 }

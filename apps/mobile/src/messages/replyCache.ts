@@ -11,6 +11,7 @@ import { applyReplyEvent, type LiveReplies, type LiveReplyEvent } from './liveRe
 import { mergeStartEvent } from './mergeStartEvent';
 import { indexMessages } from './messageIndex';
 import { isReplyRunning } from './replyStatus';
+import { updateConversationList } from './updateConversationList';
 
 /** Where stream events are stored: text in `liveReplies`, and records in the query cache. */
 export interface ReplyCache {
@@ -39,12 +40,11 @@ export function storeReplyEvent(
       liveReplies.setState((replies) => applyReplyEvent(replies, event));
       return;
   }
-  void syncConversation(queryClient, conversationId);
+  void syncConversation(queryClient, conversationId).then(() =>
+    updateConversationList(queryClient, conversationId),
+  );
   // These queries are not on the chat screen, so they start after it has rendered the event.
-  notifyManager.schedule(() => {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
-    void invalidateBillingQueries(queryClient);
-  });
+  notifyManager.schedule(() => void invalidateBillingQueries(queryClient));
 }
 
 /** Drops the live text of the replies that `snapshot` holds in their final form. */

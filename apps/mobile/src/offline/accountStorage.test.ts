@@ -66,12 +66,20 @@ test('a write after close stores nothing', async () => {
   expect(await keyValueStorage.getAllKeys()).toEqual([]);
 });
 
-test('erasing keeps only the retained account', async () => {
+test('lists each name of the account once', async () => {
   const { keyValueStorage, storage } = createStorage();
-  await storage.setItem('chat', 'retained');
-  await createAccountStorage(keyValueStorage, 'user-10').setItem('chat', 'erased');
+  await storage.setItem('chat', LARGE_TEXT);
+  await createAccountStorage(keyValueStorage, 'user-10').setItem('draft', 'private');
 
-  await eraseAccountStorage(keyValueStorage, 'user-1');
+  expect(await storage.listNames()).toEqual(['chat']);
+});
 
-  expect(await readAllValues(keyValueStorage)).toEqual(['1', 'retained']);
+test('erasing keeps the settings of the device', async () => {
+  const { keyValueStorage, storage } = createStorage();
+  await storage.setItem('chat', 'erased');
+  await keyValueStorage.setMany({ 'device/themePreference': 'dark' });
+
+  await eraseAccountStorage(keyValueStorage);
+
+  expect(await readAllValues(keyValueStorage)).toEqual(['dark']);
 });

@@ -1,12 +1,18 @@
 import { Mutex } from 'async-mutex';
 
 import type { KeyValueStorage } from '../native/storage';
-import { readChunkedValue, removeChunkedValue, writeChunkedValue } from './chunkedValues';
+import {
+  listValueKeys,
+  readChunkedValue,
+  removeChunkedValue,
+  writeChunkedValue,
+} from './chunkedValues';
 
 const ACCOUNT_KEY_PREFIX = 'account/';
 
 /** Text values of any size that belong to one account. Operations run in call order. */
 export interface AccountStorage {
+  listNames: () => Promise<string[]>;
   getItem: (name: string) => Promise<string | null>;
   setItem: (name: string, text: string) => Promise<void>;
   removeItem: (name: string) => Promise<void>;
@@ -24,6 +30,12 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
   let isClosed = false;
 
   return {
+    async listNames() {
+      const keys = await mutex.runExclusive(() => listValueKeys(storage));
+      return keys
+        .filter((key) => key.startsWith(keyPrefix))
+        .map((key) => key.slice(keyPrefix.length));
+    },
     getItem: (name) => mutex.runExclusive(() => readChunkedValue(storage, keyPrefix + name)),
     async setItem(name, text) {
       if (!isClosed) {
@@ -38,13 +50,8 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
   };
 }
 
-/** Removes the stored values of every account except `retainedUserId`. */
-export async function eraseAccountStorage(
-  storage: KeyValueStorage,
-  retainedUserId: string | null,
-): Promise<void> {
-  const keys = (await storage.getAllKeys())
-    .filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX))
-    .filter((key) => retainedUserId === null || !key.startsWith(getKeyPrefix(retainedUserId)));
-  await storage.removeMany(keys);
+/** Removes the stored values of every account. */
+export async function eraseAccountStorage(storage: KeyValueStorage): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX)));
 }

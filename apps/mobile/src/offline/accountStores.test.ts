@@ -41,3 +41,27 @@ test('a stored state that fails its schema gives the initial state', async () =>
 
   expect((await loadStore(counterStore)).getState()).toEqual({ count: 0 });
 });
+
+describe('removeEntries', () => {
+  const draftStore = defineAccountStore({
+    initialState: {},
+    persistence: { name: 'drafts', schema: z.record(z.string(), z.string()) },
+  });
+
+  beforeEach(async () => (await loadStore(draftStore)).setState({ deleted: 'A', kept: 'B' }));
+
+  test('changes a store that is in use', async () => {
+    const stores = await loadAccountStores(storage);
+    const store = stores.getStore(draftStore);
+
+    stores.removeEntries(new Set(['deleted']));
+
+    expect(store.getState()).toEqual({ kept: 'B' });
+  });
+
+  test('changes the stored state of an unused store', async () => {
+    (await loadAccountStores(storage)).removeEntries(new Set(['deleted']));
+
+    expect((await loadStore(draftStore)).getState()).toEqual({ kept: 'B' });
+  });
+});

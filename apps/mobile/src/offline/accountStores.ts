@@ -9,6 +9,11 @@ import type { AccountStorage } from './accountStorage';
 
 const STORAGE_NAME = 'stores';
 
+const persistedStatesSchema: z.ZodType<Record<string, object>> = z.record(
+  z.string(),
+  z.looseObject({}),
+);
+
 export interface AccountStoreDefinition<State> {
   initialState: State;
   /** Makes the store survive a restart. `name` identifies it in storage and must not change. */
@@ -18,6 +23,8 @@ export interface AccountStoreDefinition<State> {
 /** The client-side stores of one account. Each is created on first use. */
 export interface AccountStores {
   getStore: <State>(definition: AccountStoreDefinition<State>) => StoreApi<State>;
+  /** Removes the entries keyed by one of `recordIds` from every persisted store, in use or not. */
+  removeEntries: (recordIds: Set<string>) => void;
 }
 
 export function defineAccountStore<State>(
@@ -29,10 +36,11 @@ export function defineAccountStore<State>(
 /** Reads all persisted states up front, so that a store has its state on its first render. */
 export async function loadAccountStores(storage: AccountStorage): Promise<AccountStores> {
   const storedText = await storage.getItem(STORAGE_NAME);
-  const persistedStates = parseStoredJson(storedText, z.record(z.string(), z.unknown())) ?? {};
+  const persistedStates = parseStoredJson(storedText, persistedStatesSchema) ?? {};
   const stores = new Map<object, unknown>();
+  const persistedStoresByName = new Map<string, StoreApi<object>>();
 
-  function saveState(name: string, state: unknown): void {
+  function saveState(name: string, state: object): void {
     persistedStates[name] = state;
     storage.setItem(STORAGE_NAME, JSON.stringify(persistedStates)).catch(() => {
       showToast({
@@ -43,12 +51,23 @@ export async function loadAccountStores(storage: AccountStorage): Promise<Accoun
     });
   }
 
+  function replaceState(name: string, state: object): void {
+    const store = persistedStoresByName.get(name);
+    if (store) {
+      store.setState(state, true);
+    } else {
+      saveState(name, state);
+    }
+  }
+
   function createAccountStore<State>(definition: AccountStoreDefinition<State>): StoreApi<State> {
     const { initialState, persistence } = definition;
     const restoredState = persistence?.schema.safeParse(persistedStates[persistence.name]).data;
     const store = createStore<State>(() => restoredState ?? initialState);
     if (persistence) {
-      store.subscribe((state) => saveState(persistence.name, state));
+      const persistedStore = store as StoreApi<State & object>;
+      persistedStoresByName.set(persistence.name, persistedStore);
+      persistedStore.subscribe((state) => saveState(persistence.name, state));
     }
     return store;
   }
@@ -59,6 +78,14 @@ export async function loadAccountStores(storage: AccountStorage): Promise<Accoun
         stores.set(definition, createAccountStore(definition));
       }
       return stores.get(definition) as StoreApi<State>;
+    },
+    removeEntries(recordIds) {
+      for (const [name, state] of Object.entries(persistedStates)) {
+        const keptEntries = Object.entries(state).filter(([key]) => !recordIds.has(key));
+        if (keptEntries.length < Object.keys(state).length) {
+          replaceState(name, Object.fromEntries(keptEntries));
+        }
+      }
     },
   };
 }

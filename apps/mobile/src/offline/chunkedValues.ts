@@ -27,6 +27,11 @@ function splitIntoChunks(text: string): string[] {
   return chunks;
 }
 
+/** Returns the key of each stored value, without the keys of its chunks. */
+export async function listValueKeys(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => !/#\d+$/.test(key));
+}
+
 export async function readChunkedValue(
   storage: KeyValueStorage,
   key: string,

@@ -1,19 +1,13 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { InvalidateQueryFilters } from '@tanstack/react-query';
 
 import { editCurrentUser } from '../api/accountApi';
 import type { ApiClient } from '../api/apiClient';
-import { hasErrorCode } from '../api/apiError';
+import { ignoreNotFound } from '../api/apiError';
 import { deleteBranch, editBranch } from '../api/branchApi';
 import { deleteConversation, editConversation } from '../api/conversationApi';
 import { createMemoryItem, deleteMemoryItems, updateMemoryItem } from '../api/memoriesApi';
 import { queryKeys } from '../api/queryKeys';
 import type { PendingEdit } from './editQueue';
-
-function ignoreNotFound(error: unknown): void {
-  if (!hasErrorCode(error, 'not_found')) {
-    throw error;
-  }
-}
 
 /** Sends one edit. Deleting a record that is already gone counts as success. */
 export function sendEdit(apiClient: ApiClient, edit: PendingEdit): Promise<unknown> {
@@ -40,14 +34,18 @@ export function sendEdit(apiClient: ApiClient, edit: PendingEdit): Promise<unkno
   }
 }
 
-export function getAffectedQueryKeys(edit: PendingEdit): QueryKey[] {
-  if ('conversationId' in edit) {
-    // Memory items show the title of their source conversation.
+export function getAffectedQueries(edit: PendingEdit): InvalidateQueryFilters[] {
+  if (!('conversationId' in edit)) {
     return [
-      queryKeys.conversationList,
-      queryKeys.conversation(edit.conversationId),
-      queryKeys.memories,
+      { queryKey: edit.type === 'setMemoryEnabled' ? queryKeys.currentUser : queryKeys.memories },
     ];
   }
-  return edit.type === 'setMemoryEnabled' ? [queryKeys.currentUser] : [queryKeys.memories];
+  return [
+    { queryKey: queryKeys.conversationList },
+    // Memory items show the title of their source conversation.
+    { queryKey: queryKeys.memories },
+    edit.type === 'deleteConversation'
+      ? { queryKey: queryKeys.conversationCleanup }
+      : { queryKey: queryKeys.conversation(edit.conversationId), refetchType: 'all' },
+  ];
 }

@@ -1,6 +1,9 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestApp } from '../../test/createTestApp';
+import { ApiError } from '../api/apiError';
+import { queryKeys } from '../api/queryKeys';
 import { editQueueStore, useQueueEdit } from './editQueue';
 import { startEditSync } from './editSync';
 
@@ -91,6 +94,27 @@ test('an edit is sent again after a network failure', async () => {
   await syncAllEdits(app);
 
   expect(app.apiMock.history.patch).toHaveLength(2);
+});
+
+test('an accepted edit stays queued until a refetch succeeds', async () => {
+  const app = await createTestApp();
+  app.apiMock.onPatch().reply(200);
+  const listObserver = new QueryObserver(app.queryClient, {
+    queryKey: queryKeys.conversationList,
+    queryFn: jest
+      .fn()
+      .mockRejectedValueOnce(new ApiError('network_error', 'Timeout'))
+      .mockResolvedValue('Renamed'),
+    initialData: 'Original',
+    refetchOnMount: false,
+    retry: false,
+  });
+  listObserver.subscribe(jest.fn());
+  queueEdits(app, RENAME);
+
+  await syncAllEdits(app);
+
+  expect(listObserver.getCurrentResult().data).toBe('Renamed');
 });
 
 test('an edit stays queued when the session has expired', async () => {

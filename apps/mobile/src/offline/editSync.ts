@@ -4,12 +4,9 @@ import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/apiClient';
 import { hasErrorCode, isTransientError } from '../api/apiError';
 import { getErrorText } from '../api/errorText';
-import { queryKeys } from '../api/queryKeys';
-import type { AccountStorage } from './accountStorage';
 import type { AccountStores } from './accountStores';
 import { editQueueStore, type PendingEdit } from './editQueue';
-import { getAffectedQueryKeys, sendEdit } from './editRequests';
-import { removePersistedQuery } from './queryPersistence';
+import { getAffectedQueries, sendEdit } from './editRequests';
 
 const MAX_SERVER_ERROR_RETRY_COUNT = 3;
 
@@ -27,41 +24,29 @@ const REFUSAL_TITLES: Record<PendingEdit['type'], string> = {
 interface EditSyncOptions {
   apiClient: ApiClient;
   queryClient: QueryClient;
-  storage: AccountStorage;
   stores: AccountStores;
 }
 
-function shouldRetryEdit(failureCount: number, error: unknown): boolean {
+function shouldRetryRequest(failureCount: number, error: unknown): boolean {
   const isServerError = hasErrorCode(error, 'internal_error');
   return isTransientError(error) || (isServerError && failureCount < MAX_SERVER_ERROR_RETRY_COUNT);
 }
 
 /** Sends queued edits one at a time, in order, until the returned function is called. */
-export function startEditSync({
-  apiClient,
-  queryClient,
-  storage,
-  stores,
-}: EditSyncOptions): () => void {
+export function startEditSync({ apiClient, queryClient, stores }: EditSyncOptions): () => void {
   const queue = stores.getStore(editQueueStore);
   let isSyncing = false;
   let isStopped = false;
 
-  // TanStack Query pauses this mutation while there is no connection.
-  const editMutation = new MutationObserver(queryClient, {
-    mutationFn: (edit: PendingEdit) => sendEdit(apiClient, edit),
-    networkMode: 'online',
-    retry: (failureCount, error) => !isStopped && shouldRetryEdit(failureCount, error),
-    onSuccess: eraseDeletedConversation,
-    onError: handleFailure,
-  });
-
-  async function eraseDeletedConversation(_response: unknown, edit: PendingEdit): Promise<void> {
-    if (edit.type === 'deleteConversation') {
-      const queryKey = queryKeys.conversation(edit.conversationId);
-      queryClient.removeQueries({ queryKey });
-      await removePersistedQuery(storage, queryKey);
-    }
+  /** Runs `sendRequest` as a mutation, which TanStack Query pauses while there is no connection. */
+  function runWithRetries(sendRequest: () => Promise<unknown>): Promise<unknown> {
+    return new MutationObserver(queryClient, {
+      mutationFn: sendRequest,
+      networkMode: 'online',
+      retry: (failureCount, error) => !isStopped && shouldRetryRequest(failureCount, error),
+      // Replaces the default toast.
+      onError: () => undefined,
+    }).mutate();
   }
 
   function handleFailure(error: unknown, edit: PendingEdit): void {
@@ -78,14 +63,18 @@ export function startEditSync({
       return;
     }
     isSyncing = true;
-    await Promise.allSettled([editMutation.mutate(edit)]);
+    try {
+      await runWithRetries(() => sendEdit(apiClient, edit));
+    } catch (error) {
+      handleFailure(error, edit);
+    }
     if (isStopped) {
       return;
     }
     // The edit keeps masking the cached data until that data includes it.
-    await Promise.all(
-      getAffectedQueryKeys(edit).map((queryKey) =>
-        queryClient.invalidateQueries({ queryKey, refetchType: 'all' }),
+    await Promise.allSettled(
+      getAffectedQueries(edit).map((filters) =>
+        runWithRetries(() => queryClient.invalidateQueries(filters, { throwOnError: true })),
       ),
     );
     isSyncing = false;

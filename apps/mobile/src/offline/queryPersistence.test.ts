@@ -1,5 +1,4 @@
 import { createFakeNativeServices } from '../../test/createFakeNativeServices';
-import { ApiError } from '../api/apiError';
 import { createAccountStorage } from './accountStorage';
 import { createAccountQueryClient } from './queryClient';
 
@@ -54,14 +53,13 @@ test('a query is not persisted by default', async () => {
   expect((await launchAndFetch('search', 'new')).data).toBe('new');
 });
 
-test('a record that the server has deleted is erased', async () => {
-  const { queryClient } = await launchAndFetch('chat', 'deleted');
+test('removing a query drops its pending write', async () => {
+  const { queryClient } = await launchAndFetch('chat', 'fetched');
+  queryClient.setQueryData(['chat'], 'streamed');
+  await jest.advanceTimersByTimeAsync(1);
 
-  await queryClient.prefetchQuery({
-    queryKey: ['chat'],
-    queryFn: () => Promise.reject(new ApiError('not_found', 'Conversation not found.', 404)),
-    meta: { isPersisted: true },
-  });
+  queryClient.removeQueries({ queryKey: ['chat'] });
+  await jest.advanceTimersByTimeAsync(1000);
 
-  expect((await launchAndFetch('chat', 'from the server')).data).toBe('from the server');
+  expect((await launchAndFetch('chat', 'from the server')).data).toBe('fetched');
 });

@@ -9,8 +9,9 @@ import {
   type QueryKey,
   type QueryPersister,
 } from '@tanstack/react-query';
+import { z } from 'zod';
 
-import { hasErrorCode } from '../api/apiError';
+import { parseStoredJson } from '../common/parseStoredJson';
 import type { AccountStorage } from './accountStorage';
 
 declare module '@tanstack/react-query' {
@@ -27,7 +28,7 @@ const WRITE_DELAY_MS = 250;
 interface QueryPersistence {
   /** Restores a query from storage before its first fetch. */
   persister: QueryPersister;
-  /** Saves `setQueryData` changes, which bypass `persister`, and erases deleted records. */
+  /** Saves `setQueryData` changes, which bypass `persister`. */
   handleCacheEvent: (event: QueryCacheNotifyEvent) => void;
 }
 
@@ -35,8 +36,33 @@ function isPersistedQuery(query: Pick<Query, 'meta'>): boolean {
   return query.meta?.isPersisted === true;
 }
 
+function getStorageName(queryKey: QueryKey): string {
+  return `${NAME_PREFIX}-${hashKey(queryKey)}`;
+}
+
+async function readQuery(storage: AccountStorage, name: string): Promise<PersistedQuery | null> {
+  // The persister validates the envelope and discards an entry that it cannot read.
+  return parseStoredJson(await storage.getItem(name), z.custom<PersistedQuery>());
+}
+
+export async function listPersistedQueryKeys(storage: AccountStorage): Promise<QueryKey[]> {
+  // A query's hash is its key as JSON.
+  return (await storage.listNames())
+    .filter((name) => name.startsWith(`${NAME_PREFIX}-`))
+    .map((name) => JSON.parse(name.replace(`${NAME_PREFIX}-`, '')) as QueryKey);
+}
+
+/** Reads a query's stored data without adding the query to the cache. */
+export async function readPersistedData(
+  storage: AccountStorage,
+  queryKey: QueryKey,
+): Promise<unknown> {
+  const persistedQuery = await readQuery(storage, getStorageName(queryKey));
+  return persistedQuery?.buster === CACHE_FORMAT_VERSION ? persistedQuery.state.data : undefined;
+}
+
 export function removePersistedQuery(storage: AccountStorage, queryKey: QueryKey): Promise<void> {
-  return storage.removeItem(`${NAME_PREFIX}-${hashKey(queryKey)}`);
+  return storage.removeItem(getStorageName(queryKey));
 }
 
 export function createQueryPersistence(storage: AccountStorage): QueryPersistence {
@@ -64,14 +90,12 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
     pendingWrites.set(key, persistedQuery);
   }
 
-  async function readQuery(key: string): Promise<PersistedQuery | null> {
-    const text = await storage.getItem(key);
-    // The persister validates the envelope and discards an entry that it cannot read.
-    return text === null ? null : (JSON.parse(text) as PersistedQuery);
-  }
-
   const { persisterFn, persistQuery } = experimental_createQueryPersister<PersistedQuery>({
-    storage: { getItem: readQuery, setItem: scheduleWrite, removeItem: storage.removeItem },
+    storage: {
+      getItem: (name) => readQuery(storage, name),
+      setItem: scheduleWrite,
+      removeItem: storage.removeItem,
+    },
     serialize: (persistedQuery) => persistedQuery,
     deserialize: (persistedQuery) => persistedQuery,
     prefix: NAME_PREFIX,
@@ -84,18 +108,15 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
   return {
     persister: persisterFn,
     handleCacheEvent(event) {
-      if (event.type === 'removed') {
-        savedDataByHash.delete(event.query.queryHash);
-      }
-      if (event.type !== 'updated' || !isPersistedQuery(event.query)) {
-        return;
-      }
-      const { action } = event;
       const query = event.query as Query;
-      if (action.type === 'success' && action.manual) {
+      if (event.type === 'removed') {
+        savedDataByHash.delete(query.queryHash);
+        pendingWrites.delete(getStorageName(query.queryKey));
+      }
+      const isManualChange =
+        event.type === 'updated' && event.action.type === 'success' && event.action.manual;
+      if (isManualChange && isPersistedQuery(query)) {
         void persistQuery(query);
-      } else if (action.type === 'error' && hasErrorCode(action.error, 'not_found')) {
-        void removePersistedQuery(storage, query.queryKey);
       }
     },
   };

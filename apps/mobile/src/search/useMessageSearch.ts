@@ -27,8 +27,7 @@ export function useMessageSearch(query: string, isEnabled: boolean): MessageSear
   );
 
   return useInfiniteQuery({
-    // Whatever invalidates the list (a reply, a rename, a deletion) also changes these results.
-    queryKey: [...queryKeys.conversationList, 'messageSearch', query],
+    queryKey: [...queryKeys.conversationSearch, 'messages', query],
     queryFn: ({ pageParam, signal }) =>
       searchMessages(apiClient, { query, cursor: pageParam, signal }),
     initialPageParam: null as string | null,
@@ -36,5 +35,7 @@ export function useMessageSearch(query: string, isEnabled: boolean): MessageSear
     select: selectResults,
     placeholderData: keepPreviousData,
     enabled: isEnabled,
+    // Cached results could show the text of a chat that has been deleted since.
+    gcTime: 0,
   });
 }

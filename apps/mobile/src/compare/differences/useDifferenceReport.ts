@@ -9,15 +9,12 @@ import { v4 as createUuid } from 'uuid';
 
 import { useApiClient } from '../../api/apiClient';
 import { getDifferenceReport, requestDifferenceReport } from '../../api/comparisonsApi';
+import { queryKeys } from '../../api/queryKeys';
 import type { DifferenceReport } from '../../api/schema';
 import { invalidateBillingQueries } from '../../billing/billingQueries';
 import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
 
 const POLL_INTERVAL_MS = 1000;
-
-function getQueryKey(groupId: string): string[] {
-  return ['differenceReport', groupId];
-}
 
 export function isReportRunning(report: DifferenceReport | null | undefined): boolean {
   return report?.state === 'queued' || report?.state === 'running';
@@ -28,7 +25,7 @@ export function useDifferenceReport(groupId: string): UseQueryResult<DifferenceR
   const apiClient = useApiClient();
 
   return useQuery({
-    queryKey: getQueryKey(groupId),
+    queryKey: queryKeys.differenceReport(groupId),
     async queryFn({ client, queryKey }) {
       const wasRunning = isReportRunning(client.getQueryData(queryKey));
       const report = await getDifferenceReport(apiClient, groupId);
@@ -49,7 +46,7 @@ export function useRequestDifferenceReport(
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const { showRequestError } = usePaymentPrompts();
-  const queryKey = getQueryKey(groupId);
+  const queryKey = queryKeys.differenceReport(groupId);
 
   return useMutation({
     mutationFn: (modelId) =>

@@ -1,0 +1,37 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { compareDesc } from 'date-fns';
+
+import { queryKeys } from '../api/queryKeys';
+import type { Conversation, ConversationPage } from '../api/schema';
+import { getSnapshot } from './conversationQuery';
+
+type ConversationPages = InfiniteData<ConversationPage>;
+
+/** Copies a cached conversation into the list, whose refetch costs one request a loaded page. */
+export function updateConversationList(queryClient: QueryClient, conversationId: string): void {
+  const conversation = getSnapshot(queryClient, conversationId)?.conversation;
+  const listState = queryClient.getQueryState<ConversationPages>(queryKeys.allConversations);
+
+  // A fetch in progress would overwrite the change with its older response, so it is restarted.
+  if (!conversation || !listState?.data || listState.fetchStatus !== 'idle') {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
+    return;
+  }
+  queryClient.setQueryData(
+    queryKeys.allConversations,
+    moveToFirstPage(listState.data, conversation),
+  );
+  void queryClient.invalidateQueries({ queryKey: queryKeys.conversationSearch });
+}
+
+function moveToFirstPage(list: ConversationPages, conversation: Conversation): ConversationPages {
+  const pages = list.pages.map((page, pageIndex) => {
+    const items = page.items.filter(({ id }) => id !== conversation.id);
+    if (pageIndex === 0) {
+      items.unshift(conversation);
+      items.sort((left, right) => compareDesc(left.updatedAt, right.updatedAt));
+    }
+    return { ...page, items };
+  });
+  return { ...list, pages };
+}
