@@ -14,6 +14,7 @@ from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from tenacity import retry, retry_if_exception_type, wait_random_exponential
 
 MAX_INTEGER = 2**31 - 1
 
@@ -24,6 +25,12 @@ TCP_TIMEOUT_MILLISECONDS = 15_000
 
 # A lost connection, a deadlock or an exhausted pool. The same transaction can succeed later.
 TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
+
+# Repeats an idempotent transaction until it commits.
+retry_transaction = retry(
+    retry=retry_if_exception_type(TRANSIENT_DATABASE_ERRORS),
+    wait=wait_random_exponential(multiplier=0.1, max=2),
+)
 
 
 class Base(DeclarativeBase):

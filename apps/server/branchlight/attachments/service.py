@@ -9,7 +9,7 @@ from sqlalchemy import inspect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.attachments.models import IS_MESSAGE_DELETED, AttachmentKind, AttachmentRow
-from branchlight.attachments.storage import AttachmentStorage, generate_storage_key
+from branchlight.attachments.storage import generate_storage_key
 from branchlight.errors import NotFoundError
 from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
 
@@ -52,15 +52,12 @@ async def link_attachments(
     return linked_rows
 
 
-async def store_generated_image(
-    storage: AttachmentStorage, *, user_id: UUID, image: GeneratedImage
-) -> AttachmentRow:
-    """Save the image unchanged, which keeps its provenance data. Return a row to add and link."""
+def create_generated_image_row(*, user_id: UUID, image: GeneratedImage) -> AttachmentRow:
     try:
         header = Image.open(BytesIO(image.data), formats=["PNG", "JPEG", "WEBP"])
     except UnidentifiedImageError:
         raise GatewayError(FailureKind.PROVIDER_ERROR, "image is not PNG, JPEG or WebP") from None
-    row = AttachmentRow(
+    return AttachmentRow(
         id=uuid4(),
         user_id=user_id,
         kind=AttachmentKind.GENERATED_IMAGE,
@@ -71,8 +68,6 @@ async def store_generated_image(
         width=header.width,
         height=header.height,
     )
-    await storage.save(row.storage_key, BytesIO(image.data))
-    return row
 
 
 def _copy_row(row: AttachmentRow) -> AttachmentRow:

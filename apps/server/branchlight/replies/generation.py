@@ -3,14 +3,17 @@
 import asyncio
 from collections.abc import Sequence
 from contextlib import aclosing
+from io import BytesIO
 from itertools import groupby
 
 import structlog
 
 from branchlight.attachments.model_input import load_part
-from branchlight.attachments.service import store_generated_image
+from branchlight.attachments.models import AttachmentRow
+from branchlight.attachments.service import create_generated_image_row
 from branchlight.attachments.storage import AttachmentStorage, StorageError
 from branchlight.context import ServerContext
+from branchlight.database import retry_transaction
 from branchlight.errors import ErrorCode
 from branchlight.providers.gateway import (
     ChatRequest,
@@ -121,10 +124,19 @@ async def _generate_image(context: ServerContext, job: ReplyJob, output: ModelOu
         image = await context.services.model_gateway.generate_image(
             job.plan.model.id, prompt, _get_api_key(job)
         )
-    output.image = await store_generated_image(
-        context.services.attachment_storage, user_id=job.attempt.user_id, image=image
-    )
+    row = create_generated_image_row(user_id=job.attempt.user_id, image=image)
+    # The row precedes the file, so that the clean-up task finds whatever a failure leaves behind.
+    await _commit_image_row(context, row)
+    # Stored unchanged, which keeps the image's provenance data.
+    await context.services.attachment_storage.save(row.storage_key, BytesIO(image.data))
+    output.image = row
     output.finish = Finish("stop")
+
+
+@retry_transaction
+async def _commit_image_row(context: ServerContext, row: AttachmentRow) -> None:
+    async with context.session_factory.begin() as session:
+        await session.merge(row)
 
 
 async def _load_turns(storage: AttachmentStorage, entries: Sequence[ContextEntry]) -> list[Turn]:

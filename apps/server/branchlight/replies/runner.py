@@ -7,11 +7,10 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import structlog
-from tenacity import retry, retry_if_exception_type, wait_random_exponential
 
 from branchlight.context import ServerContext
 from branchlight.conversations.schemas import Message
-from branchlight.database import TRANSIENT_DATABASE_ERRORS
+from branchlight.database import retry_transaction
 from branchlight.errors import ErrorCode
 from branchlight.replies.checkpoints import (
     CHECKPOINT_INTERVAL_SECONDS,
@@ -86,10 +85,7 @@ class ReplyRunner:
         finally:
             del self._replies_by_attempt_id[job.attempt.id]
 
-    @retry(
-        retry=retry_if_exception_type(TRANSIENT_DATABASE_ERRORS),
-        wait=wait_random_exponential(multiplier=0.1, max=2),
-    )
+    @retry_transaction
     async def _commit_settlement(self, job: ReplyJob, outcome: ReplyOutcome) -> Message | ErrorCode:
         """Return the settled reply, or `NOT_FOUND` if the job has no message any more."""
         async with self._context.session_factory.begin() as session:

@@ -45,9 +45,6 @@ async def settle_reply(
 
     available_credits = attempt.reserved_credits + user.credit_balance
     outcome = replace(outcome, charge=min(outcome.charge, available_credits))
-    if outcome.image is not None:
-        # Also without a message, so that the cleanup of unlinked attachments finds the file.
-        session.add(outcome.image)
     if attempt.kind is AttemptKind.DIFFERENCES:
         outcome = await finish_difference_report(session, report_id=attempt.id, outcome=outcome)
     elif conversation is not None and attempt.message_id is not None:

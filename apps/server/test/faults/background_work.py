@@ -7,9 +7,9 @@ from test.support.accounts import create_record
 from test.support.waiting import wait_until
 
 
-def start_recovery_worker(cluster, recovery_task):
-    """Start a worker that runs `recovery_task` often, and soon takes a silent process for dead."""
-    return cluster.start_worker({recovery_task: 2}, reply_heartbeat_expiry_seconds=2)
+def start_recovery_worker(cluster, *recovery_tasks):
+    """Start a worker with a short interval for `recovery_tasks`, and a short heartbeat expiry."""
+    return cluster.start_worker(dict.fromkeys(recovery_tasks, 2), reply_heartbeat_expiry_seconds=2)
 
 
 async def count_rows(context, row_class, *conditions):

@@ -6,7 +6,7 @@ from branchlight.replies.models import ReplyAttemptRow
 from branchlight.replies.tasks import fail_stalled_replies
 from test.faults.background_work import start_recovery_worker
 from test.faults.cluster import COMMIT_STATEMENT
-from test.faults.live_stream import resume_stream
+from test.faults.live_stream import resume_stream, start_stream
 from test.support.credits import get_credit_balance
 from test.support.heartbeats import expire_heartbeat
 from test.support.replies import INITIAL_BALANCE, wait_for_attempt
@@ -109,6 +109,17 @@ async def test_settlement_whose_commit_is_not_confirmed_charges_once(
     reply = await stream.wait_for_reply()
     assert reply["status"] == "complete"
     assert await get_credit_balance(chat.client) == INITIAL_BALANCE - reply["creditsCharged"]
+
+
+async def test_generated_image_outlasts_a_lost_connection(cluster, chat):
+    cluster.postgresql.stall_after(b"INSERT INTO attachments")
+    stream = start_stream(chat, chat.build_request(generatesImage=True))
+    await wait_until(cluster.postgresql.is_stalled)
+
+    await cluster.postgresql.reset_connections()
+
+    [image] = (await stream.wait_for_reply())["attachments"]
+    assert (await chat.client.get(f"/attachments/{image['id']}")).content.startswith(b"\x89PNG")
 
 
 async def test_start_whose_commit_is_not_confirmed_keeps_the_prompt_and_is_refunded(

@@ -5,6 +5,7 @@ import pytest
 from branchlight.accounts.models import UserRow
 from branchlight.accounts.tasks import retry_account_purges
 from branchlight.attachments.s3_storage import MAX_CONNECTION_COUNT
+from branchlight.replies.tasks import fail_stalled_replies
 from test.faults.background_work import send_feedback, start_recovery_worker, wait_until_no_rows
 from test.faults.live_stream import start_stream
 from test.support.attachments import post_file, upload_file
@@ -12,9 +13,11 @@ from test.support.chat import create_id
 from test.support.credits import get_credit_balance
 from test.support.replies import INITIAL_BALANCE
 from test.support.s3 import S3_BUCKET
+from test.support.waiting import wait_until
 
 pytestmark = pytest.mark.integration
 
+PNG_END_MARKER = b"IEND\xaeB`\x82"
 STORAGE_ERROR = {"code": "service_unavailable", "message": "The attachment storage is unavailable."}
 
 
@@ -26,6 +29,11 @@ async def s3(cluster):
 @pytest.fixture
 def api(cluster, s3):
     return cluster.start_api()
+
+
+@pytest.fixture
+def list_objects(tmp_path):
+    return lambda: list((tmp_path / S3_BUCKET).glob("*/*"))
 
 
 async def test_upload_and_download_get_a_clear_error(s3, api_client):
@@ -90,14 +98,32 @@ async def test_reply_that_cannot_read_its_file_can_be_retried_after_an_outage(s3
 async def test_image_that_cannot_be_stored_is_refunded(s3, chat):
     s3.cut_connections()
 
-    reply = (await chat.send_prompt("A lighthouse", model_ids=[None], generatesImage=True)).reply
+    reply = (await chat.send_prompt(generatesImage=True)).reply
 
     assert reply["errorCode"] == "service_unavailable"
     assert await get_credit_balance(chat.client) == INITIAL_BALANCE
 
 
+async def test_image_whose_process_is_killed_before_settlement_is_purged_with_the_account(
+    cluster, s3, api, context, chat, chat_on_other_api, list_objects
+):
+    s3.stall_after(PNG_END_MARKER)
+    stream = start_stream(chat, chat.build_request(generatesImage=True))
+    await wait_until(s3.is_stalled)
+    await wait_until(list_objects)
+    await api.kill()
+    await stream.wait_for_end()
+    s3.restore_connections()
+
+    await chat_on_other_api.client.delete("/me")
+    start_recovery_worker(cluster, fail_stalled_replies, retry_account_purges)
+
+    await wait_until_no_rows(context, UserRow)
+    assert list_objects() == []
+
+
 async def test_account_deleted_during_an_outage_loses_its_files_after_it(
-    cluster, s3, context, api_client, tmp_path
+    cluster, s3, context, api_client, list_objects
 ):
     await upload_file(api_client)
     s3.cut_connections()
@@ -108,4 +134,4 @@ async def test_account_deleted_during_an_outage_loses_its_files_after_it(
     s3.restore_connections()
 
     await wait_until_no_rows(context, UserRow)
-    assert not list((tmp_path / S3_BUCKET).glob("*/*"))
+    assert list_objects() == []
