@@ -53,3 +53,4 @@ export { Pulse } from './status/Pulse';
 export { Skeleton } from './status/Skeleton';
 export { SkeletonRows } from './status/SkeletonRows';
 export { Spinner } from './status/Spinner';
+export { useAnnouncement } from './status/useAnnouncement';

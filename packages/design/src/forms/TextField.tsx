@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { countCharacters, formatNumber } from '../content/formatting';
 import { Text } from '../content/Text';
+import { useAnnouncement } from '../status/useAnnouncement';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -29,6 +30,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -44,6 +46,7 @@ export function TextField({
       </View>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -62,7 +65,7 @@ export function TextField({
         ]}
       />
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : null}

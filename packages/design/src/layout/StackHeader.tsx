@@ -63,6 +63,8 @@ export function StackHeader({
       {titleAction ? (
         <Touchable
           aria-label={titleAction.label}
+          // The label replaces the button's text for a screen reader.
+          accessibilityValue={{ text: title }}
           onPress={titleAction.onPress}
           style={styles.titles}
         >

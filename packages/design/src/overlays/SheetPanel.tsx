@@ -15,6 +15,7 @@ import { IconButton } from '../controls/IconButton';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { timings } from '../theme/motion';
 import { radius, spacing } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 
 export interface SheetContentProps {
   title: string;
@@ -81,7 +82,12 @@ export function SheetPanel({
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 ) : null}

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '../content/Text';
 import { ActionSheet } from './ActionSheet';
@@ -27,6 +29,25 @@ describe('Sheet', () => {
     fireEvent(screen.getByText('Model'), 'requestClose');
 
     await waitFor(() => expect(screen.queryByText('Model')).not.toBeOnTheScreen());
+  });
+
+  test('closes on a press outside it', async () => {
+    const onClose = jest.fn();
+    render(<OpenSheet title="Model" onClose={onClose} />);
+
+    await userEvent.press(screen.getByTestId('scrim'));
+
+    expect(onClose).toHaveBeenCalled();
+  });
+
+  test('stays open on a press outside it while the keyboard is visible', async () => {
+    const onClose = jest.fn();
+    render(<OpenSheet title="Memory" onClose={onClose} />);
+    KeyboardController.isVisible.mockReturnValueOnce(true);
+
+    await userEvent.press(screen.getByTestId('scrim'));
+
+    expect(onClose).not.toHaveBeenCalled();
   });
 
   test('waits for an open sibling to close', async () => {
@@ -114,8 +135,7 @@ test('ActionSheet runs the chosen action once it has closed', async () => {
 });
 
 describe('TextInputDialog', () => {
-  async function submitText(text) {
-    const onSubmit = jest.fn();
+  function renderDialog(onSubmit = jest.fn()) {
     render(
       <TextInputDialog
         isOpen
@@ -127,10 +147,33 @@ describe('TextInputDialog', () => {
         onClose={jest.fn()}
       />,
     );
+  }
+
+  async function submitText(text) {
+    const onSubmit = jest.fn();
+    renderDialog(onSubmit);
     fireEvent.changeText(screen.getByLabelText('Name'), text);
     await userEvent.press(screen.getByRole('button', { name: 'Save' }));
     return onSubmit;
   }
+
+  test('focuses its field only after the modal is shown', async () => {
+    renderDialog();
+    const field = screen.getByLabelText('Name');
+    expect(field).toHaveProp('autoFocus', false);
+
+    fireEvent(field, 'show');
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+  });
+
+  test('announces an error to a screen reader', async () => {
+    await submitText('');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Name can’t be empty',
+    );
+  });
 
   test('submits trimmed text, counting an emoji as one character', async () => {
     expect(await submitText(' 🌿🌿🌿🌿🌿 ')).toHaveBeenCalledWith('🌿🌿🌿🌿🌿');
