@@ -2,7 +2,7 @@ import type { ApiClient } from './apiClient';
 import type { ImportJob, ImportJobPage } from './schema';
 import { uploadForm, type UploadOptions } from './uploadForm';
 
-/** Covers the whole request: 1 GB at about 150 kB/s. */
+/** Covers the whole request: 500 MB at about 75 kB/s. */
 const UPLOAD_TIMEOUT_MS = 7_200_000;
 
 export function createImport(

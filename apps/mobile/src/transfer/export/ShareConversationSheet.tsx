@@ -55,6 +55,11 @@ function ShareActionSheet({
     showToast({ type: 'success', title: 'Branch copied' });
   }
 
+  function exportConversation(): void {
+    showToast({ type: 'info', title: 'Preparing your export…' });
+    exportMutation.mutate(conversation);
+  }
+
   return (
     <ActionSheet
       isOpen={isOpen}
@@ -82,7 +87,7 @@ function ShareActionSheet({
             : 'A JSON file with every branch, the persona and the memory saved from this chat',
           icon: 'source-branch',
           disabled: isOffline || exportMutation.isPending,
-          onPress: () => exportMutation.mutate(conversation),
+          onPress: exportConversation,
         },
       ]}
       onClose={onClose}

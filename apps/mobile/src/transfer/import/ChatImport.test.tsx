@@ -36,11 +36,13 @@ test('a picked file is imported', async () => {
 
 test('a file over the limit is refused without an upload', async () => {
   const { app, handleUpload } = await renderImport();
-  app.services.filePicker.pickDocuments.mockResolvedValue([{ ...FILE, sizeBytes: 1024 ** 3 + 1 }]);
+  app.services.filePicker.pickDocuments.mockResolvedValue([
+    { ...FILE, sizeBytes: 500 * 1024 ** 2 + 1 },
+  ]);
 
   await pressButton('Choose a file');
 
-  expect(await screen.findByText(/That file is over 1 GB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/That file is over 500 MB/)).toBeOnTheScreen();
   expect(handleUpload).not.toHaveBeenCalled();
 });
 
@@ -53,6 +55,18 @@ test('a failed upload is repeated without picking the file again', async () => {
 
   expect(await screen.findByText('Import finished')).toBeOnTheScreen();
   expect(app.services.filePicker.pickDocuments).toHaveBeenCalledTimes(1);
+});
+
+test('an upload whose response was lost shows the result of its import', async () => {
+  const { server, handleUpload } = await renderImport();
+  handleUpload.mockImplementationOnce(() => {
+    server.job = createImportJob({ fileName: FILE.name, importedCount: 2 });
+    return [504];
+  });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Import finished')).toBeOnTheScreen();
 });
 
 test('a running import shows its progress', async () => {

@@ -21,7 +21,8 @@ const EXPORT_INSTRUCTIONS: Fact[] = [
   {
     icon: 'source-branch',
     title: 'Branchlight',
-    subtitle: 'Settings › Export your data, or a chat that someone exported for you.',
+    subtitle:
+      'Your own export, or a chat that someone sent you. Its personas and memory are added too.',
   },
 ];
 
@@ -40,8 +41,8 @@ export function ChatImport(): ReactElement {
         <SectionHeader title="Where to get your export" />
         <FactList facts={EXPORT_INSTRUCTIONS} tone="neutral" />
         <Text variant="caption" color="textSecondary">
-          A zip or JSON file, up to 1 GB. Images and files aren’t imported. Importing the same file
-          twice adds nothing.
+          A zip or JSON file, up to 500 MB. Images and files aren’t imported. Importing the same
+          file twice adds nothing.
         </Text>
       </ScreenScrollView>
       <BottomBar>

@@ -1,4 +1,12 @@
-import { Card, IconTile, spacing, Text, type IconName, type Tone } from '@branchlight/design';
+import {
+  Card,
+  IconTile,
+  spacing,
+  Text,
+  useAnnouncement,
+  type IconName,
+  type Tone,
+} from '@branchlight/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +25,14 @@ export function ImportCard({
   fileName,
   children,
 }: ImportCardProps): ReactElement {
+  useAnnouncement(title);
+
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.titles}>
-          <Text variant="bodyStrong" role="heading" aria-live="polite">
+          <Text variant="bodyStrong" role="heading">
             {title}
           </Text>
           {fileName !== undefined && (

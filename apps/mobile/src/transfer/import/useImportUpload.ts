@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '../../api/apiClient';
 import { getErrorText } from '../../api/errorText';
 import { createImport } from '../../api/importsApi';
+import type { ImportJob } from '../../api/schema';
 import type { PickedFile } from '../../native/files';
 import { useNativeServices } from '../../native/NativeServicesProvider';
 import {
@@ -10,16 +11,17 @@ import {
   useAccountStore,
   useAccountStoreApi,
 } from '../../offline/accountStores';
-import { LATEST_IMPORT_QUERY_KEY } from './useLatestImport';
+import { LATEST_IMPORT_QUERY_KEY, useLatestImport } from './useLatestImport';
 
-const MAX_FILE_SIZE_BYTES = 1024 ** 3;
-const OVERSIZED_FILE_TEXT = 'That file is over 1 GB. Unzip it and choose conversations.json.';
+// iOS holds a whole multipart body in memory, and ends an app that uses too much of it.
+const MAX_FILE_SIZE_BYTES = 500 * 1024 ** 2;
+const OVERSIZED_FILE_TEXT = 'That file is over 500 MB. Unzip it and choose conversations.json.';
 const UNREADABLE_FILE_TEXT = 'That file couldn’t be opened. Save it to this phone and try again.';
 
 export type ImportUpload =
   | { status: 'idle' | 'picking' }
   | { status: 'uploading'; file: PickedFile; progress: number; cancel: () => void }
-  | { status: 'failed'; file: PickedFile; errorText: string }
+  | { status: 'failed'; file: PickedFile; errorText: string; previousJobId?: string }
   | { status: 'refused'; errorText: string };
 
 interface ImportUploadActions {
@@ -33,7 +35,15 @@ const uploadStore = defineAccountStore<{ upload: ImportUpload }>({
 });
 
 export function useImportUpload(): ImportUpload {
-  return useAccountStore(uploadStore, (state) => state.upload);
+  const upload = useAccountStore(uploadStore, (state) => state.upload);
+  const { data: job } = useLatestImport();
+
+  // If only the response was lost, the server has a new job for the file.
+  const wasReceived =
+    upload.status === 'failed' &&
+    job?.fileName === upload.file.name &&
+    job.id !== upload.previousJobId;
+  return wasReceived ? { status: 'idle' } : upload;
 }
 
 export function useImportUploadActions(): ImportUploadActions {
@@ -46,26 +56,28 @@ export function useImportUploadActions(): ImportUploadActions {
     store.setState({ upload });
   }
 
+  function setProgress(progress: number): void {
+    const { upload } = store.getState();
+    // axios can report the last progress after the request has settled.
+    if (upload.status === 'uploading') {
+      setUpload({ ...upload, progress });
+    }
+  }
+
   async function uploadFile(file: PickedFile): Promise<void> {
     const controller = new AbortController();
     const { signal } = controller;
-    function setProgress(progress: number): void {
-      // axios can report the last progress after the request has settled.
-      if (store.getState().upload.status === 'uploading') {
-        setUpload({ ...startedUpload, progress });
-      }
-    }
-    const startedUpload = { status: 'uploading', file, cancel: () => controller.abort() } as const;
+    const previousJobId = queryClient.getQueryData<ImportJob>(LATEST_IMPORT_QUERY_KEY)?.id;
 
-    setUpload({ ...startedUpload, progress: 0 });
+    setUpload({ status: 'uploading', file, progress: 0, cancel: () => controller.abort() });
     try {
       const form = await filePicker.createUploadForm(file);
       const job = await createImport(apiClient, form, { signal, onProgress: setProgress });
       queryClient.setQueryData(LATEST_IMPORT_QUERY_KEY, job);
       setUpload({ status: 'idle' });
     } catch (error) {
-      const errorText = getErrorText(error);
-      setUpload(signal.aborted ? { status: 'idle' } : { status: 'failed', file, errorText });
+      const failure = { file, errorText: getErrorText(error), previousJobId };
+      setUpload(signal.aborted ? { status: 'idle' } : { status: 'failed', ...failure });
     }
     if (store.getState().upload.status !== 'failed') {
       void filePicker.releaseFile(file);
@@ -75,6 +87,10 @@ export function useImportUploadActions(): ImportUploadActions {
   }
 
   async function pickFile(): Promise<void> {
+    const { upload } = store.getState();
+    if (upload.status === 'failed') {
+      void filePicker.releaseFile(upload.file);
+    }
     setUpload({ status: 'picking' });
     try {
       const options = { allowsMultiple: false, maxSizeBytes: MAX_FILE_SIZE_BYTES };

@@ -20,8 +20,9 @@ export function useLatestImport(): UseQueryResult<ImportJob | null> {
     queryKey: LATEST_IMPORT_QUERY_KEY,
     async queryFn({ client, signal }) {
       const job = await getLatestImport(apiClient, signal);
-      const wasActive = isImportActive(client.getQueryData<ImportJob>(LATEST_IMPORT_QUERY_KEY));
-      if (wasActive && !isImportActive(job)) {
+      const previousJob = client.getQueryData<ImportJob | null>(LATEST_IMPORT_QUERY_KEY);
+      const isNewJob = previousJob !== undefined && previousJob?.id !== job?.id;
+      if (!isImportActive(job) && (isNewJob || isImportActive(previousJob))) {
         refreshImportedLists(client);
       }
       return job;

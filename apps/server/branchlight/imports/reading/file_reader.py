@@ -90,12 +90,7 @@ class ExportFileReader:
             yield convert_or_skip(ExportedMemoryItem.model_validate, value)
 
     def _read_foreign_document(self, document: Document) -> Iterator[Record]:
-        with open_json_stream(document) as stream:
-            leading_values = islice(stream.read_root_values(), MAX_LEADING_UNKNOWN_COUNT)
-            matches = map(is_foreign_conversation, leading_values)
-            # An empty array is the export of an account without conversations.
-            is_export = next(matches, True) or any(matches)
-        if not is_export:
+        if not _is_foreign_export(document):
             raise UnreadableFileError(ErrorCode.IMPORT_UNSUPPORTED, "No value is a conversation.")
         for value in self._read_values(document):
             yield convert_or_skip(convert_foreign_conversation, value)
@@ -111,3 +106,14 @@ class ExportFileReader:
 def _read_first_value(document: Document, key: str) -> object:
     with open_json_stream(document) as stream:
         return next(stream.read_member_values(key), None)
+
+
+def _is_foreign_export(document: Document) -> bool:
+    is_empty = True
+    with open_json_stream(document) as stream:
+        for value in islice(stream.read_root_values(), MAX_LEADING_UNKNOWN_COUNT):
+            if is_foreign_conversation(value):
+                return True
+            is_empty = False
+    # An empty array is the export of an account without conversations.
+    return is_empty

@@ -51,19 +51,30 @@ class JsonStream:
 
     def read_member_values(self, key: str) -> Iterator[object]:
         """Like `read_root_values`, for the root object's member `key`. Reads no further."""
-        if next(self._events)[0] == "start_map" and ("map_key", key, 1) in self._events:
+        if self._try_seek_member(key):
             yield from self._read_items(next(self._events))
+
+    def _try_seek_member(self, key: str) -> bool:
+        """Consume the events up to the value of the root object's member `key`."""
+        root_event_name, _, _ = next(self._events)
+        return root_event_name == "start_map" and any(
+            depth == 1 and name == "map_key" and value == key for name, value, depth in self._events
+        )
 
     def _read_items(self, first_event: Event) -> Iterator[object]:
         name, _, array_depth = first_event
         if name != "start_array":
             yield self._read_value(first_event)
             return
-        while (event := next(self._events))[2] >= array_depth:
+        for event in self._events:
+            _, _, depth = event
+            if depth < array_depth:
+                return
             yield self._read_value(event)
 
     def _read_value(self, first_event: Event) -> object:
-        end_depth = first_event[2] - _DEPTH_CHANGES.get(first_event[0], 0)
+        first_name, _, first_depth = first_event
+        end_depth = first_depth - _DEPTH_CHANGES.get(first_name, 0)
         builder = ijson.ObjectBuilder()
         remaining_length = limits.MAX_RECORD_TEXT_LENGTH
         remaining_event_count = limits.MAX_RECORD_EVENT_COUNT
