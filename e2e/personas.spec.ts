@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectModel } from './support/billing';
 import { getPrompt, openChat, openNewChat, sendPrompt } from './support/chatActions';
 import { createConversation } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
@@ -52,6 +53,23 @@ test('a new chat uses its persona’s default model', async ({ page, account, op
   await createPersona(account.apiClient, { defaultModelId: model.id });
   await openApp();
   await openNewChat(page);
+
+  await selectPersona(page, 'Critic');
+
+  await expect(await sendPrompt(page, 'Review my plan')).toContainText(model.label);
+});
+
+test('a persona without a default model keeps the selected model', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { data: models } = await account.apiClient.get('/models');
+  const model = models.items.find(({ provider }) => provider === 'anthropic');
+  await createPersona(account.apiClient);
+  await openApp();
+  await openNewChat(page);
+  await selectModel(page, model.label);
 
   await selectPersona(page, 'Critic');
 

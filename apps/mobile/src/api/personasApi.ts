@@ -6,16 +6,21 @@ export function listPersonas(apiClient: ApiClient): Promise<Persona[]> {
   return fetchAllPages<PersonaPage>(apiClient, '/personas');
 }
 
-export async function createPersona(apiClient: ApiClient, persona: PersonaCreate): Promise<void> {
-  await apiClient.post('/personas', persona);
+export async function createPersona(
+  apiClient: ApiClient,
+  persona: PersonaCreate,
+): Promise<Persona> {
+  const { data } = await apiClient.post<Persona>('/personas', persona);
+  return data;
 }
 
 export async function updatePersona(
   apiClient: ApiClient,
   personaId: string,
   edit: PersonaEdit,
-): Promise<void> {
-  await apiClient.patch(`/personas/${personaId}`, edit);
+): Promise<Persona> {
+  const { data } = await apiClient.patch<Persona>(`/personas/${personaId}`, edit);
+  return data;
 }
 
 export async function deletePersona(apiClient: ApiClient, personaId: string): Promise<void> {

@@ -25,7 +25,7 @@ export function ConversationContextSheet({
     <ContextSettingsSheet
       {...sheetProps}
       request={{ conversationId, parentId, draftKey, modelId, generatesImage }}
-      onPersonaChange={() => setComposerOptions({ textModelId: undefined })}
+      onUsePersonaModel={() => setComposerOptions({ textModelId: undefined })}
     />
   );
 }

@@ -8,7 +8,8 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { z } from 'zod';
 
 import { MAX_MEMORY_TEXT_LENGTH } from './memoryItems';
@@ -21,6 +22,11 @@ interface MemoryEditorSheetProps {
   onClose: () => void;
 }
 
+/** The keyboard and the rest of the sheet. A field taller than what remains would hide its caret. */
+const RESERVED_HEIGHT = 490;
+const MIN_FIELD_HEIGHT = 74;
+const MAX_FIELD_HEIGHT = 170;
+
 const memorySchema = z.object({
   text: createRequiredTextSchema('Write what should be remembered', MAX_MEMORY_TEXT_LENGTH),
 });
@@ -32,6 +38,8 @@ export function MemoryEditorSheet({
   onClose,
 }: MemoryEditorSheetProps): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const fieldHeight = clamp(availableHeight, MIN_FIELD_HEIGHT, MAX_FIELD_HEIGHT);
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(memorySchema),
     defaultValues: { text: '' },
@@ -69,7 +77,7 @@ export function MemoryEditorSheet({
         characterLimit={MAX_MEMORY_TEXT_LENGTH}
         multiline
         autoFocus
-        style={styles.text}
+        style={{ minHeight: fieldHeight, maxHeight: fieldHeight }}
       />
       <DiscardChangesDialog
         isOpen={isConfirmingDiscard}
@@ -79,7 +87,3 @@ export function MemoryEditorSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { minHeight: 122, maxHeight: 170 },
-});

@@ -44,3 +44,10 @@ test('only the last unsaved turn is called the draft', async () => {
 
   expect(await screen.findAllByText('Your draft')).toHaveLength(1);
 });
+
+test('an image request shows no token limit', async () => {
+  renderPreview({ tokenCount: 0, maxInputTokens: 0 });
+
+  expect(await screen.findByText(/from your description alone/)).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { Persona } from '../api/schema';
 import { useIsMemoryEnabled } from '../memory/useMemory';
 import { useConversationSettings } from '../messages/useConversationSettings';
 import { useStackNavigation } from '../navigation/routes';
@@ -19,7 +20,8 @@ import type { NextRequest } from './useContextPreview';
 
 interface ContextSettingsProps {
   request: NextRequest;
-  onPersonaChange: () => void;
+  /** Called when the user picks a persona that has a default model. */
+  onUsePersonaModel: () => void;
   onClose: () => void;
 }
 
@@ -43,7 +45,7 @@ export function ContextSettingsSheet({
 
 function ContextSettings({
   request,
-  onPersonaChange,
+  onUsePersonaModel,
   onClose,
 }: ContextSettingsProps): ReactElement {
   const navigation = useStackNavigation();
@@ -51,10 +53,13 @@ function ContextSettings({
   const isMemoryEnabled = useIsMemoryEnabled();
   const isReadOnly = useConnectionStatus() !== 'online' && !settings.isNew;
 
-  function selectPersona(personaId: string | null): void {
+  function selectPersona(persona: Persona | null): void {
+    const personaId = persona?.id ?? null;
     if (personaId !== settings.personaId) {
       settings.updateSettings({ personaId });
-      onPersonaChange();
+      if (persona?.defaultModelId) {
+        onUsePersonaModel();
+      }
     }
     onClose();
   }

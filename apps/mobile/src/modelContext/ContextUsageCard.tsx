@@ -20,8 +20,8 @@ interface ContextUsageCardProps {
 const MIN_VISIBLE_FRACTION = 0.015;
 
 export function ContextUsageCard({ preview }: ContextUsageCardProps): ReactElement {
-  const { modelLabel, tokenCount, maxInputTokens, trimmedMessageCount } = preview;
-  const isTrimmed = trimmedMessageCount > 0;
+  // Only an image model has no context window.
+  const isImageModel = preview.maxInputTokens === 0;
 
   return (
     <Card style={styles.card}>
@@ -29,8 +29,25 @@ export function ContextUsageCard({ preview }: ContextUsageCardProps): ReactEleme
         <Text variant="caption" color="textSecondary">
           Your next message goes to
         </Text>
-        <Text variant="sectionTitle">{modelLabel}</Text>
+        <Text variant="sectionTitle">{preview.modelLabel}</Text>
       </View>
+      {isImageModel ? (
+        <Text variant="caption" color="textSecondary">
+          An image is made from your description alone, without the rest of this chat.
+        </Text>
+      ) : (
+        <TokenUsage preview={preview} />
+      )}
+    </Card>
+  );
+}
+
+function TokenUsage({ preview }: ContextUsageCardProps): ReactElement {
+  const { tokenCount, maxInputTokens, trimmedMessageCount } = preview;
+  const isTrimmed = trimmedMessageCount > 0;
+
+  return (
+    <>
       <ProgressBar
         label="Share of the model’s limit"
         progress={Math.max(tokenCount / maxInputTokens, MIN_VISIBLE_FRACTION)}
@@ -47,7 +64,7 @@ export function ContextUsageCard({ preview }: ContextUsageCardProps): ReactEleme
           message="Choose a model for long documents, or save what matters to memory."
         />
       )}
-    </Card>
+    </>
   );
 }
 

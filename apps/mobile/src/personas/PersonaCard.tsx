@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Persona } from '../api/schema';
-import { useModel } from '../models/useModels';
+import { useModelLabel } from '../models/useModels';
 import { PersonaAvatar } from './PersonaAvatar';
 
 interface PersonaCardProps {
@@ -12,17 +12,17 @@ interface PersonaCardProps {
 }
 
 export function PersonaCard({ persona, onPress }: PersonaCardProps): ReactElement {
-  const modelLabel = useModel(persona.defaultModelId)?.label ?? 'Auto';
+  const modelText = `Model: ${useModelLabel(persona.defaultModelId)}`;
 
   return (
-    <Touchable aria-label={`Edit ${persona.name}`} onPress={onPress}>
+    <Touchable aria-label={`Edit ${persona.name}`} accessibilityHint={modelText} onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.header}>
           <PersonaAvatar persona={persona} />
           <View style={styles.titles}>
             <Text variant="rowStrong">{persona.name}</Text>
             <Text variant="caption" color="textTertiary">
-              {`Model: ${modelLabel}`}
+              {modelText}
             </Text>
           </View>
           <Icon name="chevron-right" color="textTertiary" />

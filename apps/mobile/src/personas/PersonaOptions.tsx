@@ -1,6 +1,7 @@
 import { IconTile, ListRow, RowGroup, SkeletonRows } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
+import type { Persona } from '../api/schema';
 import { useStackNavigation } from '../navigation/routes';
 import { PersonaAvatar } from './PersonaAvatar';
 import { usePersonas } from './usePersonas';
@@ -8,7 +9,7 @@ import { usePersonas } from './usePersonas';
 interface PersonaOptionsProps {
   selectedPersonaId: string | null;
   disabled: boolean;
-  onSelect: (personaId: string | null) => void;
+  onSelect: (persona: Persona | null) => void;
 }
 
 export function PersonaOptions({
@@ -17,7 +18,8 @@ export function PersonaOptions({
   onSelect,
 }: PersonaOptionsProps): ReactElement {
   const navigation = useStackNavigation();
-  const { data: personas = [], isLoading } = usePersonas();
+  const { data: personas, isLoading, isLoadingError, refetch } = usePersonas();
+  const isSelectedPersonaDeleted = personas?.every(({ id }) => id !== selectedPersonaId) ?? false;
 
   return (
     <RowGroup>
@@ -25,12 +27,20 @@ export function PersonaOptions({
         title="No persona"
         subtitle="The model’s own style"
         leading={<IconTile icon="account-off-outline" />}
-        isSelected={!personas.some(({ id }) => id === selectedPersonaId)}
+        isSelected={selectedPersonaId === null || isSelectedPersonaDeleted}
         disabled={disabled}
         onPress={() => onSelect(null)}
       />
       {isLoading && <SkeletonRows label="Loading personas" rowCount={2} />}
-      {personas.map((persona) => (
+      {isLoadingError && (
+        <ListRow
+          title="Couldn’t load your personas"
+          subtitle="Tap to try again"
+          leading={<IconTile icon="refresh" tone="danger" />}
+          onPress={() => void refetch()}
+        />
+      )}
+      {personas?.map((persona) => (
         <ListRow
           key={persona.id}
           title={persona.name}
@@ -40,7 +50,7 @@ export function PersonaOptions({
           leading={<PersonaAvatar persona={persona} />}
           isSelected={persona.id === selectedPersonaId}
           disabled={disabled}
-          onPress={() => onSelect(persona.id)}
+          onPress={() => onSelect(persona)}
         />
       ))}
       <ListRow

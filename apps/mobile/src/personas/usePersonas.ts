@@ -2,6 +2,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -24,28 +25,67 @@ export function usePersona(personaId: string | null): Persona | undefined {
   return usePersonas().data?.find((persona) => persona.id === personaId);
 }
 
-export function useSavePersona(isNew: boolean): UseMutationResult<void, Error, PersonaCreate> {
+export function useSavePersona(isNew: boolean): UseMutationResult<Persona, Error, PersonaCreate> {
   const apiClient = useApiClient();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ id, ...fields }) =>
-      isNew ? createPersona(apiClient, { id, ...fields }) : updatePersona(apiClient, id, fields),
-    onSuccess: useRefreshPersonas(),
+    async mutationFn(persona) {
+      if (isNew) {
+        // After a lost response the server has the first version, and ignores a repeated creation.
+        const storedPersona = await createPersona(apiClient, persona);
+        if (hasSameFields(storedPersona, persona)) {
+          return storedPersona;
+        }
+      }
+      const { id, ...fields } = persona;
+      return updatePersona(apiClient, id, fields);
+    },
+    onSuccess: (savedPersona) =>
+      updateCachedPersonas(queryClient, (personas) => upsertPersona(personas, savedPersona)),
+    onSettled: () => refreshPersonas(queryClient),
   });
 }
 
 export function useDeletePersona(): UseMutationResult<void, Error, string> {
   const apiClient = useApiClient();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (personaId) => deletePersona(apiClient, personaId),
-    onSettled: useRefreshPersonas(),
+    onSuccess: (_result, personaId) =>
+      updateCachedPersonas(queryClient, (personas) =>
+        personas.filter(({ id }) => id !== personaId),
+      ),
+    onSettled: () => refreshPersonas(queryClient),
   });
 }
 
-function useRefreshPersonas(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => {
-    // Rows of the chats list contain their persona's name.
-    void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
-    return queryClient.invalidateQueries({ queryKey: queryKeys.personas });
-  };
+function hasSameFields(storedPersona: Persona, persona: PersonaCreate): boolean {
+  return (
+    storedPersona.name === persona.name &&
+    storedPersona.instructions === persona.instructions &&
+    storedPersona.defaultModelId === persona.defaultModelId
+  );
+}
+
+function upsertPersona(personas: Persona[], savedPersona: Persona): Persona[] {
+  return personas.some(({ id }) => id === savedPersona.id)
+    ? personas.map((persona) => (persona.id === savedPersona.id ? savedPersona : persona))
+    : [savedPersona, ...personas];
+}
+
+function updateCachedPersonas(
+  queryClient: QueryClient,
+  updatePersonas: (personas: Persona[]) => Persona[],
+): void {
+  queryClient.setQueryData<Persona[]>(
+    queryKeys.personas,
+    (personas) => personas && updatePersonas(personas),
+  );
+}
+
+/** Does not wait for the refetch, which pauses while the device is offline. */
+function refreshPersonas(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.personas });
+  // Rows of the chats list contain their persona's name.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
 }

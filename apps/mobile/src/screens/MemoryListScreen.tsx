@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { MemoryEditorSheet } from '../memory/MemoryEditorSheet';
+import { NO_SOURCE } from '../memory/memoryItems';
 import { MemoryList } from '../memory/MemoryList';
 import { useMemoryItems } from '../memory/useMemory';
 import { useQueueEdit } from '../offline/editQueue';
@@ -23,13 +24,7 @@ export function MemoryListScreen(): ReactElement {
     queueEdit(
       editedItem?.id
         ? { type: 'updateMemory', memoryId: editedItem.id, text }
-        : {
-            type: 'createMemory',
-            memoryId: createUuid(),
-            text,
-            sourceConversationId: null,
-            sourceConversationTitle: null,
-          },
+        : { type: 'createMemory', memoryId: createUuid(), text, ...NO_SOURCE },
     );
   }
 

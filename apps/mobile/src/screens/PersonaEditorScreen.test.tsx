@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestApp } from '../../test/createTestApp';
 import { renderRoute } from '../../test/renderRoute';
@@ -49,4 +49,19 @@ test('a failed save is reported and keeps the text', async () => {
 
   expect(await screen.findByText(/Can’t reach Branchlight/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Writer');
+});
+
+test('text that was changed after a lost response is saved', async () => {
+  const app = await renderEditor({ templateName: 'Writer' });
+  app.apiMock.onPost('/personas').networkErrorOnce();
+  app.apiMock.onPost('/personas').reply(() => [200, app.apiMock.history.post[0].data]);
+  app.apiMock.onPatch().reply(({ data }) => [200, { id: 'ab', ...JSON.parse(data) }]);
+  await pressSave();
+  await screen.findByText(/Can’t reach Branchlight/);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Editor');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save persona' })).toBeEnabled());
+  await pressSave();
+
+  await waitFor(() => expect(app.apiMock.history.patch[0]?.data).toContain('"name":"Editor"'));
 });
