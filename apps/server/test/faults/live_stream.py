@@ -19,9 +19,11 @@ class LiveStream(EventStream):
         return self.start["messages"][-1]["id"]
 
     async def wait_for_start(self):
+        """Return False if the connection is lost before the first event."""
         await wait_until(lambda: self.events or self._task.done())
         if not self.events:
             await self.wait_for_end()
+        return bool(self.events)
 
     async def wait_for_text(self, text):
         await wait_until(lambda: self.get_text() == text)
@@ -40,6 +42,9 @@ class LiveStream(EventStream):
     async def _collect_events(self, client, method, options):
         with suppress(httpx.TransportError):
             async with client.stream(method, "/messages/stream", **options) as response:
+                if response.is_error:
+                    # Makes the body available to whoever handles the `HTTPStatusError`.
+                    await response.aread()
                 async for event in read_events(response):
                     self.events.append(event)
 

@@ -1,16 +1,16 @@
 """What users do. Several operations can act on one chat at once, as two devices would."""
 
 import asyncio
-from uuid import uuid4
 
 from test.faults.background_work import send_feedback
 from test.faults.live_stream import start_stream
 from test.support.attachments import upload_file
 from test.support.chat import COMPARED_MODEL_IDS, create_id
+from test.support.clients import get_json
 
-SHORT_REPLY_TRIGGER = "/tokens 10@100"
+SHORT_REPLY_TRIGGER = "/tokens 5@50"
 # Lasts for several checkpoints.
-LONG_REPLY_TRIGGER = "/tokens 30@20"
+LONG_REPLY_TRIGGER = "/tokens 12@8"
 REPLY_TRIGGER_WEIGHTS = {
     SHORT_REPLY_TRIGGER: 70,
     LONG_REPLY_TRIGGER: 15,
@@ -25,7 +25,7 @@ REPLY_TRIGGER_WEIGHTS = {
 def _build_request(chat, random, *, model_count=1, trigger=None, **options):
     parents = chat.list_messages(role="assistant", status="complete")
     return chat.build_request(
-        f"{uuid4()} {trigger or choose_weighted(random, REPLY_TRIGGER_WEIGHTS)}",
+        f"{create_id()} {trigger or choose_weighted(random, REPLY_TRIGGER_WEIGHTS)}",
         parent=random.choice(parents or [None]),
         model_ids=random.sample(COMPARED_MODEL_IDS, model_count),
         newConversation=None,
@@ -60,7 +60,8 @@ async def compare_models(_account, chat, random):
 async def _start_reply_and_disconnect(chat, random):
     request = _build_request(chat, random, trigger=LONG_REPLY_TRIGGER)
     stream = start_stream(chat, request)
-    await stream.wait_for_start()
+    while not await stream.wait_for_start():
+        stream = start_stream(chat, request)
     await asyncio.sleep(random.uniform(0, 0.5))
     await stream.disconnect()
     chat.record_stream(stream)
@@ -96,13 +97,24 @@ async def merge_replies(account, chat, random):
     replies = chat.list_messages(role="assistant", status="complete")
     if len(replies) >= 2:
         sources = random.sample(replies, 2)
-        chat.record_messages([await chat.merge_messages(*sources, instructions=LONG_REPLY_TRIGGER)])
+        response = await chat.post_merge(*sources, instructions=LONG_REPLY_TRIGGER)
+        reply_id = response.raise_for_status().json()["resultMessageId"]
+        chat.record_stream(await chat.resume_replies(reply_id))
     else:
         await compare_models(account, chat, random)
 
 
 async def read_chat(_account, chat, _random):
     chat.record_messages((await chat.get_tree())["items"])
+
+
+async def list_chats(account, _chat, _random):
+    await get_json(account.client, "/conversations")
+
+
+async def rename_chat(account, chat, _random):
+    edit = {"title": create_id()}
+    (await account.client.patch(f"/conversations/{chat.id}", json=edit)).raise_for_status()
 
 
 async def delete_branch(_account, chat, random):
@@ -134,18 +146,20 @@ async def submit_feedback(account, _chat, _random):
 
 
 OPERATION_WEIGHTS = {
-    send_prompt: 25,
-    read_chat: 15,
-    compare_models: 8,
-    stop_reply: 7,
-    resume_reply: 6,
-    retry_reply: 6,
-    keep_answer: 6,
-    send_prompt_twice: 5,
-    merge_replies: 5,
+    send_prompt: 22,
+    read_chat: 13,
+    list_chats: 10,
+    rename_chat: 10,
+    compare_models: 5,
+    stop_reply: 5,
+    keep_answer: 5,
     delete_branch: 5,
-    create_chat: 5,
-    send_file: 3,
+    resume_reply: 4,
+    retry_reply: 4,
+    send_prompt_twice: 4,
+    merge_replies: 4,
+    create_chat: 3,
+    send_file: 2,
     purchase_credits: 2,
     replace_chat: 1,
     submit_feedback: 1,

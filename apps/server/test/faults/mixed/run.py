@@ -6,7 +6,6 @@ The seed fixes the sequences of operations and faults. Their interleaving depend
 import asyncio
 from collections import Counter
 from dataclasses import dataclass
-from http import HTTPStatus
 from random import Random
 
 import httpx
@@ -22,7 +21,7 @@ ACTIVE_CHAT_COUNT = 2
 OPERATION_TIMEOUT_SECONDS = 120
 
 # Another client has deleted the record, or has used up a limit of the account.
-EXPECTED_ERROR_STATUSES = {HTTPStatus.NOT_FOUND, HTTPStatus.TOO_MANY_REQUESTS}
+EXPECTED_ERROR_CODES = {"not_found", "too_few_excerpts", "too_many_replies", "too_many_requests"}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,7 +32,7 @@ class MixedRunReport:
     lost_message_ids: list
     stuck_reply_ids: list
     unbalanced_user_ids: list
-    # (operation name, HTTP status) -> count
+    # (operation name, error code) -> count
     unexpected_errors: Counter
 
 
@@ -67,20 +66,20 @@ class Workload:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
                 await operation(account, chat, random)
         except httpx.HTTPStatusError as error:
-            if not _is_expected_error(operation, error.response.status_code):
-                self.unexpected_errors[operation.__name__, error.response.status_code] += 1
+            code = error.response.json()["code"]
+            if not _is_expected_error(operation, code):
+                self.unexpected_errors[operation.__name__, code] += 1
+        except (TimeoutError, httpx.TimeoutException):
+            self.unexpected_errors[operation.__name__, "timeout"] += 1
         except (httpx.NetworkError, httpx.RemoteProtocolError):
             pass  # The process was killed during its response.
         finally:
             self._idle_clients.release()
 
 
-def _is_expected_error(operation, status):
-    is_retried_by_other_client = (operation, status) == (
-        operations.retry_reply,
-        HTTPStatus.CONFLICT,
-    )
-    return status in EXPECTED_ERROR_STATUSES or is_retried_by_other_client
+def _is_expected_error(operation, code):
+    is_retried_by_other_client = operation is operations.retry_reply and code == "conflict"
+    return code in EXPECTED_ERROR_CODES or is_retried_by_other_client
 
 
 async def run_mixed_operations(
