@@ -30,7 +30,7 @@ function getCellWidth(cell: Span[]): number {
     width = Math.max(
       Math.min(textWidth, MAX_UNWRAPPED_WIDTH),
       textWidth / TARGET_LINE_COUNT,
-      ...text.split(' ').map(estimateTextWidth),
+      ...text.split(/[ \n]/).map(estimateTextWidth),
     );
     widthsByCell.set(cell, width);
   }

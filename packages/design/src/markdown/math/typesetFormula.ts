@@ -6,7 +6,10 @@ import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import 'mathjax-full/js/input/tex/boldsymbol/BoldsymbolConfiguration.js';
 import 'mathjax-full/js/input/tex/braket/BraketConfiguration.js';
 import 'mathjax-full/js/input/tex/cancel/CancelConfiguration.js';
+import 'mathjax-full/js/input/tex/configmacros/ConfigMacrosConfiguration.js';
+import 'mathjax-full/js/input/tex/gensymb/GensymbConfiguration.js';
 import 'mathjax-full/js/input/tex/mathtools/MathtoolsConfiguration.js';
+import 'mathjax-full/js/input/tex/mhchem/MhchemConfiguration.js';
 import 'mathjax-full/js/input/tex/textmacros/TextMacrosConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
@@ -26,7 +29,20 @@ const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 
 const texInput = new TeX({
-  packages: ['base', 'ams', 'boldsymbol', 'braket', 'cancel', 'mathtools', 'textmacros'],
+  packages: [
+    'base',
+    'ams',
+    'boldsymbol',
+    'braket',
+    'cancel',
+    'configmacros',
+    'gensymb',
+    'mathtools',
+    'mhchem',
+    'textmacros',
+  ],
+  // Colours are ignored, because a model cannot know which ones are readable in the theme.
+  macros: { color: ['', 1], textcolor: ['{#2}', 2], bm: ['\\boldsymbol{#1}', 1] },
   formatError: (_input: unknown, error: Error) => {
     throw error;
   },
@@ -45,12 +61,19 @@ function createStandaloneSvg(element: LiteElement): string {
     .replace(/ (data-[\w-]+|class|style|role|focusable)="[^"]*"/g, '');
 }
 
+/** `\tag` and `multline` produce an SVG of 100% width, which has no size inside a scroll view. */
+function replaceFullWidthLayout(tex: string): string {
+  return tex
+    .replace(/\\tag\*?\{([^{}]*)\}/g, '\\qquad\\text{($1)}')
+    .replace(/\{multline\*?\}/g, '{gather}');
+}
+
 function convertTex(tex: string, isDisplay: boolean): TypesetFormula | null {
   try {
     texInput.reset();
-    // `\tag` produces an SVG of 100% width, which has no size inside a scroll view.
-    const untaggedTex = tex.replace(/\\tag\*?\{([^{}]*)\}/g, '\\qquad\\text{($1)}');
-    const container = mathDocument.convert(untaggedTex, { display: isDisplay }) as LiteElement;
+    const container = mathDocument.convert(replaceFullWidthLayout(tex), {
+      display: isDisplay,
+    }) as LiteElement;
     const element = adaptor.firstChild(container) as LiteElement;
     return {
       svg: createStandaloneSvg(element),

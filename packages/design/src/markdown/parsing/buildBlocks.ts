@@ -7,6 +7,7 @@ type SpanParser = (source: string) => Span[];
 export type BlockTokenNode = TokenNode & { ordinal?: number };
 
 const TASK_MARKER = /^\[([ xX])\]\s+/;
+const CODE_SPAN_OR_LINE_BREAK_TAG = /(`+).*?\1|<br ?\/?>/gi;
 
 /** Replaces each list with its items. `firstOrdinal` continues a list that began before `nodes`. */
 export function flattenLists(nodes: TokenNode[], firstOrdinal?: number): BlockTokenNode[] {
@@ -28,6 +29,13 @@ function getInlineSource(node: TokenNode): string {
   return node.children[0]?.token.content ?? '';
 }
 
+/** `<br>` is the only way to break a line in a cell, so there it does not stay text. */
+function getCellSource(cell: TokenNode): string {
+  return getInlineSource(cell).replace(CODE_SPAN_OR_LINE_BREAK_TAG, (match) =>
+    match.startsWith('`') ? match : '\n',
+  );
+}
+
 function getAlignment(cell: TokenNode): ColumnAlignment {
   const style = cell.token.attrGet('style');
   if (style === 'text-align:center') {
@@ -41,7 +49,7 @@ function buildTable(node: TokenNode, parseSpans: SpanParser): TableNode {
   return {
     type: 'table',
     alignments: rows[0]?.children.map(getAlignment) ?? [],
-    rows: rows.map((row) => row.children.map((cell) => parseSpans(getInlineSource(cell)))),
+    rows: rows.map((row) => row.children.map((cell) => parseSpans(getCellSource(cell)))),
   };
 }
 

@@ -2,15 +2,40 @@ import type { StateBlock, StateInline } from 'markdown-it';
 
 // The published TeX plugins for markdown-it read "$5-$10" and "**$1.50** or R$" as formulas.
 
-const FORMULA_DELIMITERS = [
+interface Delimiter {
+  open: string;
+  close: string;
+  isDisplay: boolean;
+  /** An environment's `\begin` and `\end` are part of its TeX. */
+  isEnvironment?: boolean;
+}
+
+const FORMULA_DELIMITERS: Delimiter[] = [
   { open: '$$', close: '$$', isDisplay: true },
   { open: '\\[', close: '\\]', isDisplay: true },
   { open: '\\(', close: '\\)', isDisplay: false },
   { open: '$', close: '$', isDisplay: false },
 ];
 
+/** Captures the name of a maths environment. Models write these without any other delimiter. */
+export const ENVIRONMENT_START =
+  /\\begin\{((?:equation|eqnarray|align(?:at|ed)?|gather(?:ed)?|multline|cases|array|[pbBvV]?matrix)\*?)\}/y;
+
+const TRAILING_OPENER = /(\$|\\\[|\\\()$/;
 const TEX_SYNTAX = /[\\^_={]/;
 const AMOUNT_THEN_PROSE = /^\d.*(\*\*|\s[a-z]{2}|[^\s!-~])/i;
+
+function findDelimiter(source: string, index: number): Delimiter | undefined {
+  ENVIRONMENT_START.lastIndex = index;
+  const match = ENVIRONMENT_START.exec(source);
+  return match
+    ? { open: match[0], close: `\\end{${match[1]}}`, isDisplay: true, isEnvironment: true }
+    : FORMULA_DELIMITERS.find(({ open }) => source.startsWith(open, index));
+}
+
+function getTex({ open, close, isEnvironment }: Delimiter, body: string): string {
+  return isEnvironment ? open + body + close : body.trim();
+}
 
 function findClosingIndex(source: string, close: string, fromIndex: number): number {
   let index = source.indexOf(close, fromIndex);
@@ -35,7 +60,7 @@ function isDollarFormula(source: string, openIndex: number, closeIndex: number):
 }
 
 export function tokenizeInlineFormula(state: StateInline, isSilent: boolean): boolean {
-  const delimiter = FORMULA_DELIMITERS.find(({ open }) => state.src.startsWith(open, state.pos));
+  const delimiter = findDelimiter(state.src, state.pos);
   if (!delimiter) {
     return false;
   }
@@ -46,7 +71,7 @@ export function tokenizeInlineFormula(state: StateInline, isSilent: boolean): bo
     return false;
   }
 
-  const tex = state.src.slice(texIndex, closeIndex).trim();
+  const tex = getTex(delimiter, state.src.slice(texIndex, closeIndex));
   if (delimiter.open === '$' && !isDollarFormula(state.src, state.pos, closeIndex)) {
     return false;
   }
@@ -69,7 +94,7 @@ export function getLineText(state: StateBlock, lineIndex: number): string {
   return state.getLines(lineIndex, lineIndex + 1, state.blkIndent, false).trim();
 }
 
-/** Reads a display formula that has its lines to itself. It cannot contain a blank line. */
+/** Reads a display formula that has its lines to itself. */
 export function tokenizeBlockFormula(
   state: StateBlock,
   startLine: number,
@@ -77,14 +102,26 @@ export function tokenizeBlockFormula(
   isSilent: boolean,
 ): boolean {
   const firstLine = getLineText(state, startLine);
-  const delimiter = FORMULA_DELIMITERS.find(({ open }) => firstLine.startsWith(open));
+  const delimiter = findDelimiter(firstLine, 0);
   if (!delimiter?.isDisplay) {
+    return false;
+  }
+  // This environment is inside a formula that began on the previous line, within a paragraph.
+  if (
+    delimiter.isEnvironment &&
+    isSilent &&
+    TRAILING_OPENER.test(getLineText(state, startLine - 1))
+  ) {
     return false;
   }
 
   let body = firstLine.slice(delimiter.open.length);
   let nextLine = startLine + 1;
-  while (!body.includes(delimiter.close) && nextLine < endLine && !state.isEmpty(nextLine)) {
+  while (!body.includes(delimiter.close) && nextLine < endLine) {
+    // A stray `$$` must not pair with one several paragraphs later.
+    if (delimiter.open === '$$' && state.isEmpty(nextLine)) {
+      break;
+    }
     body += `\n${getLineText(state, nextLine)}`;
     nextLine += 1;
   }
@@ -100,7 +137,7 @@ export function tokenizeBlockFormula(
   }
 
   const token = state.push(isClosed ? 'display_formula' : 'pending_formula', '', 0);
-  token.content = tex.trim();
+  token.content = getTex(delimiter, tex);
   token.map = [startLine, nextLine];
   state.line = nextLine;
   return true;

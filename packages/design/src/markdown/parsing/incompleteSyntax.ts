@@ -1,5 +1,7 @@
 import remend from 'remend';
 
+import { ENVIRONMENT_START } from './formulaRules';
+
 /** Markers with no text yet: `-` could become a list item, a divider or a heading's underline. */
 const MARKERS_ONLY = /^[\s\d>#*+\-=_`~|:$\\.)]*(\[[ xX]?\]?\s*)?$/;
 /** A fence whose language name may be incomplete. */
@@ -11,7 +13,10 @@ const PARTIAL_CITATION = /\[\^?\d*$/;
 /** The bracket that ends a link's label, while the address has not begun. */
 const LINK_LABEL_END = /(?<!\[\^\d+)\]$/;
 const OPENING_MARKERS = /(^|\s)[*_~`]+$/;
-const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$|\\$/;
+const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$/;
+const UNCLOSED_ENVIRONMENT = new RegExp(`${ENVIRONMENT_START.source}(?![^]*\\\\end\\{\\1\\})`);
+const PARTIAL_TEX_COMMAND = /\\[a-z]*(\{[a-zA-Z*]*)?$/;
+const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
 const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
@@ -32,6 +37,9 @@ function removeUnclosedSyntax(source: string): string {
     LINK_LABEL_END,
     OPENING_MARKERS,
     UNCLOSED_BRACKET_FORMULA,
+    UNCLOSED_ENVIRONMENT,
+    PARTIAL_TEX_COMMAND,
+    PARTIAL_LINE_BREAK_TAG,
     UNCLOSED_DOLLAR_FORMULA,
   ].map((pattern) => pattern.exec(maskedSource)?.index ?? source.length);
   return source.slice(0, Math.min(...offsets));

@@ -27,7 +27,7 @@ Costs:
 | **Postgres** | low |
 | DynamoDB | high |
 | SQLite | none |
-| Redis | low |
+| Redis | low<br>in memory |
 | MySQL | low |
 
 Inline $x^2 + y$ and \\(a_i\\), then:
@@ -37,6 +37,13 @@ $$
 $$
 
 \\[ c = d \\]
+
+Hence:
+\\begin{align*}
+a &= b
+\\end{align*}
+
+With \\begin{pmatrix} 1 \\end{pmatrix} inline.
 
 ---
 
@@ -110,6 +117,35 @@ describe('blocks', () => {
     });
   });
 
+  test('reads a display formula that has a blank line', () => {
+    expect(parseMarkdown('\\[\na\n\n= b\n\\]')).toEqual([{ type: 'formula', tex: 'a\n\n= b' }]);
+  });
+
+  test('reads a maths environment without delimiters', () => {
+    const tex = '\\begin{align*}\na &= b\n+ c\n\\end{align*}';
+
+    expect(parseMarkdown(`So:\n${tex}`)[1]).toEqual({ type: 'formula', tex });
+  });
+
+  test('reads an environment as part of a formula that opens on the line before', () => {
+    const blocks = parseMarkdown('So $$\n\\begin{aligned}\na &= b\n\\end{aligned}\n$$');
+
+    expect(getVisibleText(blocks)).toBe('So');
+  });
+
+  test('keeps an environment that is not maths as text', () => {
+    expect(getVisibleText(parseMarkdown('\\begin{itemize}\n\\end{itemize}'))).toContain('itemize');
+  });
+
+  test.each([
+    ['a<br>b<BR />c', 'a\nb\nc'],
+    ['`<br>`', '<br>'],
+  ])('reads the table cell %s', (cell, expectedText) => {
+    const [table] = parseMarkdown(`| A |\n|-|\n| ${cell} |`);
+
+    expect(table.rows[1][0].map((span) => span.text).join('')).toBe(expectedText);
+  });
+
   test('keeps the text after an unclosed display formula', () => {
     expect(getVisibleText(parseMarkdown('$$ x\n\nNext'))).toBe('$$xNext');
   });
@@ -134,7 +170,7 @@ describe('streaming', () => {
     const parseBlocks = createIncrementalParser();
 
     for (const prefix of getPrefixes(RICH_SOURCE)) {
-      expect(getVisibleText(parseBlocks(prefix, true))).not.toMatch(/[*`~#|$\\[\]^>]/);
+      expect(getVisibleText(parseBlocks(prefix, true))).not.toMatch(/[*`~#|$\\[\]^<>]/);
     }
   });
 

@@ -37,7 +37,9 @@ function formatBlock(block: Block): string {
     case 'listItem':
       return formatListItem(block, '•', formatBlock);
     case 'table':
-      return block.rows.map((cells) => cells.map(formatSpans).join('\t')).join('\n');
+      return block.rows
+        .map((cells) => cells.map(formatSpans).join('\t').replaceAll('\n', ' '))
+        .join('\n');
     case 'divider':
     case 'pendingFormula':
       return '';
