@@ -1,9 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
+import { useMarkdownHandlers } from './MarkdownHandlers';
 
 interface HorizontalScrollerProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -18,6 +26,7 @@ const THUMB_INSET = spacing.sm;
  */
 export function HorizontalScroller({ contentStyle, children }: HorizontalScrollerProps): ReactNode {
   const styles = useStyles();
+  const { onScrollerPress } = useMarkdownHandlers();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [thumbOffset] = useState(() => new Animated.Value(0));
@@ -39,6 +48,15 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
+        {/* iOS does not scroll a view while a pressable around it is the touch responder. */}
+        {onScrollerPress && hasOverflow && (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onScrollerPress}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </ScrollView>
       {/* The system's indicator appears only during a scroll, so it cannot signal hidden content. */}
       {hasOverflow && (

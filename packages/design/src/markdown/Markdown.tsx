@@ -18,12 +18,13 @@ export const Markdown = memo(function Markdown({
   onLinkPress,
   onCopyCode,
   renderCitation,
+  onScrollerPress,
 }: MarkdownProps): ReactNode {
   const [parseBlocks] = useState(createIncrementalParser);
   const blocks = useMemo(() => parseBlocks(text, isStreaming), [parseBlocks, text, isStreaming]);
   const handlers = useMemo(
-    () => ({ onLinkPress, onCopyCode, renderCitation }),
-    [onLinkPress, onCopyCode, renderCitation],
+    () => ({ onLinkPress, onCopyCode, renderCitation, onScrollerPress }),
+    [onLinkPress, onCopyCode, renderCitation, onScrollerPress],
   );
 
   return (

@@ -7,6 +7,8 @@ export interface MarkdownHandlers {
   onCopyCode?: (code: string) => void;
   /** Returns the inline element for `[^n]`. Without it, a citation is shown as `[n]`. */
   renderCitation?: (citationNumber: number) => ReactNode;
+  /** Receives presses on code, tables and formulas. Inside a pressable, they need it to scroll. */
+  onScrollerPress?: () => void;
 }
 
 export const MarkdownHandlersContext = createContext<MarkdownHandlers>({});

@@ -36,6 +36,15 @@ test('narrows a paragraph to a sentence', async () => {
   expect(screen.getByText('8 of 4,000 characters')).toBeOnTheScreen();
 });
 
+test('narrows code that is over the limit to a section', async () => {
+  await renderPicker(`~~~\n${'a'.repeat(3000)}\n\n${'b'.repeat(3000)}\n~~~`);
+
+  await pressButton('Pick sections');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /bbb/ }));
+
+  expect(getAddButton()).toBeEnabled();
+});
+
 test('accepts 4,000 characters, counting an emoji as one', async () => {
   await renderPicker('😀'.repeat(4000));
 

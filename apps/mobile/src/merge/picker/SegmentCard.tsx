@@ -12,8 +12,13 @@ interface SegmentCardProps {
 }
 
 const MAX_INDENT_LEVEL = 2;
+const SPLIT_LABELS: Partial<Record<MarkdownSegment['blockType'], string>> = {
+  paragraph: 'Pick sentences',
+  code: 'Pick sections',
+  table: 'Pick rows',
+};
 
-/** One paragraph, list item or other block. A selected paragraph can be split into sentences. */
+/** One paragraph, list item or other block. Once selected, it can be split into its fragments. */
 export function SegmentCard({
   segment,
   selectedIds,
@@ -24,6 +29,7 @@ export function SegmentCard({
   const selectedCount = fragmentIds.filter((id) => selectedIds.has(id)).length;
   const isFullySelected = selectedCount === fragmentIds.length;
   const [isSplit, setIsSplit] = useState(selectedCount > 0 && !isFullySelected);
+  const splitLabel = SPLIT_LABELS[segment.blockType];
   const indentLevel = Math.min(Math.max(segment.listDepth - 1, 0), MAX_INDENT_LEVEL);
 
   return (
@@ -51,9 +57,9 @@ export function SegmentCard({
           onChange={(isSelected) => onSelectionChange(fragmentIds, isSelected)}
         />
       )}
-      {!isSplit && selectedCount > 1 && (
+      {splitLabel && !isSplit && selectedCount > 1 && (
         <Chip
-          label="Pick sentences"
+          label={splitLabel}
           icon="content-cut"
           tone="accent"
           onPress={() => setIsSplit(true)}

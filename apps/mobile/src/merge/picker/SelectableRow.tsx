@@ -14,11 +14,13 @@ export function SelectableRow({
   isSelected,
   onChange,
 }: SelectableRowProps): ReactElement {
+  const toggleSelection = (): void => onChange(!isSelected);
+
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      onPress={() => onChange(!isSelected)}
+      onPress={toggleSelection}
       style={styles.row}
     >
       <Icon
@@ -27,7 +29,7 @@ export function SelectableRow({
         color={isSelected ? 'accent' : 'textTertiary'}
       />
       <View style={styles.content}>
-        <Markdown text={markdown} />
+        <Markdown text={markdown} onScrollerPress={toggleSelection} />
       </View>
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import type { BlockTokenNode } from './buildBlocks';
+import { joinBlockParts } from './joinBlockParts';
 import type { Block } from './nodes';
 import { splitLines } from './tokenizer';
 
@@ -25,16 +26,6 @@ const REPARSED_LINE_COUNT = 2;
 /** Returns the text that must be parsed to continue from `checkpoint`. */
 export function getRemainingSource(checkpoint: Checkpoint, source: string): string {
   return (checkpoint.partial?.header ?? '') + source.slice(checkpoint.source.length);
-}
-
-function joinBlockParts(start: Block | undefined, end: Block): Block {
-  if (start?.type === 'code' && end.type === 'code') {
-    return { ...start, code: `${start.code}\n${end.code}` };
-  }
-  if (start?.type === 'table' && end.type === 'table') {
-    return { ...start, rows: start.rows.concat(end.rows.slice(1)) };
-  }
-  return end;
 }
 
 /** Returns the checkpoint's blocks followed by `remainingBlocks`. */

@@ -56,3 +56,14 @@ test('joins a sentence and a list item, keeping the number of the item', () => {
 test('takes a code block out of a list item that is not selected', () => {
   expect(joinMatchingFragments(/SELECT/)).toBe('```sql\nSELECT 1;\n```');
 });
+
+test.each([
+  ['code', '```py\na\nb\n\n\n  c\n\nd\n```', '```py\na\nb\n\n\nd\n```'],
+  ['a table', '| A |\n|-|\n| 1<br>a |\n| 2 |\n| 3 |', '| A |\n| --- |\n| 1<br>a |\n| 3 |'],
+])('narrows %s to its first and third fragments', (_description, markdown, expectedMarkdown) => {
+  const [first, , third] = getFragments(markdown);
+
+  const joinedMarkdown = segmentMarkdown(markdown).joinFragments(new Set([first.id, third.id]));
+
+  expect(joinedMarkdown).toBe(expectedMarkdown);
+});

@@ -1,9 +1,10 @@
-import type { Block, Span } from '../parsing/nodes';
+import { joinBlockParts } from '../parsing/joinBlockParts';
+import type { Block } from '../parsing/nodes';
 import { parseMarkdown } from '../parsing/parseMarkdown';
-import { serializeBlocks, serializeSpans } from './serializeMarkdown';
+import { serializeBlocks } from './serializeMarkdown';
 import { splitSentences } from './splitSentences';
 
-/** The smallest selectable unit: a sentence, or the whole of a block that is not a paragraph. */
+/** The smallest selectable unit: a sentence, a section of code, a table row or a whole block. */
 export interface MarkdownFragment {
   id: string;
   markdown: string;
@@ -12,6 +13,7 @@ export interface MarkdownFragment {
 /** A paragraph, list item, heading, code block, formula or table. */
 export interface MarkdownSegment {
   id: string;
+  blockType: Block['type'];
   markdown: string;
   /** The number of list items that contain the segment. */
   listDepth: number;
@@ -26,15 +28,36 @@ export interface SegmentedMarkdown {
 
 interface Leaf {
   segment: MarkdownSegment;
-  sentences: Span[][];
+  /** The segment's fragments, as blocks. */
+  parts: { id: string; block: Block }[];
+}
+
+/** The line break that ends a run of blank lines. */
+const CODE_SECTION_BOUNDARY = /(?<=\n)\n(?=[^\n])/;
+
+function splitBlock(block: Block): Block[] {
+  if (block.type === 'paragraph') {
+    return splitSentences(block.spans).map((spans) => ({ ...block, spans }));
+  }
+  if (block.type === 'code') {
+    return block.code.split(CODE_SECTION_BOUNDARY).map((code) => ({ ...block, code }));
+  }
+  if (block.type === 'table') {
+    const [header = [], ...bodyRows] = block.rows;
+    return bodyRows.map((row) => ({ ...block, rows: [header, row] }));
+  }
+  return [];
 }
 
 function createLeaf(block: Block, id: string, listDepth: number): Leaf {
+  const partBlocks = splitBlock(block);
+  const parts = (partBlocks.length > 1 ? partBlocks : [block]).map((partBlock, index) => ({
+    id: `${id}.${index}`,
+    block: partBlock,
+  }));
+  const fragments = parts.map((part) => ({ id: part.id, markdown: serializeBlocks([part.block]) }));
   const markdown = serializeBlocks([block]);
-  const sentences = block.type === 'paragraph' ? splitSentences(block.spans) : [];
-  const fragmentTexts = sentences.length > 1 ? sentences.map(serializeSpans) : [markdown];
-  const fragments = fragmentTexts.map((text, index) => ({ id: `${id}.${index}`, markdown: text }));
-  return { segment: { id, markdown, listDepth, fragments }, sentences };
+  return { segment: { id, blockType: block.type, markdown, listDepth, fragments }, parts };
 }
 
 function collectLeaves(blocks: Block[], listDepth: number, leaves: Map<Block, Leaf>): void {
@@ -60,16 +83,8 @@ function selectBlocks(
       return children[0]?.type === 'paragraph' ? [{ ...block, children }] : children;
     }
 
-    const leaf = leaves.get(block);
-    const selectionMask = leaf?.segment.fragments.map(({ id }) => selectedIds.has(id)) ?? [];
-    if (!leaf || !selectionMask.includes(true)) {
-      return [];
-    }
-    if (!selectionMask.includes(false)) {
-      return [block];
-    }
-    const spans = leaf.sentences.filter((_, index) => selectionMask[index]).flat();
-    return [{ type: 'paragraph', spans }];
+    const parts = leaves.get(block)?.parts.filter(({ id }) => selectedIds.has(id)) ?? [];
+    return parts.length > 0 ? [parts.map((part) => part.block).reduce(joinBlockParts)] : [];
   });
 }
 

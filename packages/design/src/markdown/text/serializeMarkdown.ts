@@ -51,13 +51,13 @@ function serializeSpan(span: Span): string {
   return span.isDisplay ? `$$${span.tex}$$` : `\\(${span.tex}\\)`;
 }
 
-export function serializeSpans(spans: Span[]): string {
+function serializeSpans(spans: Span[]): string {
   return spans.map(serializeSpan).join('').trim();
 }
 
 function serializeTable({ alignments, rows }: TableNode): string {
   const [header = [], ...body] = rows.map((cells) =>
-    cells.map((spans) => serializeSpans(spans).replaceAll('|', '\\|')),
+    cells.map((spans) => serializeSpans(spans).replaceAll('|', '\\|').replaceAll('\n', '<br>')),
   );
   const delimiters = alignments.map((alignment) => ALIGNMENT_MARKERS[alignment]);
   return [header, delimiters, ...body].map((cells) => `| ${cells.join(' | ')} |`).join('\n');
@@ -71,7 +71,7 @@ function serializeBlock(block: Block): string {
       return `${'#'.repeat(block.level)} ${serializeSpans(block.spans)}`;
     case 'code': {
       const fence = createFence(block.code, 3);
-      return `${fence}${block.language}\n${block.code}\n${fence}`;
+      return `${fence}${block.language}\n${block.code.trimEnd()}\n${fence}`;
     }
     case 'formula':
       return `$$\n${block.tex}\n$$`;
