@@ -166,6 +166,14 @@ describe('differences', () => {
     expect(await screen.findByRole('button', { name: 'Update differences' })).toBeOnTheScreen();
   });
 
+  test('shows the earlier points after a failed update', async () => {
+    await renderDifferences({ ...REPORT, state: 'failed', errorCode: 'model_busy' });
+
+    await screen.findByText('Couldn’t update the differences');
+
+    expect(screen.getByText('Which database')).toBeOnTheScreen();
+  });
+
   test('replaces a failed report on request', async () => {
     const app = await renderDifferences({
       ...REPORT,

@@ -1,9 +1,11 @@
 import type { IconName, Tone } from '@branchlight/design';
 
 import type { Message } from '../api/schema';
+import { describeSource } from '../merge/describeSource';
+import { findMergeJob } from '../merge/findMergeJob';
 import { getMessagePreview } from '../messages/messageText';
 import { isReplyRunning } from '../messages/replyStatus';
-import { getMessageTone, type TreeModel } from './treeModel';
+import type { TreeModel } from './treeModel';
 
 export interface MessageDescription {
   title: string;
@@ -31,9 +33,10 @@ const MARKERS = {
 
 export function describeMessage(model: TreeModel, message: Message): MessageDescription {
   const { tree } = model;
-  const mergeJob = tree.mergeJobs.find((job) => job.resultMessageId === message.id);
-  const title = mergeJob ? `Merged · ${mergeJob.excerpts.length} parts` : getAuthor(message);
-  const marker = getMarker(message, mergeJob !== undefined);
+  const { author, tone } = describeSource(tree, message.id);
+  const mergeJob = findMergeJob(tree, message);
+  const title = mergeJob ? `Merged · ${mergeJob.excerpts.length} parts` : author;
+  const marker = getMarker(message, author, mergeJob !== undefined);
   const preview = getNodePreview(message);
   const nameParts = [
     `${title}: ${preview}`,
@@ -44,7 +47,7 @@ export function describeMessage(model: TreeModel, message: Message): MessageDesc
   return {
     title,
     preview,
-    tone: getMessageTone(model, message),
+    tone,
     marker,
     isOnActivePath: model.activePathIds.has(message.id),
     accessibleName: nameParts.filter(Boolean).join(', '),
@@ -58,11 +61,7 @@ export function getNodePreview(message: Message): string {
   return isReplyRunning(message) ? 'Writing a reply…' : getMessagePreview(message);
 }
 
-function getAuthor(message: Message): string {
-  return message.role === 'user' ? 'You' : (message.modelLabel ?? 'Assistant');
-}
-
-function getMarker(message: Message, isMergeResult: boolean): Marker | null {
+function getMarker(message: Message, author: string, isMergeResult: boolean): Marker | null {
   if (message.status === 'failed') {
     return MARKERS.failed;
   }
@@ -70,7 +69,7 @@ function getMarker(message: Message, isMergeResult: boolean): Marker | null {
     return MARKERS.running;
   }
   if (isMergeResult) {
-    return { label: `By ${getAuthor(message)}`, icon: 'call-merge' };
+    return { label: `By ${author}`, icon: 'call-merge' };
   }
   if (message.kept) {
     return MARKERS.kept;

@@ -14,7 +14,6 @@ import type { CompareGroup, Message } from '../../api/schema';
 import { canExcerptMessage } from '../../merge/canExcerptMessage';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { useStopReply } from '../../messages/useStopReply';
-import { useSwitchBranch } from '../../messages/useSwitchBranch';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { useKeepAnswer } from './useKeepAnswer';
@@ -29,7 +28,6 @@ export function AnswerActions({ reply, group }: AnswerActionsProps): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const isOffline = useConnectionStatus() !== 'online';
-  const switchBranch = useSwitchBranch(conversationId);
   const stop = useStopReply();
   const keep = useKeepAnswer(reply);
   if (reply.status === 'failed') {
@@ -37,7 +35,6 @@ export function AnswerActions({ reply, group }: AnswerActionsProps): ReactNode {
   }
 
   function continueInChat(): void {
-    switchBranch(reply.id);
     navigation.popTo('Conversation', { conversationId, focusMessageId: reply.id });
   }
 

@@ -60,7 +60,8 @@ export function DifferenceList({ report, comparison, tree }: DifferenceListProps
         );
       })}
       <Text variant="caption" color="textTertiary" align="center">
-        {`Found by ${modelLabel}${cost}.\nEach quote was checked against its answer.`}
+        {report.state === 'done' && `Found by ${modelLabel}${cost}.\n`}
+        Each quote was checked against its answer.
       </Text>
     </>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCodeText, getErrorText } from '../../api/errorText';
-import type { DifferenceReport } from '../../api/schema';
+import type { DifferenceReport, ErrorCode } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { MIN_COMPARED_MODELS } from '../../models/modelSelection';
 import type { Comparison } from '../comparisonSelectors';
@@ -21,6 +21,10 @@ interface DifferencesPanelProps {
 interface ReportStatusProps {
   query: UseQueryResult<DifferenceReport | null>;
   hasEnoughAnswers: boolean;
+}
+
+function describeFailure(errorCode: ErrorCode): string {
+  return `${getErrorCodeText(errorCode)}\nYou were not charged.`;
 }
 
 /** Explains why there is no finished report to show. */
@@ -54,7 +58,7 @@ function ReportStatus({ query, hasEnoughAnswers }: ReportStatusProps): ReactElem
         icon="alert-circle-outline"
         tone="danger"
         title="Couldn’t find the differences"
-        message={`${getErrorCodeText(report.errorCode)}\nYou were not charged.`}
+        message={describeFailure(report.errorCode)}
       />
     );
   }
@@ -80,6 +84,7 @@ export function DifferencesPanel({ comparison, tree }: DifferencesPanelProps): R
   const isOutdated =
     report?.state === 'done' &&
     completeAnswers.some(({ reply }) => !report.messageIds.includes(reply.id));
+  const hasPoints = report && !isReportRunning(report) && report.points.length > 0;
   const canRequest = report === null || report?.state === 'failed' || isOutdated;
 
   return (
@@ -92,7 +97,15 @@ export function DifferencesPanel({ comparison, tree }: DifferencesPanelProps): R
             message="An answer finished after these differences were found."
           />
         )}
-        {report?.state === 'done' ? (
+        {hasPoints && report.errorCode && (
+          <Banner
+            tone="danger"
+            icon="alert-circle-outline"
+            title="Couldn’t update the differences"
+            message={describeFailure(report.errorCode)}
+          />
+        )}
+        {hasPoints ? (
           <DifferenceList report={report} comparison={comparison} tree={tree} />
         ) : (
           <ReportStatus query={query} hasEnoughAnswers={hasEnoughAnswers} />
@@ -101,7 +114,7 @@ export function DifferencesPanel({ comparison, tree }: DifferencesPanelProps): R
       {canRequest && hasEnoughAnswers && (
         <DifferencesRequestBar
           groupId={comparison.group.id}
-          label={isOutdated ? 'Update differences' : 'Find differences'}
+          label={hasPoints ? 'Update differences' : 'Find differences'}
         />
       )}
     </View>

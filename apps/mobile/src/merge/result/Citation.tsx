@@ -9,6 +9,9 @@ interface CitationProps {
   onPress: () => void;
 }
 
+/** Only vertical, because a horizontal slop would cover the neighbouring citation. */
+const HIT_SLOP = { top: spacing.md, bottom: spacing.lg };
+
 export function Citation({
   excerpt: { excerptNumber, source },
   onPress,
@@ -16,7 +19,7 @@ export function Citation({
   return (
     <Touchable
       aria-label={`Citation ${excerptNumber}, ${source.author}`}
-      hitSlop={spacing.md}
+      hitSlop={HIT_SLOP}
       onPress={onPress}
       style={styles.citation}
     >

@@ -3,7 +3,6 @@ import { Markdown } from '@branchlight/design/markdown';
 import type { ReactElement } from 'react';
 
 import type { ConversationTree } from '../../messages/conversationTree';
-import { useSwitchBranch } from '../../messages/useSwitchBranch';
 import { useStackNavigation } from '../../navigation/routes';
 import { getUncitedContent } from '../getUncitedContent';
 import type { CitedExcerpt } from './citedExcerpts';
@@ -25,13 +24,11 @@ export function SourceSheet({
 }: SourceSheetProps): ReactElement {
   const { colors, tints } = useTheme();
   const navigation = useStackNavigation();
-  const switchBranch = useSwitchBranch(conversationId);
   const message = excerpt ? tree.messagesById.get(excerpt.sourceMessageId) : undefined;
   const { author = '', branchName, tone = 'neutral' } = excerpt?.source ?? {};
 
   function showInChat(messageId: string): void {
     onClose();
-    switchBranch(messageId);
     navigation.popTo('Conversation', { conversationId, focusMessageId: messageId });
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_INSTRUCTIONS_LENGTH } from '../mergeLimits';
-import { INSTRUCTION_PRESETS, togglePreset } from './instructionPresets';
+import { findPresetLabel, INSTRUCTION_PRESETS, togglePreset } from './instructionPresets';
 
 interface InstructionsFieldProps {
   instructions: string;
@@ -36,7 +36,7 @@ export function InstructionsField({
           <Chip
             key={label}
             label={label}
-            isSelected={instructions.includes(text)}
+            isSelected={label === findPresetLabel(instructions)}
             onPress={() => onChange(togglePreset(instructions, text))}
           />
         ))}

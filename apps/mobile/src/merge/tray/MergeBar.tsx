@@ -5,6 +5,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { ModelRequestBar } from '../ModelRequestBar';
 import type { MergeTray } from '../useMergeTray';
+import { findPresetLabel } from './instructionPresets';
 import { useCreateMerge } from './useCreateMerge';
 
 interface MergeBarProps {
@@ -42,7 +43,13 @@ export function MergeBar({ conversationId, tray, isValid }: MergeBarProps): Reac
       estimate={estimate}
       disabled={!canMerge}
       isLoading={merge.isPending}
-      onSubmit={() => merge.mutate({ id: tray.mergeId, ...request })}
+      onSubmit={() =>
+        merge.mutate({
+          ...request,
+          id: tray.mergeId,
+          branchName: findPresetLabel(tray.instructions),
+        })
+      }
     />
   );
 }

@@ -20,3 +20,7 @@ export function togglePreset(instructions: string, presetText: string): string {
   ).trim();
   return instructions.includes(presetText) ? typedText : `${presetText} ${typedText}`.trim();
 }
+
+export function findPresetLabel(instructions: string): string | undefined {
+  return INSTRUCTION_PRESETS.find(({ text }) => instructions.includes(text))?.label;
+}
