@@ -85,6 +85,15 @@ describe('answers', () => {
     expect(getColumn('Alpha').getByText('3.1 s · 4 credits')).toBeOnTheScreen();
   });
 
+  test('says which model did not receive the whole context', async () => {
+    await renderComparison([
+      createAnswer('Alpha', { trimmedMessageCount: 4 }),
+      createAnswer('Beta'),
+    ]);
+
+    expect(getColumn('Alpha').getByText(/^Context trimmed/)).toBeOnTheScreen();
+  });
+
   test('hides costs in blind mode', async () => {
     await renderComparison([createAnswer('Alpha'), createAnswer('Beta')], { isBlind: true });
 

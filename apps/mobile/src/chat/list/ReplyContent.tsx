@@ -12,13 +12,13 @@ import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
 import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { useReplyOutput } from '../../messages/useReplyOutput';
+import { TrimmedContextNote } from '../../messages/TrimmedContextNote';
 import { useOpenMessageActions } from '../actions/useOpenMessageActions';
 import { ContinueButton } from './ContinueButton';
 import { LongPressArea } from './LongPressArea';
 import { ReplyHeader } from './ReplyHeader';
 import { ReplyToolbar } from './ReplyToolbar';
 import type { RowDetails } from './rowDetails';
-import { TrimmedContextNote } from './TrimmedContextNote';
 
 interface ReplyContentProps {
   reply: Message;

@@ -9,6 +9,7 @@ import { ReplyBody } from '../../messages/ReplyBody';
 import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
 import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
 import { ReplyLabel } from '../../messages/ReplyLabel';
+import { TrimmedContextNote } from '../../messages/TrimmedContextNote';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
 
@@ -39,6 +40,7 @@ export function AnswerColumn({
       </View>
       <ScrollView style={styles.viewport} contentContainerStyle={styles.body}>
         {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
+        <TrimmedContextNote reply={reply} />
         <ReplyBody reply={reply} />
         <ReplyFinishNotice reply={reply} />
       </ScrollView>
