@@ -61,7 +61,7 @@ export const deviceFilePicker: FilePicker = {
 
   createUploadForm(file) {
     const form = new FormData();
-    // React Native's FormData streams a part from `uri`, which the DOM's types do not describe.
+    // React Native's FormData reads a part from `uri`, which the DOM's types do not describe.
     form.append('file', { uri: file.uri, name: file.name, type: file.mimeType } as unknown as Blob);
     return Promise.resolve(form);
   },

@@ -19,6 +19,7 @@
     </queries>
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- The interface is English only, so it is not mirrored for right-to-left languages. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -26,9 +27,10 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
