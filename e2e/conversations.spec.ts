@@ -1,9 +1,12 @@
+import { openChat, sendPrompt } from './support/chatActions';
 import {
   deleteConversation,
   getConversationRow,
   renameConversation,
 } from './support/conversationListActions';
+import { createConversation } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/navigation';
 import { seedAccount } from './support/seed';
 
 async function listTitles({ apiClient }) {
@@ -28,6 +31,19 @@ test('scrolling loads older chats', async ({ page, openApp, account }) => {
     await page.mouse.wheel(0, 4000);
     await expect(getConversationRow(page, oldest.title)).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test('a reply moves its chat to the top', async ({ page, openApp, account }) => {
+  await createConversation(account.apiClient, ['Older question']);
+  await createConversation(account.apiClient, ['Newer question']);
+  await openApp();
+  await openChat(page, 'Older question');
+
+  await sendPrompt(page, 'Tell me more');
+  await pressButton(page, 'Back');
+
+  const rows = page.getByRole('button', { name: /^(Older|Newer) question/ });
+  await expect(rows).toHaveText([/^Older/, /^Newer/]);
 });
 
 test.describe('with the sample chats', () => {

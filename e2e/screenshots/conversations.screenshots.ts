@@ -31,7 +31,7 @@ test('Chats, failed', async ({ page, openApp }) => {
 test('Chats, unreachable and not downloaded', async ({ page, openApp }) => {
   await page.route(/\/(conversations\?|health)/, (route) => route.abort());
   await openApp();
-  await page.getByText('Chats not downloaded').waitFor();
+  await page.getByText('Waiting for a connection').waitFor();
   await captureScreen(page, 'chats-unreachable');
 });
 

@@ -1,7 +1,6 @@
 import {
   Button,
   EmptyState,
-  ErrorState,
   ScreenScrollView,
   SectionHeader,
   SkeletonRows,
@@ -16,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApiClient } from '../../api/apiClient';
 import { listCreditHistory } from '../../api/creditsApi';
-import { getQueryErrorText } from '../../api/errorText';
+import { QueryFallback } from '../../offline/QueryFallback';
 import { billingQueryKeys } from '../billingQueries';
 import { CreditHistoryRow } from './CreditHistoryRow';
 import { insertDayHeadings, type HistoryListItem } from './insertDayHeadings';
@@ -71,21 +70,16 @@ function HistoryPlaceholder({ history }: { history: HistoryQuery }): ReactNode {
   if (history.isFetching) {
     return <SkeletonRows label="Loading history" rowCount={8} />;
   }
+  if (!history.data) {
+    return <QueryFallback query={history} errorTitle="Couldn’t load your history" />;
+  }
   return (
     <ScreenScrollView>
-      {history.data ? (
-        <EmptyState
-          icon="receipt-text-outline"
-          title="No activity yet"
-          message="Purchases, and replies that you pay for with credits, appear here."
-        />
-      ) : (
-        <ErrorState
-          title="Couldn’t load your history"
-          message={getQueryErrorText(history.error)}
-          onRetry={() => void history.refetch()}
-        />
-      )}
+      <EmptyState
+        icon="receipt-text-outline"
+        title="No activity yet"
+        message="Purchases, and replies that you pay for with credits, appear here."
+      />
     </ScreenScrollView>
   );
 }
