@@ -42,8 +42,12 @@ test('a reply moves its chat to the top', async ({ page, openApp, account }) => 
   await sendPrompt(page, 'Tell me more');
   await pressButton(page, 'Back');
 
-  const rows = page.getByRole('button', { name: /^(Older|Newer) question/ });
-  await expect(rows).toHaveText([/^Older/, /^Newer/]);
+  // The list recycles its rows, so their document order is not their order on the screen.
+  await expect(async () => {
+    const olderBox = await getConversationRow(page, 'Older question').boundingBox();
+    const newerBox = await getConversationRow(page, 'Newer question').boundingBox();
+    expect(olderBox.y).toBeLessThan(newerBox.y);
+  }).toPass();
 });
 
 test.describe('with the sample chats', () => {
