@@ -6,12 +6,14 @@ from weakref import WeakSet
 from branchlight.conversations.schemas import Message
 from branchlight.errors import ErrorCode
 from branchlight.schemas import UNSTORABLE_CHARACTER_PATTERN
+from branchlight.ticks import get_next_tick_time
 
-PUBLISH_INTERVAL_MS = 40
+# Counted from a tick, so that a chunk includes the tokens that are read on that tick.
+PUBLISH_DELAY_SECONDS = 0.002
 
 
 class ReplyFeed:
-    """Publishes the first token at once, then at most one chunk every `PUBLISH_INTERVAL_MS`.
+    """Publishes the first token at once, then at most one chunk a tick.
 
     Subscribers keep their own index into `chunks`, so a slow one neither queues data nor blocks
     the writer.
@@ -25,7 +27,7 @@ class ReplyFeed:
         # Set on every change.
         self.listeners: WeakSet[asyncio.Event] = WeakSet()
         self._pending_tokens: list[str] = []
-        self._publish_timer: asyncio.TimerHandle | None = None
+        self._next_publish_time = 0.0
 
     @property
     def text(self) -> str:
@@ -33,14 +35,14 @@ class ReplyFeed:
         return "".join(self.chunks)
 
     def start_reasoning(self) -> None:
-        if not self.is_reasoning and not self.chunks:
+        if not (self.is_reasoning or self.chunks or self._pending_tokens):
             self.is_reasoning = True
             self._notify_listeners()
 
     def append_text(self, text: str) -> None:
+        if not self._pending_tokens:
+            asyncio.get_running_loop().call_at(self._next_publish_time, self.flush_text)
         self._pending_tokens.append(text)
-        if self._publish_timer is None:
-            self._publish_periodically()
 
     def flush_text(self) -> None:
         """Publish the pending tokens now."""
@@ -49,21 +51,13 @@ class ReplyFeed:
         if chunk:
             self.chunks.append(UNSTORABLE_CHARACTER_PATTERN.sub("\N{REPLACEMENT CHARACTER}", chunk))
             self.is_reasoning = False
+            self._next_publish_time = get_next_tick_time() + PUBLISH_DELAY_SECONDS
             self._notify_listeners()
 
     def close(self, result: Message | ErrorCode) -> None:
         self.flush_text()
         self.result = result
         self._notify_listeners()
-
-    def _publish_periodically(self) -> None:
-        self._publish_timer = None
-        if self._pending_tokens:
-            self.flush_text()
-            # All feeds publish on the same ticks, so one iteration of the loop serves them all.
-            loop = asyncio.get_running_loop()
-            delay_ms = PUBLISH_INTERVAL_MS - round(loop.time() * 1000) % PUBLISH_INTERVAL_MS
-            self._publish_timer = loop.call_later(delay_ms / 1000, self._publish_periodically)
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:

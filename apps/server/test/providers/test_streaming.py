@@ -115,3 +115,9 @@ async def test_consecutive_replies_share_a_connection(gateway, providers, model_
 
     first, second = providers.requests
     assert first.http_request.protocol is second.http_request.protocol
+
+
+async def test_tokens_that_arrive_between_ticks_are_all_received(gateway, model_id):
+    events = await collect_events(gateway, build_request(model_id, "/tokens 40@200"))
+
+    assert sum(isinstance(event, TextDelta) for event in events) == 40

@@ -13,8 +13,8 @@ from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_base64,
-    read_json_events,
 )
+from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.gateway import (
     AudioPart,
     ChatRequest,

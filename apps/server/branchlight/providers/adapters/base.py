@@ -7,10 +7,8 @@ from contextlib import AbstractAsyncContextManager
 from typing import Any, ClassVar, Generic, TypeVar
 
 import httpx2
-from pydantic_core import from_json
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
     ChatRequest,
     FailureKind,
@@ -70,17 +68,6 @@ class Adapter(ABC, Generic[EventT]):
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")
-
-
-async def read_json_events(response: httpx2.Response) -> AsyncIterator[JsonObject]:
-    """Yield server-sent events as dictionaries. Building an SDK's models costs three times more."""
-    async for server_sent_event in httpx2.EventSource(response):
-        if server_sent_event.data in ("", "[DONE]"):
-            continue
-        event = from_json(server_sent_event.data)
-        if error := event.get("error"):
-            raise classify_stream_failure(error)
-        yield event
 
 
 def encode_base64(data: bytes) -> str:

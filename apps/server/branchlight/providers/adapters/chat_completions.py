@@ -11,8 +11,8 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_base64,
     encode_data_url,
-    read_json_events,
 )
+from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
 from branchlight.providers.gateway import (
     AudioPart,

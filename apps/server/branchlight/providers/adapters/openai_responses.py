@@ -12,8 +12,8 @@ from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_data_url,
-    read_json_events,
 )
+from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
 from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
