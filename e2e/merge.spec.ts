@@ -14,12 +14,14 @@ import {
   createComparison,
   deleteAnswerBranch,
   fillMergeTray,
+  getColumn,
   getLatestMessagePage,
   getTrayPart,
   openComparison,
 } from './support/compareActions';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressDialogButton } from './support/navigation';
+import { overrideReplyContent, WIDE_TABLE } from './support/replyContent';
 
 const [firstModel, secondModel, thirdModel] = COMPARED_MODELS;
 
@@ -139,6 +141,22 @@ test.describe('with three excerpts in the tray', () => {
     await expect(page.getByText('2 parts left out')).toBeVisible();
     await expect(getButton(page, 'Merge')).toBeDisabled();
   });
+});
+
+test('a tap on a table that scrolls selects it in the picker', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createComparison(account.apiClient);
+  await overrideReplyContent(page, `Some prose\n\n${WIDE_TABLE}`);
+  await openApp();
+  await openComparison(page);
+  await getButton(getColumn(page, firstModel.label), 'Pick parts to merge').click();
+
+  await page.getByRole('checkbox').last().click();
+
+  await expect(page.getByRole('checkbox').last()).toBeChecked();
 });
 
 test.describe('from Chat', () => {

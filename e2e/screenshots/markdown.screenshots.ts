@@ -52,6 +52,20 @@ $$A = P\left(1 + \frac{r}{n}\right)^{nt}$$
 $$\left[\begin{array}{cc|c} 1 & 2 & 3 \\ 4 & 5 & 6 \\ 7 & 8 & 9 \\ 1 & 0 & 1 \end{array}\right] \quad \boxed{x = \sqrt{2}}$$
 
 $$\sum_{k=0}^{\infty} \frac{x^k}{k!} = 1 + x + \frac{x^2}{2} + \frac{x^3}{6} + \frac{x^4}{24} + \frac{x^5}{120} + \frac{x^6}{720} + \cdots$$`,
+
+  science: String.raw`Balance the reaction at $25\degree\mathrm{C}$:
+
+$$\ce{2H2 + O2 -> 2H2O}$$
+
+\begin{align*}
+\Delta H &= 2(-285.8) - 0 \\
+&= \textcolor{red}{-571.6}\ \text{kJ}
+\end{align*}
+
+| Fuel | Trade-offs |
+|-|-|
+| Hydrogen | • No carbon<br>• Hard to store |
+| Methane | • Cheap<br>• Emits CO₂ |`,
 };
 
 for (const [name, markdown] of Object.entries(SAMPLES)) {

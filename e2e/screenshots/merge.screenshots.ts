@@ -13,6 +13,7 @@ import {
 } from '../support/compareActions';
 import { test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
+import { overrideReplyContent, WIDE_TABLE } from '../support/replyContent';
 
 const [firstModel, secondModel] = COMPARED_MODELS;
 
@@ -30,6 +31,17 @@ test('excerpt picker', async ({ page, account, openApp }) => {
   await captureScreen(page, 'picker-sentences');
   await pressButton(page, 'Select all');
   await captureScreen(page, 'picker-too-long');
+});
+
+test('excerpt picker with a table', async ({ page, account, openApp }) => {
+  await createComparison(account.apiClient);
+  await overrideReplyContent(page, WIDE_TABLE);
+  await openApp();
+  await openComparison(page);
+  await getButton(await showColumn(page, firstModel.label), 'Pick parts to merge').click();
+  await pressButton(page, 'Pick rows');
+  await page.getByRole('checkbox').last().click();
+  await captureScreen(page, 'picker-rows');
 });
 
 test.describe('the tray', () => {

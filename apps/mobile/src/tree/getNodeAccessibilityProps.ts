@@ -3,7 +3,10 @@ import type { AccessibilityProps } from 'react-native';
 import type { Message } from '../api/schema';
 import type { TreeActions } from './treeModel';
 
-const NODE_ACTIONS = [{ name: 'activate' }, { name: 'showBranchMenu', label: 'Branch options' }];
+const NODE_ACTIONS = [
+  { name: 'activate', label: 'Open in chat' },
+  { name: 'showBranchMenu', label: 'Branch options' },
+];
 
 /** Gives screen readers the equivalents of a tap and a long press on a message. */
 export function getNodeAccessibilityProps(

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { getAnswerStatus } from '../answerStatus';
 import type { Answer } from '../comparisonSelectors';
+import { abbreviateName } from './abbreviateName';
 
 interface AnswerTabsProps {
   answers: Answer[];
@@ -22,6 +23,7 @@ export function AnswerTabs({
   const scrollRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
   const selectedOffset = tabOffsets[firstVisibleIndex] ?? 0;
+  const names = answers.map(({ name }) => name);
   const animated = !useReducedMotion();
 
   useEffect(() => {
@@ -45,7 +47,7 @@ export function AnswerTabs({
           <Chip
             key={index}
             role="tab"
-            label={name}
+            label={abbreviateName(name, names)}
             aria-label={`${name}, ${label}`}
             tone={tone}
             isSelected={isSelected}

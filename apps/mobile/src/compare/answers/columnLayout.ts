@@ -8,12 +8,16 @@ interface ColumnLayout {
 
 export const COLUMN_GAP = spacing.lg;
 const MIN_PAGE_WIDTH = 260;
-/** How much of the next column shows, as a sign that the row can be swiped. */
-const NEXT_COLUMN_VISIBLE_WIDTH = 14;
+const MIN_WIDE_PHONE_WIDTH = 375;
+
+/** Returns how much of the next column shows, as a sign that the row can be swiped. */
+function getNextColumnVisibleWidth(viewportWidth: number): number {
+  return viewportWidth < MIN_WIDE_PHONE_WIDTH ? 14 : 36;
+}
 
 export function calculateColumnLayout(viewportWidth: number, columnCount: number): ColumnLayout {
   const usableWidth = viewportWidth - COLUMN_GAP;
   const visibleCount = Math.min(Math.max(Math.floor(usableWidth / MIN_PAGE_WIDTH), 1), columnCount);
-  const reservedWidth = visibleCount < columnCount ? NEXT_COLUMN_VISIBLE_WIDTH : 0;
+  const reservedWidth = visibleCount < columnCount ? getNextColumnVisibleWidth(viewportWidth) : 0;
   return { visibleCount, pageWidth: Math.floor((usableWidth - reservedWidth) / visibleCount) };
 }

@@ -2,6 +2,7 @@ import {
   convertToGraphPoint,
   framePoint,
   getFitZoom,
+  getInitialZoom,
   getVisibleBounds,
   panCamera,
   zoomCamera,
@@ -46,6 +47,16 @@ test('the fit zoom shows the whole tree', () => {
   const fittedCamera = framePoint({ x: 0, y: 0 }, getFitZoom(scene), scene);
 
   expect(intersectBounds(getVisibleBounds(fittedCamera, viewport), bounds)).toEqual(bounds);
+});
+
+test.each([
+  [114, 1],
+  [488, 0.75],
+  [1000, 1],
+])('a tree that is %d points wide opens at zoom %d', (treeWidth, expectedZoom) => {
+  const treeBounds = { ...bounds, left: 0, right: treeWidth };
+
+  expect(getInitialZoom(1, { viewport, bounds: treeBounds })).toBe(expectedZoom);
 });
 
 test.each([0.004, 0.1, 0.6, 1, 2])('at zoom %d the drawn surface is near viewport size', (zoom) => {

@@ -15,6 +15,7 @@ export interface Scene {
 const MAX_ZOOM = 2;
 /** A small tree can be zoomed out this far. A large one can be zoomed out until it fits. */
 const MIN_ZOOM = 0.4;
+const MIN_INITIAL_ZOOM_RATIO = 0.7;
 
 /** The bottom margin keeps the last row clear of the zoom controls. */
 const FRAME_MARGINS = { side: 12, top: 20, bottom: 112 };
@@ -34,15 +35,24 @@ export function getVisibleBounds(camera: Camera, viewport: Size): Bounds {
   return { left: start.x, top: start.y, right: end.x, bottom: end.y };
 }
 
-/** Returns the zoom at which the whole tree fills the viewport. */
-export function getFitZoom({ viewport, bounds }: Scene): number {
+function getWidthFitZoom({ viewport, bounds }: Scene): number {
   'worklet';
-  const { side, top, bottom } = FRAME_MARGINS;
+  return (viewport.width - 2 * FRAME_MARGINS.side) / (bounds.right - bounds.left);
+}
+
+/** Returns `defaultZoom`, or a lower zoom if that shows every branch with readable labels. */
+export function getInitialZoom(defaultZoom: number, scene: Scene): number {
+  const zoom = Math.min(getWidthFitZoom(scene), defaultZoom);
+  return zoom >= defaultZoom * MIN_INITIAL_ZOOM_RATIO ? zoom : defaultZoom;
+}
+
+/** Returns the zoom at which the whole tree fills the viewport. */
+export function getFitZoom(scene: Scene): number {
+  'worklet';
+  const { viewport, bounds } = scene;
+  const { top, bottom } = FRAME_MARGINS;
   const frameHeight = Math.max(viewport.height - top - bottom, viewport.height / 2);
-  return Math.min(
-    (viewport.width - 2 * side) / (bounds.right - bounds.left),
-    frameHeight / (bounds.bottom - bounds.top),
-  );
+  return Math.min(getWidthFitZoom(scene), frameHeight / (bounds.bottom - bounds.top));
 }
 
 /** Moves `camera` by `offset`, as far as the tree still reaches a margin inside the viewport. */

@@ -8,6 +8,7 @@ import {
   createCameraAnimation,
   framePoint,
   getFitZoom,
+  getInitialZoom,
   getVisibleBounds,
   zoomCamera,
   type Camera,
@@ -32,7 +33,9 @@ export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point)
   // Nodes have a fixed size, so the system's text size scales the whole graph.
   const defaultZoom = Math.max(useWindowDimensions().fontScale, 1);
   const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
-  const [initialCamera] = useState(() => framePoint(activeLeaf, defaultZoom, scene));
+  const getInitialCamera = (): Camera =>
+    framePoint(activeLeaf, getInitialZoom(defaultZoom, scene), scene);
+  const [initialCamera] = useState(getInitialCamera);
   const camera = useSharedValue(initialCamera);
 
   const animateCamera = useCallback(
@@ -50,9 +53,7 @@ export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point)
   }, [animateCamera, camera, layout, scene]);
 
   // Rotation and split view change the width, after which the active leaf is framed again.
-  const frameActiveLeaf = useEffectEvent(() =>
-    camera.set(framePoint(activeLeaf, camera.get().zoom, scene)),
-  );
+  const frameActiveLeaf = useEffectEvent(() => camera.set(getInitialCamera()));
   useEffect(() => frameActiveLeaf(), [viewport.width]);
 
   // Deleting a branch can also empty the viewport.
