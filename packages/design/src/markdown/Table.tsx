@@ -91,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     borderWidth: sizes.border,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
     overflow: 'hidden',
   },
   row: { flexDirection: 'row' },

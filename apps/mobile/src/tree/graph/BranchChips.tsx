@@ -53,8 +53,8 @@ export function BranchChips({
       horizontal
       data={branches}
       renderItem={({ item }) => renderChip(item)}
-      initialNumToRender={6}
-      windowSize={3}
+      initialNumToRender={4}
+      windowSize={2}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}

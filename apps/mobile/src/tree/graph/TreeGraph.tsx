@@ -11,8 +11,8 @@ interface TreeGraphProps {
   actions: TreeActions;
 }
 
-export function TreeGraph({ model, actions }: TreeGraphProps): ReactElement {
-  const viewportRef = useRef<GraphViewportHandle>(null);
+/** Has the measured size as its own state, so that a layout renders only `children`. */
+function MeasuredArea({ children }: { children: (size: Size) => ReactElement }): ReactElement {
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -21,6 +21,16 @@ export function TreeGraph({ model, actions }: TreeGraphProps): ReactElement {
       setSize({ width, height });
     }
   }
+
+  return (
+    <View testID="tree-graph" onLayout={handleLayout} style={styles.graph}>
+      {size && children(size)}
+    </View>
+  );
+}
+
+export function TreeGraph({ model, actions }: TreeGraphProps): ReactElement {
+  const viewportRef = useRef<GraphViewportHandle>(null);
 
   function focusBranch(branchId: string): void {
     const leaf = model.leavesByBranchId.get(branchId);
@@ -36,9 +46,9 @@ export function TreeGraph({ model, actions }: TreeGraphProps): ReactElement {
         onFocusBranch={focusBranch}
         onShowBranchMenu={actions.onShowBranchMenu}
       />
-      <View testID="tree-graph" onLayout={handleLayout} style={styles.graph}>
-        {size && <GraphViewport ref={viewportRef} model={model} size={size} actions={actions} />}
-      </View>
+      <MeasuredArea>
+        {(size) => <GraphViewport ref={viewportRef} model={model} size={size} actions={actions} />}
+      </MeasuredArea>
     </>
   );
 }

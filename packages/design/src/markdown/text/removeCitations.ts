@@ -8,6 +8,10 @@ function removeFromProse(lines: string[]): string {
 
 /** Removes each `[^n]` and the space before it. Code is left as it is: there it is a pattern. */
 export function removeCitations(markdown: string): string {
+  if (!markdown.includes('[^')) {
+    return markdown;
+  }
+
   const lines = splitLines(markdown);
   let result = '';
   let lineIndex = 0;
