@@ -44,6 +44,10 @@ class Turn:
     def text(self) -> str:
         return "\n\n".join(part.text for part in self.parts if isinstance(part, TextPart))
 
+    @property
+    def has_files(self) -> bool:
+        return not all(isinstance(part, TextPart) for part in self.parts)
+
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class ChatRequest:

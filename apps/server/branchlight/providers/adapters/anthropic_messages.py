@@ -13,6 +13,7 @@ from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_base64,
+    encode_messages,
 )
 from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.gateway import (
@@ -80,10 +81,6 @@ class MessagesAdapter(Adapter[JsonObject]):
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
-        messages = [
-            {"role": turn.role, "content": [_encode_part(part) for part in turn.parts]}
-            for turn in request.turns
-        ]
         async with self._client.with_options(api_key=key).messages.with_streaming_response.create(
             model=model.id,
             system=request.system_text or anthropic.omit,
@@ -96,7 +93,7 @@ class MessagesAdapter(Adapter[JsonObject]):
             ),
             stream=True,
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
-            extra_body={"messages": messages},
+            extra_body={"messages": encode_messages(request, _encode_part)},
         ) as response:
             yield read_json_events(response.http_response)
 

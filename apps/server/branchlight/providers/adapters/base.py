@@ -2,7 +2,7 @@
 
 from abc import ABC, abstractmethod
 from base64 import b64encode
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator, Mapping
 from contextlib import AbstractAsyncContextManager
 from typing import Any, ClassVar, Generic, TypeVar
 
@@ -15,6 +15,7 @@ from branchlight.providers.gateway import (
     Finish,
     GatewayError,
     GeneratedImage,
+    Part,
     ReasoningDelta,
     TextDelta,
     Usage,
@@ -68,6 +69,23 @@ class Adapter(ABC, Generic[EventT]):
 
     async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")
+
+
+def encode_messages(
+    request: ChatRequest, encode_part: Callable[[Part], Mapping[str, Any]]
+) -> list[JsonObject]:
+    """Return a `{role, content}` message for each turn.
+
+    The content of a turn without files is a string, which every server accepts and which the SDKs
+    copy faster than a list of parts.
+    """
+    return [
+        {
+            "role": turn.role,
+            "content": list(map(encode_part, turn.parts)) if turn.has_files else turn.text,
+        }
+        for turn in request.turns
+    ]
 
 
 def encode_base64(data: bytes) -> str:

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 
-from openai.types.chat import ChatCompletionContentPartParam, ChatCompletionMessageParam
+from openai.types.chat import ChatCompletionContentPartParam
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
@@ -11,6 +11,7 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_base64,
     encode_data_url,
+    encode_messages,
 )
 from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
@@ -57,6 +58,9 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
+        messages = encode_messages(request, _encode_part)
+        if request.system_text:
+            messages.insert(0, {"role": "system", "content": request.system_text})
         async with self._client.chat.completions.with_streaming_response.create(
             model=model.id,
             messages=[],
@@ -66,22 +70,9 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
             stream_options={"include_usage": True},
             extra_headers=build_key_headers(key),
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
-            extra_body={"messages": list(_encode_messages(request))},
+            extra_body={"messages": messages},
         ) as response:
             yield read_json_events(response.http_response)
-
-
-def _encode_messages(request: ChatRequest) -> Iterator[ChatCompletionMessageParam]:
-    if request.system_text:
-        yield {"role": "system", "content": request.system_text}
-    for turn in request.turns:
-        if turn.role == "assistant":
-            yield {"role": "assistant", "content": turn.text}
-        elif all(isinstance(part, TextPart) for part in turn.parts):
-            # A text-only server can reject a list of parts.
-            yield {"role": "user", "content": turn.text}
-        else:
-            yield {"role": "user", "content": [_encode_part(part) for part in turn.parts]}
 
 
 def _encode_part(part: Part) -> ChatCompletionContentPartParam:

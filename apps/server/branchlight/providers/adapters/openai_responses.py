@@ -5,13 +5,14 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from functools import partial
 
 import openai
-from openai.types.responses import EasyInputMessageParam, ResponseInputContentParam
+from openai.types.responses import ResponseInputContentParam
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_data_url,
+    encode_messages,
 )
 from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
@@ -28,7 +29,6 @@ from branchlight.providers.gateway import (
     ReasoningDelta,
     TextDelta,
     TextPart,
-    Turn,
     Usage,
 )
 
@@ -79,7 +79,7 @@ class ResponsesAdapter(OpenAiSdkAdapter):
             stream=True,
             extra_headers=build_key_headers(key),
             # `extra_body` skips the SDK's type-driven transform, which is slow on a long chat.
-            extra_body={"input": [_encode_turn(turn) for turn in request.turns]},
+            extra_body={"input": encode_messages(request, _encode_part)},
         )
         async with AsyncExitStack() as stack:
             try:
@@ -90,12 +90,6 @@ class ResponsesAdapter(OpenAiSdkAdapter):
                     raise
                 response = await stack.enter_async_context(create_response(reasoning=openai.omit))
             yield read_json_events(response.http_response)
-
-
-def _encode_turn(turn: Turn) -> EasyInputMessageParam:
-    if turn.role == "assistant":
-        return {"role": "assistant", "content": turn.text}
-    return {"role": "user", "content": [_encode_part(part) for part in turn.parts]}
 
 
 def _encode_part(part: Part) -> ResponseInputContentParam:
