@@ -81,7 +81,7 @@ class MessagesAdapter(Adapter[JsonObject]):
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
-        async with self._client.with_options(api_key=key).messages.with_streaming_response.create(
+        async with self._client.messages.with_streaming_response.create(
             model=model.id,
             system=request.system_text or anthropic.omit,
             messages=[],
@@ -92,16 +92,21 @@ class MessagesAdapter(Adapter[JsonObject]):
                 else anthropic.omit
             ),
             stream=True,
+            extra_headers=_build_key_headers(key),
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": encode_messages(request, _encode_part)},
         ) as response:
             yield read_json_events(response.http_response)
 
     async def check_key(self, key: str) -> None:
-        await self._client.with_options(api_key=key).models.list(limit=1)
+        await self._client.models.list(limit=1, extra_headers=_build_key_headers(key))
 
     async def aclose(self) -> None:
         await self._client.close()
+
+
+def _build_key_headers(key: str) -> dict[str, str]:
+    return {"X-Api-Key": key}
 
 
 def _encode_part(part: Part) -> JsonObject:
