@@ -23,10 +23,13 @@ Values = dict[str, Any]
 
 
 class ChatGenerator:
-    def __init__(self, session: AsyncSession, *, user_id: UUID, model: Model) -> None:
+    def __init__(
+        self, session: AsyncSession, *, user_id: UUID, model: Model, paragraph_count: int
+    ) -> None:
         self._session = session
         self._user_id = user_id
         self._model = model
+        self._paragraph_count = paragraph_count
         self._random = random.Random(0)
         samples = [message for chat in load_samples().chats for message in chat.messages]
         self._prompts = [sample.content for sample in samples if not sample.model_id]
@@ -93,7 +96,7 @@ class ChatGenerator:
             "starts_branch": parent is None or parent["branch_id"] != branch["id"],
             "revision": 1,
             "role": "assistant" if is_reply else "user",
-            "content": self._random.choice(self._replies if is_reply else self._prompts),
+            "content": self._generate_reply() if is_reply else self._random.choice(self._prompts),
             "status": "complete",
             "created_at": created_at,
             "model_id": self._model.id if is_reply else None,
@@ -109,6 +112,9 @@ class ChatGenerator:
             "credits_charged": 0,
             "kept": False,
         }
+
+    def _generate_reply(self) -> str:
+        return "\n\n".join(self._random.choice(self._replies) for _ in range(self._paragraph_count))
 
     async def _write_batch(self) -> None:
         await self._session.execute(insert(ConversationRow), self._conversations)

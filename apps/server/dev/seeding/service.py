@@ -17,6 +17,9 @@ class SeedOptions(Schema):
     chats: int = Field(default=0, ge=0, description="chats to generate; 0 adds the samples instead")
     messages: int = Field(default=20, ge=1, description="messages in each generated chat")
     branches: int = Field(default=1, ge=1, description="branches in each generated chat")
+    paragraphs: int = Field(
+        default=1, ge=1, description="sample paragraphs in each generated reply"
+    )
 
     @model_validator(mode="after")
     def _check_branch_count(self) -> Self:
@@ -33,7 +36,9 @@ async def seed_account(
     if options.chats == 0:
         return await insert_samples(session, catalog, user_id=user_id)
 
-    generator = ChatGenerator(session, user_id=user_id, model=catalog.models[0])
+    generator = ChatGenerator(
+        session, user_id=user_id, model=catalog.models[0], paragraph_count=options.paragraphs
+    )
     conversation_ids = await generator.insert_chats(
         chat_count=options.chats, message_count=options.messages, branch_count=options.branches
     )
