@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { captureScreen } from '../support/captureScreen';
-import { getLatestReply, openChat, selectMessageAction } from '../support/chatActions';
+import {
+  getLatestReply,
+  getPromptInput,
+  openChat,
+  openNewChat,
+  selectMessageAction,
+} from '../support/chatActions';
 import { createConversation } from '../support/conversationSetup';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton, pressDialogButton } from '../support/navigation';
@@ -57,6 +63,8 @@ test('saving a long reply', async ({ page, account, openApp }) => {
   await openChat(page, 'Plan the launch');
   await selectMessageAction(page, getLatestReply(page), 'Save to memory');
   await captureScreen(page, 'memory-save-message');
+  await page.getByLabel('What to remember').fill('Start with a small trial. '.repeat(40));
+  await captureScreen(page, 'memory-too-long');
 });
 
 test('context of a chat', async ({ page, account, openApp }) => {
@@ -87,4 +95,14 @@ test('context that is trimmed', async ({ page, account, openApp }) => {
   await page.getByRole('button', { name: 'What the model sees' }).click();
   await expect(page.getByText('Your next message goes to')).toBeVisible();
   await captureScreen(page, 'context-preview-trimmed');
+});
+
+test('context of an image request', async ({ page, openApp }) => {
+  await openApp();
+  await openNewChat(page);
+  await getPromptInput(page).fill('Draw a picture of a lighthouse');
+  await pressButton(page, 'Persona and memory');
+  await page.getByRole('button', { name: 'What the model sees' }).click();
+  await expect(page.getByText('from your description alone')).toBeVisible();
+  await captureScreen(page, 'context-preview-image');
 });

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { openNewChat } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton, pressDialogButton } from '../support/navigation';
 import { seedAccount } from '../support/seed';
@@ -39,4 +40,15 @@ test('personas that are loading', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Personas');
   await captureScreen(page, 'personas-loading');
+});
+
+test('persona options that fail to load', async ({ page, openApp }) => {
+  await page.route('**/personas', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  await openApp();
+  await openNewChat(page);
+  await pressButton(page, 'Persona and memory');
+  await expect(page.getByText('Couldn’t load your personas')).toBeVisible();
+  await captureScreen(page, 'context-settings-error');
 });

@@ -1,5 +1,6 @@
 import {
   Button,
+  countCharacters,
   createRequiredTextSchema,
   DiscardChangesDialog,
   FormTextField,
@@ -7,7 +8,7 @@ import {
 } from '@branchlight/design';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { z } from 'zod';
@@ -40,10 +41,11 @@ export function MemoryEditorSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const fieldHeight = clamp(availableHeight, MIN_FIELD_HEIGHT, MAX_FIELD_HEIGHT);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(memorySchema),
     defaultValues: { text: '' },
   });
+  const draftText = useWatch({ control, name: 'text' });
 
   useEffect(() => {
     if (initialText !== undefined) {
@@ -55,6 +57,11 @@ export function MemoryEditorSheet({
     onSave(text);
     onClose();
   });
+
+  function truncateText(): void {
+    const truncatedText = Array.from(draftText).slice(0, MAX_MEMORY_TEXT_LENGTH).join('');
+    setValue('text', truncatedText, { shouldDirty: true, shouldValidate: true });
+  }
 
   function discardChanges(): void {
     setIsConfirmingDiscard(false);
@@ -79,6 +86,14 @@ export function MemoryEditorSheet({
         autoFocus
         style={{ minHeight: fieldHeight, maxHeight: fieldHeight }}
       />
+      {countCharacters(draftText) > MAX_MEMORY_TEXT_LENGTH && (
+        <Button
+          label={`Keep the first ${MAX_MEMORY_TEXT_LENGTH} characters`}
+          icon="content-cut"
+          variant="text"
+          onPress={truncateText}
+        />
+      )}
       <DiscardChangesDialog
         isOpen={isConfirmingDiscard}
         onDiscard={discardChanges}

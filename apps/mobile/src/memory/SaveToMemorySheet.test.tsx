@@ -33,3 +33,11 @@ test('a long reply stays whole until the user shortens it', async () => {
   expect(screen.getByText('600 / 500')).toBeOnTheScreen();
   expect(queue.getState().edits).toHaveLength(0);
 });
+
+test('one press shortens a long reply to the limit', async () => {
+  await saveReply('🍵'.repeat(600));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Keep the first 500 characters' }));
+
+  expect(screen.getByLabelText('What to remember')).toHaveDisplayValue('🍵'.repeat(500));
+});
