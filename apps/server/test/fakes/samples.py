@@ -8,6 +8,7 @@ from pathlib import Path
 from branchlight.catalog.catalog import Capability, Catalog, PromptClass
 from branchlight.catalog.routing import classify_prompt
 from branchlight.providers.gateway import ChatRequest, TextPart
+from branchlight.replies.model_context import MEMORY_HEADING
 from test.fakes.scripts import remove_triggers
 from test.fakes.task_samples import generate_task_sample
 
@@ -29,7 +30,7 @@ def get_latest_prompt(request: ChatRequest) -> str:
 
 
 def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int = 1) -> str:
-    """Return `section_count` samples, then a line that names the model and quotes the prompt."""
+    """Return `section_count` samples, then a line that names the model and quotes the request."""
     latest_prompt = get_latest_prompt(request)
     if task_sample := generate_task_sample(latest_prompt):
         return task_sample
@@ -45,7 +46,18 @@ def generate_sample(catalog: Catalog, request: ChatRequest, section_count: int =
     first_index = list(catalog.providers).index(model.provider) + tier_index
     first_index += len(request.turns) // 2
     sections = [variants[(first_index + index) % len(variants)] for index in range(section_count)]
-    return "\n".join([*sections, f"*Sample reply from {model.label} to “{_quote_prompt(prompt)}”*"])
+    summary = f"Sample reply from {model.label} to “{_shorten_quote(prompt) or 'your message'}”"
+    return "\n".join([*sections, f"*{summary}{_describe_system_text(request.system_text or '')}*"])
+
+
+def _describe_system_text(system_text: str) -> str:
+    """Quote the start of the persona's instructions and of the memory items, if there are any."""
+    instructions, _, memory_list = system_text.partition(MEMORY_HEADING)
+    quotes_by_label = {
+        "persona": _shorten_quote(instructions),
+        "memory": _shorten_quote("; ".join(memory_list.split("\n- ")[1:])),
+    }
+    return "".join(f", with {label} “{quote}”" for label, quote in quotes_by_label.items() if quote)
 
 
 def _select_topic(catalog: Catalog, request: ChatRequest, prompt: str) -> str:
@@ -59,6 +71,6 @@ def _select_topic(catalog: Catalog, request: ChatRequest, prompt: str) -> str:
     return "code" if is_code else "decision"
 
 
-def _quote_prompt(prompt: str) -> str:
-    plain_text = re.sub(r"[*_`#<>\[\]|$\\]", "", prompt[: 4 * QUOTE_LENGTH])
-    return textwrap.shorten(plain_text, QUOTE_LENGTH, placeholder="…") or "your message"
+def _shorten_quote(text: str) -> str:
+    plain_text = re.sub(r"[*_`#<>\[\]|$\\]", "", text[: 4 * QUOTE_LENGTH])
+    return textwrap.shorten(plain_text, QUOTE_LENGTH, placeholder="…")
