@@ -1,13 +1,25 @@
+import asyncio
 import signal
 
 import pytest
 
 from branchlight.replies.tasks import fail_stalled_replies
+from test.fakes.scripts import ReplyScript
 from test.faults.background_work import start_recovery_worker
 from test.support.credits import get_credit_balance
 from test.support.processes import is_listening
 from test.support.replies import INITIAL_BALANCE, list_ledger_deltas, wait_for_attempt
 from test.support.waiting import wait_until
+
+
+@pytest.fixture
+def provider_resume(fake_gateway):
+    """The tokens are slow, so that a process that did not wait for them would exit first."""
+    script = ReplyScript(
+        text="a b c d", pause_after=2, resume=asyncio.Event(), token_interval_seconds=0.5
+    )
+    fake_gateway.enqueue_script(script)
+    return script.resume
 
 
 async def test_reply_of_a_killed_process_fails_with_its_checkpoint_and_one_refund(
