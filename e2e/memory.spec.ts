@@ -11,6 +11,12 @@ import { createConversation } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton, pressDialogButton } from './support/navigation';
 
+function waitForResponse(page, method, path) {
+  return page.waitForResponse(
+    (response) => response.request().method() === method && response.url().includes(path),
+  );
+}
+
 async function openContextPreview(page) {
   await page.getByRole('button', { name: 'What the model sees' }).click();
 }
@@ -23,21 +29,40 @@ test('a memory item is in a new chat’s context until the chat’s memory is tu
   await openTab(page, 'Memory');
   await pressButton(page, 'Add to memory');
   await page.getByLabel('What to remember').fill('prefers metric units');
-  await pressDialogButton(page, 'Save');
+  await Promise.all([waitForResponse(page, 'POST', '/memories'), pressDialogButton(page, 'Save')]);
   await openTab(page, 'Chats');
   await openNewChat(page);
-  await sendPrompt(page, 'How far is the Moon?');
-  const item = page.getByText('prefers metric units').filter({ visible: true });
+
+  // A sample reply quotes the memory items of the request that the gateway received.
+  await expect(await sendPrompt(page, 'How far is the Moon?')).toContainText(
+    'prefers metric units',
+  );
 
   await pressButton(page, 'Persona and memory');
+  await Promise.all([
+    waitForResponse(page, 'PATCH', '/conversations/'),
+    page.getByRole('switch', { name: 'Use memory in this chat' }).click(),
+  ]);
+  await pressDialogButton(page, 'Close');
+  const reply = await sendPrompt(page, 'And the Sun?');
+  await expect(reply).toContainText('“And the Sun?”');
+  await expect(reply).not.toContainText('prefers metric units');
+});
+
+test('the context preview follows the chat’s memory switch', async ({ page, account, openApp }) => {
+  await account.apiClient.post('/memories', { id: randomUUID(), text: 'Team of six' });
+  await createConversation(account.apiClient, ['Plan the launch']);
+  await openApp();
+  await openChat(page, 'Plan the launch');
+  await pressButton(page, 'Persona and memory');
   await openContextPreview(page);
-  await expect(item).toBeVisible();
+  await expect(page.getByText('Team of six', { exact: true })).toBeVisible();
 
   await pressButton(page, 'Back');
   await page.getByRole('switch', { name: 'Use memory in this chat' }).click();
   await openContextPreview(page);
+
   await expect(page.getByText('No memory is sent.')).toBeVisible();
-  await expect(item).toBeHidden();
 });
 
 test('the global switch turns memory off in every chat', async ({ page, account, openApp }) => {

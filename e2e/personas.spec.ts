@@ -94,6 +94,16 @@ test('a persona picked in an existing chat joins its context', async ({
   await expect(page.getByText('Find the flaw.')).toBeVisible();
 });
 
+test('the model receives the persona’s instructions', async ({ page, account, openApp }) => {
+  await createPersona(account.apiClient);
+  await openApp();
+  await openNewChat(page);
+
+  await selectPersona(page, 'Critic');
+
+  await expect(await sendPrompt(page, 'Review my plan')).toContainText('“Find the flaw.”');
+});
+
 test('deleting a persona leaves its chats intact', async ({ page, account, openApp }) => {
   const persona = await createPersona(account.apiClient);
   const { conversationId } = await createConversation(account.apiClient, ['Review my plan']);
