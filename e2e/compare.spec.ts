@@ -34,7 +34,7 @@ async function swipeLeft(page: Page, target: Locator) {
   for (let distance = 0; distance <= 240; distance += 20) {
     await session.send('Input.dispatchTouchEvent', {
       type: distance === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: 320 - distance, y: y + height / 2 }],
+      touchPoints: [{ x: 290 - distance, y: y + height / 2 }],
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
