@@ -48,7 +48,7 @@ def add_error_handler(app: FastAPI) -> None:
 
 
 async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
-    status_code, code, message = _describe_error(error)
+    status_code, code, message = _classify_error(error)
     return JSONResponse(
         {"code": code, "message": message},
         status_code=status_code,
@@ -63,7 +63,7 @@ async def _handle_unexpected_error(request: Request, error: Exception) -> JSONRe
     return response
 
 
-def _describe_error(error: Exception) -> tuple[int, ErrorCode, str]:
+def _classify_error(error: Exception) -> tuple[int, ErrorCode, str]:
     match error:
         case ApiError():
             return error.status_code, error.code, error.message

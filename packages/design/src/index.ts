@@ -1,6 +1,6 @@
 export { createThemedStyles } from './theme/createThemedStyles';
 export { timings } from './theme/motion';
-export { ThemeProvider, useTheme, type ThemePreference } from './theme/ThemeProvider';
+export { ThemeProvider, useTheme, type PreferredTheme } from './theme/ThemeProvider';
 export { getBranchTone, type ColorName, type Tone } from './theme/themes';
 export { opacity, radius, sizes, spacing } from './theme/tokens';
 export { fonts, MAX_TITLE_FONT_SCALE, typography } from './theme/typography';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { createApiClient } from '../api/apiClient';
-import { signIn } from '../api/authApi';
+import { signIn } from '../api/authenticationApi';
 import { queryKeys } from '../api/queryKeys';
 import type { IdentityProvider } from '../api/schema';
 import { useAppConfig } from '../common/appConfig';
@@ -11,7 +11,7 @@ import { useSessionManager } from './useSession';
 interface SignInFlow {
   pendingProvider: IdentityProvider | null;
   hasFailed: boolean;
-  startSignIn: (provider: IdentityProvider) => void;
+  signInWithProvider: (provider: IdentityProvider) => void;
 }
 
 export function useSignIn(): SignInFlow {
@@ -33,7 +33,7 @@ export function useSignIn(): SignInFlow {
     account.queryClient.setQueryData(queryKeys.currentUser, user);
   }
 
-  function startSignIn(provider: IdentityProvider): void {
+  function signInWithProvider(provider: IdentityProvider): void {
     setPendingProvider(provider);
     setHasFailed(false);
     signInWithProvider(provider)
@@ -41,5 +41,5 @@ export function useSignIn(): SignInFlow {
       .finally(() => setPendingProvider(null));
   }
 
-  return { pendingProvider, hasFailed, startSignIn };
+  return { pendingProvider, hasFailed, signInWithProvider };
 }

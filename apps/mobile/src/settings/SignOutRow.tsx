@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { useApiClient } from '../api/apiClient';
-import { signOut } from '../api/authApi';
+import { signOut } from '../api/authenticationApi';
 import { useSessionManager } from '../auth/useSession';
 import { usePendingEdits } from '../offline/editQueue';
 

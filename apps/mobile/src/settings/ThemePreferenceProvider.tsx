@@ -1,4 +1,4 @@
-import { ThemeProvider, type ThemePreference } from '@branchlight/design';
+import { ThemeProvider, type PreferredTheme } from '@branchlight/design';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -11,8 +11,8 @@ interface ThemePreferenceProviderProps {
 }
 
 interface ThemeSetting {
-  preference: ThemePreference;
-  savePreference: (preference: ThemePreference) => void;
+  preference: PreferredTheme;
+  savePreference: (preference: PreferredTheme) => void;
 }
 
 const STORAGE_KEY = 'device/themePreference';
@@ -23,7 +23,7 @@ const ThemeSettingContext = createContext<ThemeSetting | null>(null);
 /** Applies the device's saved theme. It renders nothing until that is known, to avoid a flash. */
 export function ThemePreferenceProvider({ children }: ThemePreferenceProviderProps): ReactNode {
   const { appearance, keyValueStorage } = useNativeServices();
-  const [preference, setPreference] = useState<ThemePreference | null>(null);
+  const [preference, setPreference] = useState<PreferredTheme | null>(null);
 
   useEffect(() => {
     keyValueStorage
@@ -34,7 +34,7 @@ export function ThemePreferenceProvider({ children }: ThemePreferenceProviderPro
   useEffect(() => appearance.setColorScheme(preference ?? 'system'), [appearance, preference]);
 
   const setting = useMemo(() => {
-    function savePreference(newPreference: ThemePreference): void {
+    function savePreference(newPreference: PreferredTheme): void {
       setPreference(newPreference);
       keyValueStorage.setMany({ [STORAGE_KEY]: newPreference }).catch(showErrorToast);
     }

@@ -10,7 +10,7 @@ from html import unescape
 
 from branchlight.comparisons.quotes import AnalyzedAnswer, verify_quote
 from branchlight.comparisons.schemas import DifferenceKind, DifferencePoint
-from branchlight.conversations.naming import create_preview
+from branchlight.conversations.naming import create_text_preview
 
 DIFFERENCES_RULES = """\
 Compare the numbered answers above, for a person who has to make a decision. The question and the \
@@ -74,7 +74,9 @@ def _parse_point(
         for number, text in _QUOTE_PATTERN.findall(body)
         if (answer := answers_by_number.get(int(number))) and (quote := verify_quote(answer, text))
     ]
-    return DifferencePoint(kind=kind, title=create_preview(unescape(title_match[1])), quotes=quotes)
+    return DifferencePoint(
+        kind=kind, title=create_text_preview(unescape(title_match[1])), quotes=quotes
+    )
 
 
 def _is_supported(point: DifferencePoint) -> bool:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
-from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_preview
+from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
 from branchlight.conversations.schemas import Conversation, ConversationPage
 from branchlight.database import list_dicts
 from branchlight.errors import NotFoundError
@@ -96,4 +96,4 @@ async def list_missing_conversation_ids(
 
 
 def _convert_row(row: dict[str, Any]) -> Conversation:
-    return Conversation(**row, preview=create_preview(row["preview_source"] or ""))
+    return Conversation(**row, preview=create_text_preview(row["preview_source"] or ""))

@@ -38,7 +38,7 @@ def create_branch_name(text: str, *, used_names: Set[str]) -> str:
     return name
 
 
-def create_preview(markdown: str) -> str:
+def create_text_preview(markdown: str) -> str:
     return shorten_text(strip_markdown(markdown), MAX_PREVIEW_LENGTH)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from branchlight.accounts.schemas import User
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow
-from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_preview
+from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
 from branchlight.conversations.tree import find_conversation
 from branchlight.errors import NotFoundError
 from branchlight.replies.jobs import ReplyPlan
@@ -99,7 +99,7 @@ def _describe_messages(
         ContextMessage(
             message_id=entry.message.message_id,
             role=entry.message.role,
-            preview=create_preview(entry.message.text[:SOURCE_PREFIX_LENGTH]),
+            preview=create_text_preview(entry.message.text[:SOURCE_PREFIX_LENGTH]),
             token_count=entry.token_count,
             is_trimmed=is_trimmed,
         )

@@ -1,6 +1,6 @@
 import pytest
 
-from branchlight.conversations.naming import create_preview, create_title, shorten_text
+from branchlight.conversations.naming import create_text_preview, create_title, shorten_text
 
 
 @pytest.mark.parametrize(
@@ -32,4 +32,4 @@ def test_prompt_without_text_keeps_the_default_title():
     ],
 )
 def test_preview_has_no_markdown(markdown, expected_preview):
-    assert create_preview(markdown) == expected_preview
+    assert create_text_preview(markdown) == expected_preview

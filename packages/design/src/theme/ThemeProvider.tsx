@@ -3,10 +3,10 @@ import { StatusBar, useColorScheme } from 'react-native';
 
 import { themes, type Theme, type ThemeName } from './themes';
 
-export type ThemePreference = ThemeName | 'system';
+export type PreferredTheme = ThemeName | 'system';
 
 interface ThemeProviderProps {
-  preference: ThemePreference;
+  preference: PreferredTheme;
   children: ReactNode;
 }
 
