@@ -7,7 +7,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
 import { BatchedList } from './BatchedList';
-import { CodeBlock } from './code/CodeBlock';
+import { FencedCode } from './code/FencedCode';
 import { ListItem } from './ListItem';
 import { DisplayFormula } from './math/DisplayFormula';
 import type { Block } from './parsing/nodes';
@@ -57,7 +57,7 @@ function BlockContent({ block, listDepth, color }: BlockContentProps): ReactNode
         </View>
       );
     case 'code':
-      return <CodeBlock code={block.code} language={block.language} />;
+      return <FencedCode code={block.code} language={block.language} />;
     case 'table':
       return <Table table={block} />;
     case 'formula':

@@ -23,7 +23,7 @@ interface ReportStatusProps {
   hasEnoughAnswers: boolean;
 }
 
-function describeFailure(errorCode: ErrorCode): string {
+function describeReportFailure(errorCode: ErrorCode): string {
   return `${getErrorCodeText(errorCode)}\nYou were not charged.`;
 }
 
@@ -58,7 +58,7 @@ function ReportStatus({ query, hasEnoughAnswers }: ReportStatusProps): ReactElem
         icon="alert-circle-outline"
         tone="danger"
         title="Couldn’t find the differences"
-        message={describeFailure(report.errorCode)}
+        message={describeReportFailure(report.errorCode)}
       />
     );
   }
@@ -102,7 +102,7 @@ export function DifferencesPanel({ comparison, tree }: DifferencesPanelProps): R
             tone="danger"
             icon="alert-circle-outline"
             title="Couldn’t update the differences"
-            message={describeFailure(report.errorCode)}
+            message={describeReportFailure(report.errorCode)}
           />
         )}
         {hasPoints ? (

@@ -8,6 +8,7 @@ import {
   spacing,
   StackHeader,
   Text,
+  useAnnouncement,
 } from '@branchlight/design';
 import { segmentMarkdown } from '@branchlight/design/markdown';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -62,6 +63,8 @@ export function ExcerptPicker({ message, tree }: ExcerptPickerProps): ReactEleme
   const characterCount = countCharacters(excerpt.text);
   const isTooLong = characterCount > MAX_EXCERPT_LENGTH;
   const isInTray = tray.findExcerpt(excerpt) !== undefined;
+  const selectionText = describeSelection(characterCount, isInTray);
+  useAnnouncement(isTooLong || isInTray ? selectionText : undefined);
 
   function changeSelection(fragmentIds: string[], isSelected: boolean): void {
     const otherIds = [...selectedIds].filter((id) => !fragmentIds.includes(id));
@@ -119,13 +122,8 @@ export function ExcerptPicker({ message, tree }: ExcerptPickerProps): ReactEleme
             }}
           />
         ) : (
-          <Text
-            aria-live="polite"
-            variant="caption"
-            color={isTooLong ? 'danger' : 'textSecondary'}
-            align="center"
-          >
-            {describeSelection(characterCount, isInTray)}
+          <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="center">
+            {selectionText}
           </Text>
         )}
         <Button

@@ -11,7 +11,7 @@ import { useMarkdownHandlers } from '../MarkdownHandlers';
 import { CopyCodeButton } from './CopyCodeButton';
 import { createIncrementalHighlighter, type CodeChunk } from './highlightCode';
 
-interface CodeBlockProps {
+interface FencedCodeProps {
   code: string;
   language: string;
 }
@@ -62,7 +62,7 @@ const CodeLines = memo(function CodeLines({ chunk }: { chunk: CodeChunk }): Reac
   );
 });
 
-export function CodeBlock({ code, language }: CodeBlockProps): ReactNode {
+export function FencedCode({ code, language }: FencedCodeProps): ReactNode {
   const styles = useStyles();
   const { onCopyCode } = useMarkdownHandlers();
   const [highlightCode] = useState(createIncrementalHighlighter);
