@@ -62,12 +62,17 @@ class Workload:
         operation = operations.choose_weighted(random, operations.OPERATION_WEIGHTS)
         account = random.choice(self._accounts)
         chat = random.choice(account.chats[-ACTIVE_CHAT_COUNT:])
+        deleted_count = len(chat.deleted_message_ids)
         try:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
                 await operation(account, chat, random)
         except httpx.HTTPStatusError as error:
             code = error.response.json()["code"]
-            if not _is_expected_error(operation, code):
+            # A reply was retried by another client, or a repeated request's branch was deleted.
+            is_expected_conflict = code == "conflict" and (
+                operation is operations.retry_reply or len(chat.deleted_message_ids) > deleted_count
+            )
+            if code not in EXPECTED_ERROR_CODES and not is_expected_conflict:
                 self.unexpected_errors[operation.__name__, code] += 1
         except (TimeoutError, httpx.TimeoutException):
             self.unexpected_errors[operation.__name__, "timeout"] += 1
@@ -75,11 +80,6 @@ class Workload:
             pass  # The process was killed during its response.
         finally:
             self._idle_clients.release()
-
-
-def _is_expected_error(operation, code):
-    is_retried_by_other_client = operation is operations.retry_reply and code == "conflict"
-    return code in EXPECTED_ERROR_CODES or is_retried_by_other_client
 
 
 async def run_mixed_operations(
