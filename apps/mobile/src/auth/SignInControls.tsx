@@ -15,7 +15,7 @@ const PROVIDER_BUTTONS = [
 
 export function SignInControls(): ReactElement {
   const { privacyUrl, termsUrl } = useAppConfig();
-  const { pendingProvider, hasFailed, signInWithProvider } = useSignIn();
+  const { pendingProvider, hasFailed, requestSignIn } = useSignIn();
   const hasExpired = useSession().status === 'expired';
   const openUrl = useOpenUrl();
 
@@ -39,7 +39,7 @@ export function SignInControls(): ReactElement {
           variant={variant}
           isLoading={pendingProvider === provider}
           disabled={pendingProvider !== null}
-          onPress={() => signInWithProvider(provider)}
+          onPress={() => requestSignIn(provider)}
         />
       ))}
       <View style={styles.links}>

@@ -11,7 +11,7 @@ import { useSessionManager } from './useSession';
 interface SignInFlow {
   pendingProvider: IdentityProvider | null;
   hasFailed: boolean;
-  signInWithProvider: (provider: IdentityProvider) => void;
+  requestSignIn: (provider: IdentityProvider) => void;
 }
 
 export function useSignIn(): SignInFlow {
@@ -33,7 +33,7 @@ export function useSignIn(): SignInFlow {
     account.queryClient.setQueryData(queryKeys.currentUser, user);
   }
 
-  function signInWithProvider(provider: IdentityProvider): void {
+  function requestSignIn(provider: IdentityProvider): void {
     setPendingProvider(provider);
     setHasFailed(false);
     signInWithProvider(provider)
@@ -41,5 +41,5 @@ export function useSignIn(): SignInFlow {
       .finally(() => setPendingProvider(null));
   }
 
-  return { pendingProvider, hasFailed, signInWithProvider };
+  return { pendingProvider, hasFailed, requestSignIn };
 }
