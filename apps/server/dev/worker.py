@@ -15,8 +15,12 @@ from dev.startup import prepare_process
 
 
 def run_worker(settings: DevSettings, services: ExternalServices) -> None:
-    """Run everything in threads of one process, which behaves the same on Linux and macOS."""
     prepare_process(settings)
+    run_celery(settings, services)
+
+
+def run_celery(settings: DevSettings, services: ExternalServices) -> None:
+    """Run everything in threads of one process, which behaves the same on Linux and macOS."""
     # Celery warns about running as root, which development containers usually do.
     warnings.simplefilter("ignore", SecurityWarning)
     celery = create_worker(settings, services)

@@ -17,7 +17,7 @@ from branchlight.logs import configure_logging
 from branchlight.task_registry import TASK_INTERVALS
 from dev.api import KEEP_ALIVE_SECONDS
 from dev.services import create_dev_services
-from dev.worker import run_worker
+from dev.worker import run_celery
 from test.support.providers import create_loopback_gateway
 from test.support.waiting import wait_until
 
@@ -102,4 +102,5 @@ def _serve_api(settings, create_services, listener):
 def _serve_tasks(settings, create_services, interval_seconds_by_task):
     for task, interval_seconds in interval_seconds_by_task.items():
         TASK_INTERVALS[task] = timedelta(seconds=interval_seconds)
-    run_worker(settings, create_services(settings))
+    configure_logging(JSONRenderer(), level=settings.log_level)
+    run_celery(settings, create_services(settings))

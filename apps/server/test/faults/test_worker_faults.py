@@ -60,6 +60,21 @@ async def test_next_worker_resumes_the_import_of_a_killed_one(cluster, context, 
     assert await count_rows(context, ConversationRow) == len(titles)
 
 
+async def test_worker_that_starts_during_an_outage_runs_tasks_after_it(
+    cluster, context, api_client
+):
+    await send_feedback(api_client)
+    cluster.postgresql.cut_connections()
+    cluster.redis.cut_connections()
+    cluster.start_worker()
+    await cluster.redis.wait_for_connections(1)
+
+    cluster.postgresql.restore_connections()
+    cluster.redis.restore_connections()
+
+    assert await wait_for_feedback_mail(context)
+
+
 @pytest.mark.usefixtures("purging_worker")
 async def test_worker_that_loses_redis_during_a_task_runs_later_tasks(cluster, context, api_client):
     cluster.redis.cut_connections()
