@@ -1,5 +1,5 @@
 import { spacing } from '@branchlight/design';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ interface ConversationViewProps {
   focusMessageId: string | undefined;
 }
 
-export function ConversationView({
+export const ConversationView = memo(function ConversationView({
   conversationId,
   tree,
   focusMessageId,
@@ -99,13 +99,14 @@ export function ConversationView({
         <MessageDialogs
           tree={tree}
           message={dialogMessage}
-          openType={isDialogOpen ? dialog.type : null}
+          type={dialog.type}
+          isOpen={isDialogOpen}
           onClose={() => setIsDialogOpen(false)}
         />
       )}
     </MessageCommandsContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -8,7 +8,7 @@ import { useSwitchToCredits } from '../billing/useSwitchToCredits';
 import { ModelSelectionSheet } from '../models/ModelSelectionSheet';
 import { useModel } from '../models/useModels';
 import { useConnectionStatus } from '../offline/useConnectionStatus';
-import { describeFailure, isKeyFailure } from './describeFailure';
+import { describeReplyFailure, isKeyFailure } from './describeReplyFailure';
 import { ReplyNotice } from './ReplyNotice';
 import { useReplyOutput } from './useReplyOutput';
 import { useRetryReply } from './useRetryReply';
@@ -31,7 +31,7 @@ export function ReplyFailureCard({ reply, isBlind = false }: ReplyFailureCardPro
   return (
     <ReplyNotice
       key={reply.id}
-      {...describeFailure(reply, isBlind ? undefined : model?.providerLabel)}
+      {...describeReplyFailure(reply, isBlind ? undefined : model?.providerLabel)}
       detail={reply.isKeyPaid ? 'No credits were charged' : 'Your credits were refunded'}
     >
       {isKeyFailure(reply) && reply.provider !== null ? (

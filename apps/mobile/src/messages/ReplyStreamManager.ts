@@ -3,15 +3,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { resumeReplies, type ReplyEvent, type ReplyStreamOptions } from '../api/replyApi';
+import { listSnapshots, subscribeToSnapshots } from './cachedSnapshots';
 import { syncConversation } from './conversationQuery';
 import type { ConversationSnapshot } from './conversationSnapshot';
-import {
-  listSnapshots,
-  releaseFinishedReplies,
-  storeReplyEvent,
-  subscribeToSnapshots,
-  type ReplyCache,
-} from './replyCache';
+import { releaseFinishedReplies, storeReplyEvent, type ReplyCache } from './replyCache';
 import { isReplyRunning } from './replyStatus';
 
 const INITIAL_RECONNECT_DELAY_MS = 250;
@@ -46,7 +41,7 @@ export class ReplyStreamManager {
   /** Manages connections until the returned function is called, which closes them all. */
   activate(): () => void {
     const unsubscribeFunctions = [
-      subscribeToSnapshots(this.cache, (snapshot) => {
+      subscribeToSnapshots(this.cache.queryClient, (snapshot) => {
         releaseFinishedReplies(this.cache, snapshot);
         this.resumeConversation(snapshot);
       }),
@@ -134,7 +129,7 @@ export class ReplyStreamManager {
   }
 
   private resumeAllConversations(): void {
-    listSnapshots(this.cache).forEach((snapshot) => this.resumeConversation(snapshot));
+    listSnapshots(this.cache.queryClient).forEach((snapshot) => this.resumeConversation(snapshot));
   }
 
   private resumeConversation({ conversation, messages }: ConversationSnapshot): void {

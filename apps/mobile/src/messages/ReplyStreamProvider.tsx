@@ -5,6 +5,7 @@ import { useApiClient } from '../api/apiClient';
 import { useRequiredContext } from '../common/useRequiredContext';
 import { useAccountStoreApi } from '../offline/accountStores';
 import { liveReplyStore } from './liveReplies';
+import { useReleaseNewConversation } from './newConversationStore';
 import { ReplyStreamManager } from './ReplyStreamManager';
 
 interface ReplyStreamProviderProps {
@@ -24,6 +25,7 @@ export function ReplyStreamProvider({ children }: ReplyStreamProviderProps): Rea
   );
 
   useEffect(() => manager.activate(), [manager]);
+  useReleaseNewConversation();
 
   return <ReplyStreamContext value={manager}>{children}</ReplyStreamContext>;
 }

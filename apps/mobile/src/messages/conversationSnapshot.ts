@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Message, MessagePage } from '../api/schema';
+import { indexMessages } from './messageIndex';
 
 /** Everything that the device holds of one conversation. It is persisted, so it is plain JSON. */
 export type ConversationSnapshot = Pick<
@@ -52,13 +53,14 @@ export function selectActiveLeafId(
  * messages keep their identity, which lets their rows skip rendering.
  */
 export function mergeMessages(current: Message[], incoming: Message[]): Message[] {
-  if (incoming.length === 0) {
-    return current;
-  }
-  const messagesById = new Map(current.map((message) => [message.id, message]));
+  const { messagesById } = indexMessages(current);
   const changed = incoming.filter(
     (message) => message.revision > (messagesById.get(message.id)?.revision ?? -1),
   );
-  changed.forEach((message) => messagesById.set(message.id, message));
-  return changed.length === 0 ? current : [...messagesById.values()];
+  if (changed.length === 0) {
+    return current;
+  }
+  const mergedById = new Map(messagesById);
+  changed.forEach((message) => mergedById.set(message.id, message));
+  return [...mergedById.values()];
 }

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { defineAccountStore, useAccountStore, useAccountStoreApi } from '../offline/accountStores';
-import { getSnapshot } from './conversationQuery';
+import { subscribeToSnapshots } from './cachedSnapshots';
 
 const settingsSchema = z.object({ personaId: z.string().nullable(), memoryEnabled: z.boolean() });
 const stateSchema = z.object({ conversationId: z.string().nullable(), settings: settingsSchema });
@@ -25,17 +25,35 @@ export const newConversationStore = defineAccountStore<z.infer<typeof stateSchem
  */
 export function useStartConversation(): () => string {
   const store = useAccountStoreApi(newConversationStore);
-  const queryClient = useQueryClient();
 
   return useCallback(() => {
     const unusedId = store.getState().conversationId;
-    if (unusedId !== null && !getSnapshot(queryClient, unusedId)) {
+    if (unusedId !== null) {
       return unusedId;
     }
     const conversationId = createUuid();
     store.setState({ conversationId, settings: DEFAULT_SETTINGS });
     return conversationId;
-  }, [store, queryClient]);
+  }, [store]);
+}
+
+/**
+ * Releases the new conversation's id once the server has that conversation. If the response to its
+ * first prompt was lost, the background download of recent chats reveals it.
+ */
+export function useReleaseNewConversation(): void {
+  const store = useAccountStoreApi(newConversationStore);
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      subscribeToSnapshots(queryClient, ({ conversation }) => {
+        if (conversation.id === store.getState().conversationId) {
+          store.setState({ conversationId: null });
+        }
+      }),
+    [store, queryClient],
+  );
 }
 
 /** Returns a request's `newConversation` field: undefined once the conversation is on the server. */

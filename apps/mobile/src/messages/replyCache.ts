@@ -1,8 +1,6 @@
-import { notifyManager, type Query, type QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
-import { hasErrorCode } from '../api/apiError';
-import { queryKeys } from '../api/queryKeys';
 import type { ReplyEvent } from '../api/replyApi';
 import { invalidateBillingQueries } from '../billing/billingQueries';
 import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
@@ -43,7 +41,7 @@ export function storeReplyEvent(
   void syncConversation(queryClient, conversationId).then(() =>
     updateConversationList(queryClient, conversationId),
   );
-  // These queries are not on the chat screen, so they start after it has rendered the event.
+  // These refetches are not urgent, so they start after the event has rendered.
   notifyManager.schedule(() => void invalidateBillingQueries(queryClient));
 }
 
@@ -58,34 +56,4 @@ export function releaseFinishedReplies(
     return !reply || isReplyRunning(reply);
   });
   liveReplies.setState(Object.fromEntries(runningEntries), true);
-}
-
-export function listSnapshots({ queryClient }: ReplyCache): ConversationSnapshot[] {
-  const queries = queryClient.getQueryCache().getAll();
-  return queries.flatMap((query) => readSnapshot(query) ?? []);
-}
-
-/** `listener` runs in the batch that notifies components, so both changes render in one frame. */
-export function subscribeToSnapshots(
-  { queryClient }: ReplyCache,
-  listener: (snapshot: ConversationSnapshot) => void,
-): () => void {
-  const notifyListener = notifyManager.batchCalls((query: Query) => {
-    const snapshot = readSnapshot(query);
-    if (snapshot) {
-      listener(snapshot);
-    }
-  });
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success') {
-      notifyListener(event.query as Query);
-    }
-  });
-}
-
-/** Returns undefined for other kinds of query, and for a conversation that has been deleted. */
-function readSnapshot({ queryKey, state }: Query): ConversationSnapshot | undefined {
-  const [scope] = queryKeys.conversation('');
-  const isReadable = queryKey[0] === scope && !hasErrorCode(state.error, 'not_found');
-  return isReadable ? (state.data as ConversationSnapshot | undefined) : undefined;
 }

@@ -6,7 +6,7 @@ import { sendPrompt } from '../api/replyApi';
 import { usePaymentPrompts } from '../billing/usePaymentPrompts';
 import { useAccountStoreApi } from '../offline/accountStores';
 import { syncConversation } from './conversationQuery';
-import { newConversationStore, useNewConversation } from './newConversationStore';
+import { useNewConversation } from './newConversationStore';
 import { pendingMessageStore } from './pendingMessages';
 import {
   createPendingMessages,
@@ -24,7 +24,6 @@ export function useSendPrompt(
   const manager = useReplyStreamManager();
   const { showRequestError } = usePaymentPrompts();
   const pendingMessages = useAccountStoreApi(pendingMessageStore);
-  const newConversations = useAccountStoreApi(newConversationStore);
   const newConversation = useNewConversation(conversationId);
 
   async function submitPrompt(submission: PromptSubmission): Promise<{ replyIds: string[] }> {
@@ -43,9 +42,6 @@ export function useSendPrompt(
       await repeatAfterNetworkError(startReplies);
     } finally {
       pendingMessages.setState({ [conversationId]: undefined });
-    }
-    if (newConversation) {
-      newConversations.setState({ conversationId: null });
     }
     return { replyIds };
   }

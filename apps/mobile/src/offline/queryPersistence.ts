@@ -13,6 +13,7 @@ import { z } from 'zod';
 
 import { parseStoredJson } from '../common/parseStoredJson';
 import type { AccountStorage } from './accountStorage';
+import { stringifyInBatches } from './stringifyInBatches';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -69,12 +70,19 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
   const pendingWrites = new Map<string, PersistedQuery>();
   const savedDataByHash = new Map<string, unknown>();
 
-  function flushWrite(key: string): void {
+  async function flushWrite(key: string): Promise<void> {
     const persistedQuery = pendingWrites.get(key);
-    if (pendingWrites.delete(key)) {
-      // The server holds this data, so a failed write only leaves the previous copy in place.
-      storage.setItem(key, JSON.stringify(persistedQuery)).catch(() => undefined);
+    if (!persistedQuery) {
+      return;
     }
+    const text = await stringifyInBatches(persistedQuery);
+    if (pendingWrites.get(key) !== persistedQuery) {
+      // The query was changed or removed during serialisation.
+      return flushWrite(key);
+    }
+    pendingWrites.delete(key);
+    // The server holds this data, so a failed write only leaves the previous copy in place.
+    await storage.setItem(key, text).catch(() => undefined);
   }
 
   // A burst of changes to one query is serialised once, and a refetch without changes not at all.
@@ -85,7 +93,7 @@ export function createQueryPersistence(storage: AccountStorage): QueryPersistenc
     }
     savedDataByHash.set(queryHash, state.data);
     if (!pendingWrites.has(key)) {
-      setTimeout(() => flushWrite(key), WRITE_DELAY_MS);
+      setTimeout(() => void flushWrite(key), WRITE_DELAY_MS);
     }
     pendingWrites.set(key, persistedQuery);
   }

@@ -1,9 +1,11 @@
 import { Screen, StackHeader } from '@branchlight/design';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 
+import type { Conversation } from '../api/schema';
 import { ConversationSkeleton } from '../chat/ConversationSkeleton';
 import { ConversationView } from '../chat/ConversationView';
 import { ConversationHeader } from '../chat/header/ConversationHeader';
+import { useDeferredWhileUnfocused } from '../common/useDeferredWhileUnfocused';
 import { ConversationDialogs } from '../conversations/ConversationDialogs';
 import { useConversationActions } from '../conversations/useConversationActions';
 import { useConversationList } from '../conversations/useConversationList';
@@ -17,7 +19,13 @@ export function ConversationScreen({
 }: StackScreenProps<'Conversation'>): ReactElement {
   const { conversationId, focusMessageId } = route.params;
   const { tree, status, error, refetch } = useConversationTree(conversationId);
+  const deferredTree = useDeferredWhileUnfocused(tree);
   const actions = useConversationActions();
+  const { startAction } = actions;
+  const openMenu = useCallback(
+    (conversation: Conversation) => startAction('showMenu', conversation),
+    [startAction],
+  );
 
   const isDeletedFromMenu = status === 'deleted' && actions.conversation !== null;
   useEffect(() => {
@@ -25,12 +33,6 @@ export function ConversationScreen({
       navigation.goBack();
     }
   }, [isDeletedFromMenu, navigation]);
-
-  function openMenu(): void {
-    if (tree?.conversation) {
-      actions.startAction('showMenu', tree.conversation);
-    }
-  }
 
   if (status !== 'ready') {
     return (
@@ -43,16 +45,21 @@ export function ConversationScreen({
       </Screen>
     );
   }
+  const shownTree = deferredTree ?? tree;
   return (
     <Screen
       header={
-        <ConversationHeader conversationId={conversationId} tree={tree} onOpenMenu={openMenu} />
+        <ConversationHeader
+          conversationId={conversationId}
+          tree={shownTree}
+          onOpenMenu={openMenu}
+        />
       }
     >
       <ConversationView
         key={conversationId}
         conversationId={conversationId}
-        tree={tree}
+        tree={shownTree}
         focusMessageId={focusMessageId}
       />
       <ConversationDialogs {...actions} />

@@ -1,4 +1,3 @@
-import { ActionSheet, type SheetAction } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
@@ -6,62 +5,50 @@ import { ReportSheet } from '../../feedback/ReportSheet';
 import { SaveToMemorySheet } from '../../memory/SaveToMemorySheet';
 import { getUncitedContent } from '../../merge/getUncitedContent';
 import type { ConversationTree } from '../../messages/conversationTree';
-import { getMessagePreview } from '../../messages/messageText';
-import { useMessageCommands, type MessageDialog } from './messageCommands';
+import { MessageActionSheet } from './MessageActionSheet';
+import type { MessageDialog } from './messageCommands';
 import { RegenerateSheet } from './RegenerateSheet';
 import { TextSelectionSheet } from './TextSelectionSheet';
-import { useTextActions } from './useTextActions';
-import { useTreeActions } from './useTreeActions';
 
 interface MessageDialogsProps {
   tree: ConversationTree;
   message: Message;
-  /** Null while every dialog is closed. */
-  openType: MessageDialog['type'] | null;
+  type: MessageDialog['type'];
+  isOpen: boolean;
   onClose: () => void;
 }
 
-/** One set of sheets serves every row. */
+/** Shows the sheet that a row asked for. */
 export function MessageDialogs({
   tree,
   message,
-  openType,
+  type,
+  isOpen,
   onClose,
 }: MessageDialogsProps): ReactElement {
-  const isReply = message.role !== 'user';
-  const text = getUncitedContent(tree, message);
-  const treeActions = useTreeActions(tree, message);
-  const textActions = useTextActions(message, text);
-  const { openDialog } = useMessageCommands();
-  const reportAction: SheetAction = {
-    label: 'Report',
-    icon: 'flag-outline',
-    onPress: () => openDialog({ type: 'report', messageId: message.id }),
-  };
-
-  return (
-    <>
-      <ActionSheet
-        isOpen={openType === 'actions'}
-        title={isReply ? 'Reply' : 'Your message'}
-        subtitle={getMessagePreview(message)}
-        featuredActions={treeActions}
-        actions={isReply ? [...textActions, reportAction] : textActions}
-        onClose={onClose}
-      />
-      <RegenerateSheet isOpen={openType === 'regenerate'} message={message} onClose={onClose} />
-      <TextSelectionSheet
-        isOpen={openType === 'selectText'}
-        text={text}
-        isMarkdown={isReply}
-        onClose={onClose}
-      />
-      <SaveToMemorySheet
-        message={openType === 'saveToMemory' ? message : null}
-        conversationTitle={tree.conversation?.title ?? ''}
-        onClose={onClose}
-      />
-      <ReportSheet replyId={openType === 'report' ? message.id : null} onClose={onClose} />
-    </>
-  );
+  switch (type) {
+    case 'actions':
+      return <MessageActionSheet tree={tree} message={message} isOpen={isOpen} onClose={onClose} />;
+    case 'regenerate':
+      return <RegenerateSheet message={message} isOpen={isOpen} onClose={onClose} />;
+    case 'selectText':
+      return (
+        <TextSelectionSheet
+          text={getUncitedContent(tree, message)}
+          isMarkdown={message.role !== 'user'}
+          isOpen={isOpen}
+          onClose={onClose}
+        />
+      );
+    case 'saveToMemory':
+      return (
+        <SaveToMemorySheet
+          message={isOpen ? message : null}
+          conversationTitle={tree.conversation?.title ?? ''}
+          onClose={onClose}
+        />
+      );
+    case 'report':
+      return <ReportSheet replyId={isOpen ? message.id : null} onClose={onClose} />;
+  }
 }

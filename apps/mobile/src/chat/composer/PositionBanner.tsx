@@ -1,4 +1,12 @@
-import { createThemedStyles, Icon, IconButton, radius, spacing, Text } from '@branchlight/design';
+import {
+  createThemedStyles,
+  Icon,
+  IconButton,
+  radius,
+  spacing,
+  Text,
+  useAnnouncement,
+} from '@branchlight/design';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -28,16 +36,18 @@ export const PositionBanner = memo(function PositionBanner({
   const styles = useStyles();
   const setOptions = useSetComposerOptions(message.conversationId);
   const { icon, title, cancelLabel } = CONTENT[type];
+  const preview = getMessagePreview(message);
+  useAnnouncement(`${title}: ${preview}`);
 
   return (
     <View style={styles.banner}>
       <Icon name={icon} size={18} color="accent" />
-      <View role="status" aria-live="polite" style={styles.texts}>
+      <View role="status" style={styles.texts}>
         <Text variant="captionStrong" color="accent" numberOfLines={1}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {getMessagePreview(message)}
+          {preview}
         </Text>
       </View>
       <IconButton

@@ -1,5 +1,5 @@
 import { createThemedStyles, radius, sizes, spacing, TextInput } from '@branchlight/design';
-import type { ReactElement, RefObject } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
@@ -29,7 +29,7 @@ interface PromptInputProps {
 /** The input grows to this share of the window, which leaves room for the keyboard. */
 const MAX_INPUT_HEIGHT_RATIO = 0.22;
 
-export function PromptInput({
+export const PromptInput = memo(function PromptInput({
   conversationId,
   position,
   inputRef,
@@ -83,7 +83,7 @@ export function PromptInput({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {

@@ -1,5 +1,8 @@
+import { useMemo } from 'react';
+
 import type { Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
+import { findMessage } from '../../messages/treeTraversal';
 import { useComposerOption, type ComposerTarget } from './composerStore';
 
 /** Where the next prompt will be added to the tree. */
@@ -15,12 +18,23 @@ export interface PromptPosition {
 /** A target whose message has been deleted is ignored. */
 export function usePromptPosition(conversationId: string, tree: ConversationTree): PromptPosition {
   const target = useComposerOption(conversationId, 'target');
-  const message = target && tree.messagesById.get(target.messageId);
-  if (!message) {
-    const lastMessage = tree.messagesById.get(tree.activeLeafId ?? '');
-    return { type: 'continue', parentId: tree.activeLeafId, lastMessage, draftKey: conversationId };
-  }
-  return target.type === 'edit'
-    ? { type: 'edit', parentId: message.parentId, lastMessage: message, draftKey: message.id }
-    : { type: 'branch', parentId: message.id, lastMessage: message, draftKey: conversationId };
+  const targetMessage = findMessage(tree, target?.messageId ?? null);
+  const leaf = findMessage(tree, tree.activeLeafId);
+  const isEdit = target?.type === 'edit';
+  const { activeLeafId } = tree;
+
+  return useMemo(() => {
+    if (!targetMessage) {
+      return {
+        type: 'continue',
+        parentId: activeLeafId,
+        lastMessage: leaf,
+        draftKey: conversationId,
+      };
+    }
+    const { id, parentId } = targetMessage;
+    return isEdit
+      ? { type: 'edit', parentId, lastMessage: targetMessage, draftKey: id }
+      : { type: 'branch', parentId: id, lastMessage: targetMessage, draftKey: conversationId };
+  }, [conversationId, activeLeafId, leaf, targetMessage, isEdit]);
 }

@@ -1,8 +1,8 @@
 import { getBranchTone, IconButton, spacing, StackHeader } from '@branchlight/design';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Branch, Message } from '../../api/schema';
+import type { Branch, Conversation, Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { useIsSending } from '../../messages/pendingMessages';
 import { findMessage } from '../../messages/treeTraversal';
@@ -16,10 +16,10 @@ import { BranchSwitcherSheet } from './BranchSwitcherSheet';
 interface ConversationHeaderProps {
   conversationId: string;
   tree: ConversationTree;
-  onOpenMenu: () => void;
+  onOpenMenu: (conversation: Conversation) => void;
 }
 
-export function ConversationHeader({
+export const ConversationHeader = memo(function ConversationHeader({
   conversationId,
   tree,
   onOpenMenu,
@@ -30,12 +30,13 @@ export function ConversationHeader({
   const isOffline = useConnectionStatus() !== 'online';
   const isSending = useIsSending(conversationId);
   const [openSheet, setOpenSheet] = useState<'branches' | 'context' | null>(null);
+  const { conversation } = tree;
   const branch = findBranch(tree, position.lastMessage);
 
   return (
     <>
       <StackHeader
-        title={tree.conversation?.title || 'New chat'}
+        title={conversation?.title || 'New chat'}
         subtitle={branch?.name}
         subtitleTone={branch && getBranchTone(branch.colorIndex)}
         titleAction={
@@ -65,11 +66,11 @@ export function ConversationHeader({
                 onPress={() => navigation.navigate('Tree', { conversationId })}
               />
             )}
-            {branch && (
+            {conversation && (
               <IconButton
                 icon="dots-vertical"
                 label="Chat options"
-                onPress={onOpenMenu}
+                onPress={() => onOpenMenu(conversation)}
                 style={styles.menu}
               />
             )}
@@ -91,7 +92,7 @@ export function ConversationHeader({
       />
     </>
   );
-}
+});
 
 /** A message that is still being sent has no branch yet, so its nearest ancestor's is returned. */
 function findBranch(tree: ConversationTree, lastMessage: Message | undefined): Branch | undefined {

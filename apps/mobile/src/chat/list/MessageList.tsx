@@ -1,10 +1,11 @@
 import { spacing, Text } from '@branchlight/design';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
+import { indexMessages } from '../../messages/messageIndex';
 import { useIsSending } from '../../messages/pendingMessages';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { getPath } from '../../messages/treeTraversal';
@@ -28,6 +29,8 @@ interface MessageListProps {
 
 /** Larger than any row, so that the scroll view clamps the initial offset to its end. */
 const END_OF_ROW = { viewOffset: 1_000_000 };
+/** Android ignores `interactive`. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'android' ? 'on-drag' : 'interactive';
 
 export function MessageList({
   tree,
@@ -37,8 +40,11 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<Message>>(null);
   const windowHeight = useWindowDimensions().height;
-  const path = useMemo(() => getPath(tree, lastMessage.id), [tree, lastMessage.id]);
-  const focusedIndex = path.findIndex((message) => message.id === focusedMessageId);
+  const path = useMemo(
+    () => getPath(indexMessages(tree.messages), lastMessage.id),
+    [tree.messages, lastMessage.id],
+  );
+  const focusedIndex = focusedMessageId ? path.findIndex(({ id }) => id === focusedMessageId) : -1;
   const focusedMessage = path[focusedIndex];
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
@@ -85,7 +91,7 @@ export function MessageList({
         initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
         initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
         drawDistance={windowHeight / 2}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
         ListFooterComponent={

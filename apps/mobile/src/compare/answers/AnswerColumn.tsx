@@ -1,5 +1,5 @@
 import { Badge, Card, spacing, Text } from '@branchlight/design';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -13,8 +13,7 @@ import { TrimmedContextNote } from '../../messages/TrimmedContextNote';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
 
-interface AnswerColumnProps {
-  answer: Answer;
+interface AnswerColumnProps extends Answer {
   group: CompareGroup;
 }
 
@@ -25,8 +24,10 @@ function formatMetrics(reply: Message, isBlind: boolean): string {
   return [duration, !isBlind && formatReplyCost(reply)].filter(Boolean).join(' · ');
 }
 
-export function AnswerColumn({
-  answer: { reply, name, tone },
+export const AnswerColumn = memo(function AnswerColumn({
+  reply,
+  name,
+  tone,
   group,
 }: AnswerColumnProps): ReactElement {
   return (
@@ -47,7 +48,7 @@ export function AnswerColumn({
       <AnswerActions reply={reply} group={group} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },

@@ -70,7 +70,7 @@ export function AnswerPager({
       >
         {answers.map((answer) => (
           <View key={answer.reply.id} style={[styles.page, { width: pageWidth }]}>
-            <AnswerColumn answer={answer} group={group} />
+            <AnswerColumn {...answer} group={group} />
           </View>
         ))}
       </ScrollView>

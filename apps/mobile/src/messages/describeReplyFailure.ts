@@ -8,7 +8,7 @@ interface FailureDescription {
   title: string;
 }
 
-export function describeFailure(
+export function describeReplyFailure(
   reply: Message,
   providerLabel = 'The provider',
 ): FailureDescription {
