@@ -14,3 +14,8 @@ export async function seedAccount(
   const { data } = await apiClient.post('/dev/seed', options);
   return data;
 }
+
+/** Adds "Generated chat 1" with one branch of `messageCount` messages, and returns its id. */
+export async function seedChat(apiClient: AxiosInstance, messageCount: number) {
+  return (await seedAccount(apiClient, { chats: 1, messages: messageCount, branches: 1 }))[0];
+}
