@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { queryKeys } from '../src/api/queryKeys';
 import type { Message, MessagePage } from '../src/api/schema';
@@ -85,12 +85,12 @@ export async function renderConversation(messages: Message[], options: Conversat
   return app;
 }
 
-export function submitPrompt(text: string) {
+export async function submitPrompt(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 }
 
 /** Presses the last button called `name`, which is the one in a sheet if a sheet is open. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1));
 }

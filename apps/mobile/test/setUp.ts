@@ -1,5 +1,5 @@
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -15,6 +15,9 @@ jest.mock(
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query cache notifies components from a timer, which is outside a test's own `act` calls.
+notifyManager.setBatchNotifyFunction((notifyObservers) => act(notifyObservers));
 
 // Garbage collection timers of the query cache must not keep the test process alive.
 timeoutManager.setTimeoutProvider({

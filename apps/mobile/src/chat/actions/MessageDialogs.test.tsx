@@ -37,7 +37,7 @@ test('branching from a prompt sends under that prompt', async () => {
   await selectPromptAction('message-1', 'Branch from here');
   await screen.findByText('New branch after');
 
-  submitPrompt('What about sharding?');
+  await submitPrompt('What about sharding?');
 
   expect((await streams.takeRequest()).body).toMatchObject({
     parentId: 'message-1',
@@ -49,7 +49,7 @@ test('branching from the last reply still starts a branch', async () => {
   const { streams } = await renderConversation(MARKDOWN_MESSAGES);
   await pressButton('Branch from here');
 
-  submitPrompt('What about sharding?');
+  await submitPrompt('What about sharding?');
 
   expect((await streams.takeRequest()).body).toMatchObject({
     parentId: 'reply',
@@ -70,7 +70,7 @@ test('the messages after the fork are hidden until the branch is cancelled', asy
 test('a refused prompt keeps its branch point', async () => {
   const { streams } = await renderConversation(MARKDOWN_MESSAGES);
   await pressButton('Branch from here');
-  submitPrompt('What about sharding?');
+  await submitPrompt('What about sharding?');
 
   await (await streams.takeRequest()).refuseRequest(402, 'insufficient_credits');
 

@@ -25,7 +25,7 @@ test('Send is disabled while the text is blank', async () => {
 test('a prompt appears before the server answers', async () => {
   const { streams } = await renderConversation(MESSAGES);
 
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
   await streams.takeRequest();
 
   expect(screen.getByText('And the cost?')).toBeVisible();
@@ -35,7 +35,7 @@ test('a prompt appears before the server answers', async () => {
 test('a prompt is sent under the active leaf, to Auto', async () => {
   const { streams } = await renderConversation(MESSAGES);
 
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
 
   expect((await streams.takeRequest()).body).toMatchObject({
     parentId: 'message-2',
@@ -47,7 +47,7 @@ test('a prompt is sent under the active leaf, to Auto', async () => {
 
 test('an accepted prompt is shown once', async () => {
   const { streams, acceptRequest } = await renderConversation(MESSAGES);
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
 
   await acceptRequest(await streams.takeRequest());
 
@@ -57,7 +57,7 @@ test('an accepted prompt is shown once', async () => {
 
 test('a refused prompt returns to the composer, before the text typed since', async () => {
   const { streams } = await renderConversation(MESSAGES);
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
   const request = await streams.takeRequest();
   fireEvent.changeText(getInput(), 'In euros');
 
@@ -69,7 +69,7 @@ test('a refused prompt returns to the composer, before the text typed since', as
 
 test('a request whose response is lost is repeated with the same ids', async () => {
   const { streams } = await renderConversation(MESSAGES);
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
   const request = await streams.takeRequest();
 
   await request.dropConnection();
@@ -79,7 +79,7 @@ test('a request whose response is lost is repeated with the same ids', async () 
 
 test('a prompt that cannot be sent returns to the composer with an error', async () => {
   const { streams } = await renderConversation(MESSAGES);
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
 
   await (await streams.takeRequest()).dropConnection();
   await (await streams.takeRequest()).dropConnection();
@@ -99,7 +99,7 @@ test('a draft survives a restart', async () => {
 
 test('a prompt that was not accepted before a restart returns to the composer', async () => {
   const app = await renderConversation(MESSAGES);
-  submitPrompt('And the cost?');
+  await submitPrompt('And the cost?');
   await app.streams.takeRequest();
 
   await restartApp(app);
@@ -139,7 +139,7 @@ test('a prompt past the length limit is explained and cannot be sent', async () 
 test('the image toggle applies to one prompt', async () => {
   const { streams, acceptRequest } = await renderConversation(MESSAGES);
   fireEvent.press(screen.getByRole('switch'));
-  submitPrompt('A lighthouse at dusk');
+  await submitPrompt('A lighthouse at dusk');
   const request = await streams.takeRequest();
 
   await acceptRequest(request);
