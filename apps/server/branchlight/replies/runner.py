@@ -56,7 +56,8 @@ class ReplyRunner:
 
     def stop_attempt(self, attempt_id: UUID) -> None:
         if reply := self._replies_by_attempt_id.get(attempt_id):
-            reply.generation.cancel()
+            # Queued behind the task's first step: cancelled before it, a task returns no outcome.
+            asyncio.get_running_loop().call_soon(reply.generation.cancel)
 
     async def wait_until_settled(self, attempt_id: UUID) -> None:
         if reply := self._replies_by_attempt_id.get(attempt_id):

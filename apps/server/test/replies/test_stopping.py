@@ -41,6 +41,20 @@ async def test_stop_before_any_output_is_free(chat, fake_gateway):
     assert await get_credit_balance(chat.client) == INITIAL_BALANCE
 
 
+async def test_stop_before_the_generation_task_has_run_settles_the_reply(app, chat, monkeypatch):
+    runner = app.state.reply_runner
+    start_job = runner.start_job
+
+    def start_and_stop_job(job):
+        feed = start_job(job)
+        runner.stop_attempt(job.attempt.id)
+        return feed
+
+    monkeypatch.setattr(runner, "start_job", start_and_stop_job)
+
+    assert (await chat.send_prompt()).reply["status"] == "cancelled"
+
+
 async def test_stop_leaves_a_finished_reply_unchanged(chat):
     reply = (await chat.send_prompt()).reply
 
