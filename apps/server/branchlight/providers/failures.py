@@ -25,7 +25,7 @@ _KINDS_BY_BODY_PATTERN = {
     "context_length_exceeded|maximum context length|prompt is too long|input token count": (
         FailureKind.CONTEXT_OVERFLOW
     ),
-    "moderation_blocked|content_policy_violation|content_filter|invalid_prompt": (
+    "moderation_blocked|policy_violation|bio_policy|content_filter|invalid_prompt": (
         FailureKind.REFUSED
     ),
     '"(image_)?(safety|recitation|prohibited_content|blocklist|spii)"': FailureKind.REFUSED,

@@ -51,9 +51,10 @@ class ProviderGateway:
             async with adapter.open_stream(model, request, key) as events:
                 async for event in events:
                     for delta in decoder.decode_event(event):
-                        # PostgreSQL cannot store NUL in text.
-                        if text := delta.text.replace("\0", ""):
-                            yield type(delta)(text)
+                        if not isinstance(delta.text, str):
+                            raise GatewayError(FailureKind.PROVIDER_ERROR, "delta is not a string")
+                        if delta.text:
+                            yield delta
         if decoder.finish is None:
             raise GatewayError(FailureKind.PROVIDER_ERROR, "stream ended before its terminal event")
         if decoder.usage is not None:

@@ -27,6 +27,12 @@ async def test_image_failure_is_classified(gateway, model_id, prompt, key, expec
     assert error.kind is expected_kind
 
 
+async def test_failed_image_request_is_not_retried(gateway, providers, model_id):
+    await catch_failure(gateway.generate_image(model_id, "/rate-limit", None))
+
+    assert len(providers.requests) == 1
+
+
 async def test_response_without_an_image_fails(gateway, providers, model_id):
     providers.enqueue_json(200, {})
 

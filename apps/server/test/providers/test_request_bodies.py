@@ -72,7 +72,7 @@ async def test_anthropic_receives_the_conversation(gateway, providers):
     }
 
 
-async def test_gemini_receives_the_conversation(gateway, providers):
+async def test_gemini_receives_the_conversation_with_storage_off(gateway, providers):
     assert await send_conversation(gateway, providers, GOOGLE_MODEL_ID) == {
         "systemInstruction": {"role": "user", "parts": [{"text": "Brief"}]},
         "contents": [
@@ -81,6 +81,7 @@ async def test_gemini_receives_the_conversation(gateway, providers):
             {"role": "user", "parts": [{"text": "Q2"}]},
         ],
         "generationConfig": {"maxOutputTokens": 99, "thinkingConfig": {"include_thoughts": True}},
+        "store": False,
     }
 
 

@@ -27,6 +27,15 @@ async def test_gemini_blocked_prompt_is_a_refusal(gateway, providers):
     assert await collect_events(gateway, build_request(GOOGLE_MODEL_ID)) == [Finish("refusal")]
 
 
+@pytest.mark.filterwarnings("ignore:Interaction stopped before completion")
+async def test_gemini_image_is_not_continued_with_a_second_request(gateway, providers):
+    providers.enqueue_json(200, {"status": "requires_continuation", "continuation_token": "dG9r"})
+
+    await catch_failure(gateway.generate_image("gemini-nano-banana-3", "A lighthouse", None))
+
+    assert len(providers.requests) == 1
+
+
 async def test_anthropic_input_count_includes_cached_tokens(gateway, providers):
     start_counts = {"input_tokens": 5, "cache_read_input_tokens": 100, "output_tokens": 1}
     end_counts = {"input_tokens": None, "cache_creation_input_tokens": 20, "output_tokens": 9}
@@ -52,6 +61,21 @@ async def test_openai_refusal_keeps_its_explanation(gateway, providers):
     assert events == [TextDelta("I can't."), Finish("refusal")]
 
 
+async def test_openai_final_event_may_exceed_one_mebibyte(gateway, providers):
+    reasoning_item = {"type": "reasoning", "encrypted_content": "x" * 2**21}
+    providers.enqueue_events(
+        {"type": "response.completed", "response": {"output": [reasoning_item]}}
+    )
+
+    assert await collect_events(gateway, build_request(OPENAI_MODEL_ID)) == [Finish("stop")]
+
+
+async def test_compressed_stream_is_decoded(gateway, providers):
+    providers.enqueue_events({"type": "response.completed", "response": {}}, is_compressed=True)
+
+    assert await collect_events(gateway, build_request(OPENAI_MODEL_ID)) == [Finish("stop")]
+
+
 async def test_chat_completions_server_may_omit_usage(gateway, providers):
     providers.enqueue_events({"choices": [{"delta": {"content": "Hi"}, "finish_reason": "stop"}]})
 
@@ -69,9 +93,28 @@ async def test_chat_completions_server_may_omit_usage(gateway, providers):
             {"type": "response.failed", "response": {"error": {"code": "insufficient_quota"}}},
             FailureKind.QUOTA_EXHAUSTED,
         ),
+        (
+            OPENAI_MODEL_ID,
+            {"type": "response.failed", "response": {"error": {"code": "bio_policy"}}},
+            FailureKind.REFUSED,
+        ),
+        (
+            OPENAI_MODEL_ID,
+            {
+                "type": "response.incomplete",
+                "response": {"incomplete_details": {"reason": "reasoning_deadline_exceeded"}},
+            },
+            FailureKind.PROVIDER_ERROR,
+        ),
+        (
+            OPENAI_MODEL_ID,
+            {"type": "response.incomplete", "response": {}},
+            FailureKind.PROVIDER_ERROR,
+        ),
         (GOOGLE_MODEL_ID, {"candidates": [{"finishReason": "OTHER"}]}, FailureKind.PROVIDER_ERROR),
         (LOCAL_MODEL_ID, {"error": {"code": 429, "message": "Wait"}}, FailureKind.BUSY),
         (LOCAL_MODEL_ID, {"error": "Model crashed"}, FailureKind.PROVIDER_ERROR),
+        (LOCAL_MODEL_ID, {"choices": [{"finish_reason": "abort"}]}, FailureKind.PROVIDER_ERROR),
     ],
 )
 async def test_failure_event_is_classified(gateway, providers, model_id, event, expected_kind):

@@ -71,6 +71,13 @@ class Adapter(ABC, Generic[EventT]):
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")
 
 
+def get_finish(finishes_by_reason: Mapping[str, Finish], reason: str) -> Finish:
+    """A `reason` that is not in `finishes_by_reason` is a failure of the provider."""
+    if reason not in finishes_by_reason:
+        raise GatewayError(FailureKind.PROVIDER_ERROR, f"stream ended with reason={reason}")
+    return finishes_by_reason[reason]
+
+
 def encode_messages(
     request: ChatRequest, encode_part: Callable[[Part], Mapping[str, Any]]
 ) -> list[JsonObject]:

@@ -18,7 +18,9 @@ from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_ke
 from branchlight.providers.gateway import (
     AudioPart,
     ChatRequest,
+    FailureKind,
     Finish,
+    GatewayError,
     ImagePart,
     Part,
     PdfPart,
@@ -29,6 +31,8 @@ from branchlight.providers.gateway import (
 )
 
 _FINISHES_BY_REASON = {"length": Finish("length"), "content_filter": Finish("refusal")}
+# vLLM reports these. Any other reason is a success, for which servers have various names.
+_FAILURE_REASONS = {"abort", "error"}
 
 
 class ChatCompletionsDecoder(StreamDecoder[JsonObject]):
@@ -48,6 +52,8 @@ class ChatCompletionsDecoder(StreamDecoder[JsonObject]):
                 self._default_finish = Finish("refusal")
                 yield TextDelta(refusal)
             if reason := choice.get("finish_reason"):
+                if reason in _FAILURE_REASONS:
+                    raise GatewayError(FailureKind.PROVIDER_ERROR, f"finish_reason={reason}")
                 self.finish = _FINISHES_BY_REASON.get(reason, self._default_finish)
 
 

@@ -17,6 +17,7 @@ from branchlight.providers.adapters.base import (
     JsonObject,
     StreamDecoder,
     encode_base64,
+    get_finish,
 )
 from branchlight.providers.failures import classify_failure
 from branchlight.providers.gateway import (
@@ -61,9 +62,7 @@ class GeminiDecoder(StreamDecoder[types.GenerateContentResponse]):
             if part.text:
                 yield ReasoningDelta(part.text) if part.thought else TextDelta(part.text)
         if event.candidates and (reason := event.candidates[0].finish_reason):
-            if reason.value not in _FINISHES_BY_REASON:
-                raise GatewayError(FailureKind.PROVIDER_ERROR, f"finishReason={reason.value}")
-            self.finish = _FINISHES_BY_REASON[reason.value]
+            self.finish = get_finish(_FINISHES_BY_REASON, reason.value)
 
 
 class GeminiAdapter(Adapter[types.GenerateContentResponse]):
@@ -109,6 +108,7 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
             model=model.id,
             input=prompt,
             store=False,
+            automatic_continuation=False,
             extra_headers=_build_key_headers(key),
         )
         # The SDK's return type includes a stream, which this call does not request.
@@ -151,6 +151,7 @@ def _build_config(model: Model, request: ChatRequest, key: str) -> types.Generat
         system_instruction=request.system_text,
         max_output_tokens=request.max_output_tokens,
         thinking_config=thinking_config,
+        store=False,
         # A continuation is a further billed request, for which no credits are reserved.
         automatic_continuation=False,
         automatic_function_calling=types.AutomaticFunctionCallingConfig(disable=True),

@@ -13,16 +13,20 @@ from branchlight.ticks import wait_for_next_tick
 IMMEDIATE_CHUNK_COUNT = 10
 # After a chunk of this size, more data can be buffered already.
 BACKLOG_CHUNK_BYTES = 8 * 1024
+# OpenAI's final event repeats the whole reply, with its encrypted reasoning.
+MAX_EVENT_BYTES = 16 * 1024 * 1024
 
 
 async def read_json_events(response: httpx2.Response) -> AsyncIterator[JsonObject]:
+    # `EventSource` reads only a `Response`, which also decompresses the raw chunks.
     batched_response = httpx2.Response(
         response.status_code,
         headers=response.headers,
         content=_read_on_ticks(response),
         request=response.request,
     )
-    async for server_sent_event in httpx2.EventSource(batched_response):
+    event_source = httpx2.EventSource(batched_response, max_event_size=MAX_EVENT_BYTES)
+    async for server_sent_event in event_source:
         if server_sent_event.data in ("", "[DONE]"):
             continue
         event = from_json(server_sent_event.data)

@@ -13,6 +13,7 @@ from branchlight.providers.adapters.base import (
     StreamDecoder,
     encode_data_url,
     encode_messages,
+    get_finish,
 )
 from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
@@ -32,6 +33,11 @@ from branchlight.providers.gateway import (
     Usage,
 )
 
+_FINISHES_BY_INCOMPLETE_REASON = {
+    "max_output_tokens": Finish("length"),
+    "content_filter": Finish("refusal"),
+}
+
 
 class ResponsesDecoder(StreamDecoder[JsonObject]):
     _has_refused = False
@@ -45,21 +51,21 @@ class ResponsesDecoder(StreamDecoder[JsonObject]):
             case "response.refusal.delta":
                 self._has_refused = True
                 yield TextDelta(event["delta"])
-            case "response.completed" | "response.incomplete":
-                self._read_final_response(event["response"])
+            case "response.completed":
+                self._update_usage(event["response"])
+                self.finish = Finish("refusal" if self._has_refused else "stop")
+            case "response.incomplete":
+                self._update_usage(event["response"])
+                reason = event["response"]["incomplete_details"]["reason"]
+                self.finish = get_finish(_FINISHES_BY_INCOMPLETE_REASON, reason)
             case "response.failed":
                 raise classify_stream_failure(event["response"]["error"])
             case "error":
                 raise classify_stream_failure(event)
 
-    def _read_final_response(self, response: JsonObject) -> None:
+    def _update_usage(self, response: JsonObject) -> None:
         if usage := response.get("usage"):
             self.usage = Usage(usage["input_tokens"], usage["output_tokens"])
-        incomplete_reason = (response.get("incomplete_details") or {}).get("reason")
-        if self._has_refused or incomplete_reason == "content_filter":
-            self.finish = Finish("refusal")
-        else:
-            self.finish = Finish("length" if incomplete_reason else "stop")
 
 
 class ResponsesAdapter(OpenAiSdkAdapter):
