@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   regular: { minHeight: 48, paddingHorizontal: spacing.xl, borderRadius: radius.card },
-  compact: { paddingHorizontal: spacing.lg, borderRadius: radius.control },
+  compact: { paddingHorizontal: spacing.md, borderRadius: radius.control },
   unfilled: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -56,7 +56,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', flexShrink: 1, maxWidth: 280 },
+  target: { justifyContent: 'center', flexShrink: 1, maxWidth: 280, paddingVertical: spacing.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

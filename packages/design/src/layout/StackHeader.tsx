@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
     borderBottomWidth: sizes.border,

@@ -12,9 +12,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { useIsTablet } from '../layout/useIsTablet';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { timings } from '../theme/motion';
-import { radius, spacing } from '../theme/tokens';
+import { radius, sizes, spacing } from '../theme/tokens';
 import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 
 export interface SheetContentProps {
@@ -35,6 +36,7 @@ type SheetPanelProps = SheetContentProps & {
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
 
+/** Slides up from the bottom edge of a phone, and is a centred card on a tablet. */
 export function SheetPanel({
   title,
   subtitle,
@@ -46,6 +48,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragDistance = useSharedValue(0);
 
@@ -62,16 +65,29 @@ export function SheetPanel({
       dragDistance.set(withTiming(0, timings.slow));
     },
   });
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * panelHeight.get() + dragDistance.get() }],
-  }));
+  const position = useAnimatedStyle(() => {
+    const slideDistance = isTablet ? spacing.xxxl : panelHeight.get();
+    return {
+      opacity: isTablet ? progress.get() : 1,
+      transform: [{ translateY: (1 - progress.get()) * slideDistance + dragDistance.get() }],
+    };
+  });
+  const edgeStyle = isTablet
+    ? [styles.centeredPanel, { marginBottom: insets.bottom + spacing.xl }]
+    : { paddingBottom: insets.bottom + spacing.sm };
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}>
+    <View
+      style={[
+        styles.frame,
+        isTablet && styles.centeredFrame,
+        { paddingTop: insets.top + spacing.xl },
+      ]}
+    >
       <Animated.View
         onAccessibilityEscape={onClose}
         onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, position]}
+        style={[styles.panel, edgeStyle, position]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -109,7 +125,9 @@ export function SheetPanel({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isEdgeToEdge && styles.listFooter]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -117,6 +135,7 @@ export function SheetPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centeredFrame: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -124,6 +143,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
+  },
+  centeredPanel: {
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderRadius: radius.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
   },
   handle: {
     alignSelf: 'center',
@@ -139,9 +165,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },
   paddedBody: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  listFooter: {
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
 }));

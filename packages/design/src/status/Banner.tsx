@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -7,6 +13,7 @@ import { Touchable } from '../controls/Touchable';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../theme/themes';
 import { radius, spacing } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE } from '../theme/typography';
 
 interface BannerProps {
   title?: string;
@@ -31,6 +38,13 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { tints } = useTheme();
   const isStrip = variant === 'strip';
+  const maxFontSizeMultiplier = isStrip ? MAX_TITLE_FONT_SCALE : undefined;
+  const isActionBelowText = useWindowDimensions().fontScale > MAX_TITLE_FONT_SCALE;
+  const actionButton = action && (
+    <Touchable onPress={action.onPress} style={styles.action}>
+      <Text variant="captionStrong">{action.label}</Text>
+    </Touchable>
+  );
 
   return (
     <View
@@ -41,21 +55,18 @@ export function Banner({
       {icon && <Icon name={icon} size={18} color={tone} />}
       <View style={isStrip ? styles.stripTexts : styles.inlineTexts}>
         {title ? (
-          <Text variant="captionStrong" color={tone}>
+          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {title}
           </Text>
         ) : null}
         {message ? (
-          <Text variant="caption" color={tone}>
+          <Text variant="caption" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {message}
           </Text>
         ) : null}
+        {isActionBelowText && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong">{action.label}</Text>
-        </Touchable>
-      )}
+      {!isActionBelowText && actionButton}
     </View>
   );
 }
@@ -68,7 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   rounded: { borderRadius: radius.control },
-  inlineTexts: { flex: 1, paddingVertical: spacing.md },
+  inlineTexts: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.md },
   stripTexts: {
     flex: 1,
     flexDirection: 'row',
@@ -77,5 +88,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  action: { alignItems: 'center', justifyContent: 'center', maxWidth: '40%' },
+  action: { alignItems: 'center', justifyContent: 'center' },
 });

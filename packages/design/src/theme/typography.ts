@@ -37,5 +37,5 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limit on system text scaling for titles and bars, which would otherwise displace the content. */
+/** Limit on system text scaling in headers and bars, which would otherwise displace the content. */
 export const MAX_TITLE_FONT_SCALE = 1.4;
