@@ -28,6 +28,10 @@ test('Feedback', async ({ page, openApp }) => {
   await captureScreen(page, 'feedback');
   await pressButton(page, 'Send');
   await captureScreen(page, 'feedback-invalid');
+  await page.getByRole('textbox', { name: 'Your feedback' }).fill('Merging saved me an hour.');
+  await pressButton(page, 'Send');
+  await page.getByText('Feedback sent').waitFor();
+  await captureScreen(page, 'feedback-sent');
 });
 
 test('Recovery', async ({ page, getAppUrl, consoleErrors }) => {

@@ -15,6 +15,7 @@ import {
 } from '../support/chatActions';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
+import { failRequests, stallRequests } from '../support/networkFaults';
 
 // Chromium's PDF viewer does not tell the page when it has drawn.
 const PDF_RENDER_DELAY_MS = 3000;
@@ -28,12 +29,11 @@ test.beforeEach(async ({ page, openApp }) => {
 
 test('uploads', async ({ page }) => {
   const { image, pdf } = await createReportFiles(page);
-  const json = { code: 'internal_error', message: 'Simulated failure' };
-  await page.route('**/attachments', (route) => route.fulfill({ status: 500, json }));
+  await failRequests(page, '**/attachments');
   await pickFiles(page, [pdf]);
   await captureScreen(page, 'attachment-upload-failed');
   await pressButton(page, `Remove ${pdf.name}`);
-  await page.route('**/attachments', () => undefined);
+  await stallRequests(page, '**/attachments');
   await pickFiles(page, [image, pdf]);
   await captureScreen(page, 'attachment-uploading');
   await pressButton(page, 'Attach');

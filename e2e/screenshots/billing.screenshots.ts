@@ -8,6 +8,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton } from '../support/navigation';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 const BILLING_URL_PATTERN = /\/(credits\/(usage|packs|history)|providers)/;
@@ -47,7 +48,7 @@ test('key entry and an invalid key', async ({ page, account, openApp }) => {
 });
 
 test('billing while loading', async ({ page, openApp }) => {
-  await page.route(BILLING_URL_PATTERN, () => undefined);
+  await stallRequests(page, BILLING_URL_PATTERN);
   await openApp();
   await openTab(page, 'Billing');
   await captureScreen(page, 'billing-loading');
@@ -56,9 +57,7 @@ test('billing while loading', async ({ page, openApp }) => {
 });
 
 test('billing after a server error', async ({ page, openApp }) => {
-  await page.route(BILLING_URL_PATTERN, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, BILLING_URL_PATTERN);
   await openApp();
   await openTab(page, 'Billing');
   await captureScreen(page, 'billing-error');

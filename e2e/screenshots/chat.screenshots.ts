@@ -5,6 +5,7 @@ import {
   getPrompt,
   getPromptInput,
   openChat,
+  openMessageActions,
   openNewChat,
   selectMessageAction,
   sendPrompt,
@@ -30,6 +31,21 @@ test('new chat and first reply', async ({ page, openApp }) => {
   await captureScreen(page, 'chat-reply-actions');
   await getButton(page, 'Select text').click();
   await captureScreen(page, 'chat-select-text');
+});
+
+test('menus of a chat', async ({ page, account, openApp }) => {
+  await createConversation(account.apiClient, ['Which offer?']);
+  await openApp();
+  await openChat(page, 'Which offer?');
+
+  await getButton(page, 'Chat options').click();
+  await captureScreen(page, 'chat-options');
+  await getButton(page, 'Close').click();
+  await selectMessageAction(page, getLatestReply(page), 'Regenerate');
+  await captureScreen(page, 'chat-regenerate');
+  await getButton(page, 'Close').click();
+  await openMessageActions(page, getPrompt(page));
+  await captureScreen(page, 'chat-prompt-actions');
 });
 
 test('branching and editing', async ({ page, openApp }) => {

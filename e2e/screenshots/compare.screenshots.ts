@@ -81,10 +81,16 @@ test.describe('a finished comparison', () => {
     await captureScreen(page, 'compare-setup-existing-prompt');
   });
 
+  test('prompt', async ({ page }) => {
+    await page.getByRole('button', { name: COMPARED_PROMPT }).click();
+    await captureScreen(page, 'compare-prompt');
+  });
+
   test('offline', async ({ page, context }) => {
     await context.setOffline(true);
     await captureScreen(page, 'compare-offline');
     await page.getByRole('radio', { name: 'Differences' }).click();
+    await expect(page.getByText('Not available offline')).toBeVisible();
     await captureScreen(page, 'differences-offline');
   });
 

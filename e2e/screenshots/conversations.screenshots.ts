@@ -6,6 +6,7 @@ import {
 } from '../support/conversationListActions';
 import { test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 const LIST_URL = /\/conversations\?/;
@@ -16,14 +17,13 @@ test('Chats, empty', async ({ page, openApp }) => {
 });
 
 test('Chats, loading', async ({ page, openApp }) => {
-  await page.route(LIST_URL, () => undefined);
+  await stallRequests(page, LIST_URL);
   await openApp();
   await captureScreen(page, 'chats-loading');
 });
 
 test('Chats, failed', async ({ page, openApp }) => {
-  const json = { code: 'internal_error', message: 'Internal error.' };
-  await page.route(LIST_URL, (route) => route.fulfill({ status: 500, json }));
+  await failRequests(page, LIST_URL);
   await openApp();
   await captureScreen(page, 'chats-failed');
 });

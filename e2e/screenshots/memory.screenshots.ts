@@ -11,6 +11,7 @@ import {
 import { createConversation } from '../support/conversationSetup';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton, pressDialogButton } from '../support/navigation';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 test('first memory item', async ({ page, openApp }) => {
@@ -31,6 +32,15 @@ test('saved memory', async ({ page, account, openApp }) => {
   await captureScreen(page, 'memory-clear-all');
   await pressDialogButton(page, 'Cancel');
   await captureScreen(page, 'memory-list');
+  await page.getByText('Uses Python 3.11 at work').click();
+  await captureScreen(page, 'memory-edit');
+  await pressDialogButton(page, 'Close');
+  await page
+    .getByRole('button', { name: /^Delete/ })
+    .first()
+    .click();
+  await captureScreen(page, 'memory-delete');
+  await pressDialogButton(page, 'Cancel');
   await page.context().setOffline(true);
   await page.getByRole('switch', { name: 'Use memory' }).click();
   await captureScreen(page, 'memory-off-offline');
@@ -48,13 +58,24 @@ test('more memory than a request takes', async ({ page, account, openApp }) => {
   await captureScreen(page, 'memory-not-in-use');
 });
 
-test('memory that fails to load', async ({ page, openApp }) => {
-  await page.route('**/memories', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
-  );
+test('memory that is loading', async ({ page, openApp }) => {
+  await stallRequests(page, '**/memories');
   await openApp();
   await openTab(page, 'Memory');
+  await captureScreen(page, 'memory-loading');
+});
+
+test('memory that fails to load', async ({ page, openApp }) => {
+  await failRequests(page, '**/memories');
+  await openApp();
+  await openTab(page, 'Memory');
+  await expect(page.getByText('Couldn’t load your memory')).toBeVisible();
   await captureScreen(page, 'memory-error');
+  await page.unrouteAll();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  await captureScreen(page, 'memory-not-downloaded');
 });
 
 test('saving a long reply', async ({ page, account, openApp }) => {
@@ -105,4 +126,13 @@ test('context of an image request', async ({ page, openApp }) => {
   await page.getByRole('button', { name: 'What the model sees' }).click();
   await expect(page.getByText('from your description alone')).toBeVisible();
   await captureScreen(page, 'context-preview-image');
+});
+
+test('context that is loading', async ({ page, openApp }) => {
+  await stallRequests(page, '**/messages/context');
+  await openApp();
+  await openNewChat(page);
+  await pressButton(page, 'Persona and memory');
+  await page.getByRole('button', { name: 'What the model sees' }).click();
+  await captureScreen(page, 'context-preview-loading');
 });

@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getPromptInput, openNewChat, sendPrompt, submitPrompt } from '../support/chatActions';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
+import { failRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 test('model picker', async ({ page, account, openApp }) => {
@@ -28,9 +29,7 @@ test('model picker', async ({ page, account, openApp }) => {
 });
 
 test('model picker after a server error', async ({ page, openApp }) => {
-  await page.route('**/models', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, '**/models');
   await openApp();
   await openNewChat(page);
   await pressButton(page, 'Model: Auto');

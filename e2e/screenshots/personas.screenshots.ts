@@ -2,6 +2,7 @@ import { captureScreen } from '../support/captureScreen';
 import { openNewChat } from '../support/chatActions';
 import { expect, test } from '../support/fixtures';
 import { openTab, pressButton, pressDialogButton } from '../support/navigation';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 test('first persona', async ({ page, openApp }) => {
@@ -28,6 +29,9 @@ test('saved personas', async ({ page, account, openApp }) => {
   await captureScreen(page, 'personas-list');
   await firstPersona.click();
   await captureScreen(page, 'persona-editor');
+  await page.getByRole('button', { name: 'Default model' }).click();
+  await captureScreen(page, 'persona-default-model');
+  await pressDialogButton(page, 'Close');
   await pressButton(page, 'Delete persona');
   await captureScreen(page, 'persona-delete');
   await pressDialogButton(page, 'Cancel');
@@ -36,19 +40,21 @@ test('saved personas', async ({ page, account, openApp }) => {
 });
 
 test('personas that are loading', async ({ page, openApp }) => {
-  await page.route('**/personas', () => undefined);
+  await stallRequests(page, '**/personas');
   await openApp();
   await openTab(page, 'Personas');
   await captureScreen(page, 'personas-loading');
 });
 
-test('persona options that fail to load', async ({ page, openApp }) => {
-  await page.route('**/personas', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
-  );
+test('personas that fail to load', async ({ page, openApp }) => {
+  await failRequests(page, '**/personas');
   await openApp();
+  await openTab(page, 'Personas');
+  await expect(page.getByText('Couldn’t load your personas')).toBeVisible();
+  await captureScreen(page, 'personas-error');
+  await openTab(page, 'Chats');
   await openNewChat(page);
   await pressButton(page, 'Persona and memory');
-  await expect(page.getByText('Couldn’t load your personas')).toBeVisible();
+  await expect(page.getByText('Tap to try again')).toBeVisible();
   await captureScreen(page, 'context-settings-error');
 });

@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { createConversation } from '../support/conversationSetup';
 import { test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { getSearchInput } from '../support/searchActions';
 import { seedAccount } from '../support/seed';
 
@@ -37,7 +38,7 @@ test('Search, many long titles', async ({ page, account }) => {
 });
 
 test('Search, loading', async ({ page }) => {
-  await page.route(SEARCH_URL, () => undefined);
+  await stallRequests(page, SEARCH_URL);
   await getSearchInput(page).fill('postgres');
   await captureScreen(page, 'search-loading');
   await getSearchInput(page).fill('order');
@@ -45,8 +46,7 @@ test('Search, loading', async ({ page }) => {
 });
 
 test('Search, failed', async ({ page }) => {
-  const json = { code: 'internal_error', message: 'Internal error.' };
-  await page.route(SEARCH_URL, (route) => route.fulfill({ status: 500, json }));
+  await failRequests(page, SEARCH_URL);
   await getSearchInput(page).fill('postgres');
   await page.getByText('Couldn’t search your chats').waitFor();
   await captureScreen(page, 'search-failed');

@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { openChat } from '../support/chatActions';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
+import { stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 import {
   createChatGptConversation,
@@ -75,7 +76,7 @@ test('Import', async ({ page, openApp }) => {
 
 test('Import upload', async ({ page, context, openApp }) => {
   await openApp();
-  await page.route('**/imports', () => undefined);
+  await stallRequests(page, '**/imports');
   await openSettingsRow(page, 'Import chats');
   await captureScreen(page, 'import-loading');
   await pickImportFile(page, '[]');

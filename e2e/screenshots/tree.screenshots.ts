@@ -3,6 +3,7 @@ import { openChat, submitPrompt } from '../support/chatActions';
 import { createConversation } from '../support/conversationSetup';
 import { expect, test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
+import { stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 import { getNodes, openTree, selectBranchAction } from '../support/treeActions';
 
@@ -53,9 +54,11 @@ test('large tree', async ({ page, account, openApp }) => {
 
 test('tree that is still downloading', async ({ page, account, openApp }) => {
   await seedAccount(account.apiClient, { chats: 1, messages: 200, branches: 4 });
-  await page.route(/messages\?.*cursor=/, () => undefined);
+  await stallRequests(page, /messages\?.*cursor=/);
   await openApp();
   await openChat(page, 'Generated chat');
   await pressButton(page, 'Tree');
   await captureScreen(page, 'tree-loading');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'tree-not-downloaded');
 });

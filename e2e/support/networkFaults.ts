@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+/** Answers each request that matches `url` with a server error. */
+export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
+  const json = { code: 'internal_error', message: 'Simulated failure' };
+  await page.route(url, (route) => route.fulfill({ status: 500, json }));
+}
+
+/** Leaves each request that matches `url` pending. */
+export async function stallRequests(page: Page, url: string | RegExp): Promise<void> {
+  await page.route(url, () => undefined);
+}
