@@ -20,6 +20,8 @@ _LINE_MARKER_PATTERN = re.compile(
     r"^[ >]*(?:```.*|[-=*_|: ]{3,}$|#{1,6} |[-*+] (?:\[[ x]\] )?)?", re.MULTILINE
 )
 _INLINE_MARKER_PATTERN = re.compile(r"`+|~~|\*{2,}|(?<!\S)\*(?=\S)|(?<=\S)\*(?!\w)|\|")
+# The end of a heading, list item or table row, which would read as part of the next line.
+_UNPUNCTUATED_LINE_END_PATTERN = re.compile(r"(?<=[^\s.,:;!?…。])[ \t]*\n\s*(?=\S)")
 
 
 def create_title(prompt: str) -> str:
@@ -39,7 +41,8 @@ def create_branch_name(text: str, *, used_names: Set[str]) -> str:
 
 
 def create_text_preview(markdown: str) -> str:
-    return shorten_text(strip_markdown(markdown), MAX_PREVIEW_LENGTH)
+    text = _UNPUNCTUATED_LINE_END_PATTERN.sub(" · ", strip_markdown(markdown))
+    return shorten_text(text, MAX_PREVIEW_LENGTH)
 
 
 def strip_markdown(markdown: str) -> str:

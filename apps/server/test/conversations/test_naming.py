@@ -24,10 +24,11 @@ def test_prompt_without_text_keeps_the_default_title():
 @pytest.mark.parametrize(
     ("markdown", "expected_preview"),
     [
-        ("## Decision\n\nUse **Postgres**. [^1]", "Decision Use Postgres."),
-        ("- [x] Read [the guide](https://example.com)\n> *now*", "Read the guide now"),
+        ("## Decision\n\nUse **Postgres**. [^1]", "Decision · Use Postgres."),
+        ("- [x] Read [the guide](https://example.com)\n> *now*", "Read the guide · now"),
         ("```python\nuser_id = 2 * 3\n```", "user_id = 2 * 3"),
-        ("| a | b |\n|-|-|\n| 1 | 2 |", "a b 1 2"),
+        ("| a | b |\n|-|-|\n| 1 | 2 |", "a b · 1 2"),
+        ("Use Postgres.\n\nIt scales\n", "Use Postgres. It scales"),
         ("Cut in **the midd", "Cut in the midd"),
     ],
 )
