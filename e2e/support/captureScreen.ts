@@ -6,13 +6,15 @@ import { expect, type Page } from '@playwright/test';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 500;
 
-// The last variant restores the configured theme and viewport.
+// The first variant is the configured one. The tablet is last, because its height resets scrolling.
 const VARIANTS = [
-  { name: 'light', colorScheme: 'light', width: 390, height: 844 },
-  { name: 'tablet', colorScheme: 'light', width: 820, height: 1180 },
-  { name: 'small', colorScheme: 'dark', width: 320, height: 568 },
   { name: 'dark', colorScheme: 'dark', width: 390, height: 844 },
+  { name: 'light', colorScheme: 'light', width: 390, height: 844 },
+  { name: 'small', colorScheme: 'dark', width: 320, height: 568 },
+  { name: 'tablet', colorScheme: 'light', width: 820, height: 1180 },
 ] as const;
+
+type Variant = (typeof VARIANTS)[number];
 
 // The rules that also apply on a phone: contrast, and a name for each control.
 const ACCESSIBILITY_RULES = [
@@ -38,18 +40,23 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+async function applyVariant(page: Page, { colorScheme, width, height }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 /**
  * Saves the current state as `screenshots/<variant>/<name>.png` for each theme and size, and
  * checks its labels and contrast in both themes.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const { name: variantName, colorScheme, width, height } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`) });
-    if (variantName === colorScheme) {
-      expect.soft(await findAccessibilityViolations(page), `${name}, ${variantName}`).toEqual([]);
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
+    if (variant.name === variant.colorScheme) {
+      expect.soft(await findAccessibilityViolations(page), `${name}, ${variant.name}`).toEqual([]);
     }
   }
+  await applyVariant(page, VARIANTS[0]);
 }
