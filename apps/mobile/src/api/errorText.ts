@@ -19,7 +19,7 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
 
   too_many_replies: 'Too many replies are running. Wait for one to finish.',
   model_busy: 'Model busy, retry',
-  model_timeout: 'The model took too long',
+  model_timeout: 'The model timed out',
   model_unavailable: 'This model isn’t available',
   provider_error: 'The model couldn’t answer',
   context_too_long: 'That’s too long for this model',

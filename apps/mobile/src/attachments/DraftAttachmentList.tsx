@@ -64,6 +64,6 @@ export function DraftAttachmentList({ draftKey }: { draftKey: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
+  list: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
 });

@@ -1,4 +1,12 @@
-import { IconTile, Logo, spacing, Text, type IconName, type Tone } from '@branchlight/design';
+import {
+  IconTile,
+  Logo,
+  spacing,
+  Text,
+  useIsTablet,
+  type IconName,
+  type Tone,
+} from '@branchlight/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -26,10 +34,18 @@ const FEATURES: { icon: IconName; tone: Tone; title: string; description: string
 ];
 
 export function ProductIntroduction(): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
 
   return (
-    <View style={[styles.introduction, isCompact && styles.compactGap]}>
+    <View
+      style={[
+        styles.introduction,
+        isTablet && styles.tabletIntroduction,
+        isCompact && styles.compactGap,
+      ]}
+    >
       <Logo size={isCompact ? 48 : 104} />
       <View style={styles.titles}>
         <Text variant="bodyStrong" color="accent">
@@ -58,6 +74,7 @@ export function ProductIntroduction(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  tabletIntroduction: { flexGrow: 0, marginBottom: spacing.xxxl },
   compactGap: { gap: spacing.md },
   titles: { gap: spacing.sm },
   features: { gap: spacing.lg },

@@ -37,6 +37,7 @@ export function NewConversationIntro({
     <ScrollView
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      style={styles.viewport}
       contentContainerStyle={styles.content}
     >
       <View style={styles.greeting}>
@@ -85,6 +86,8 @@ export function NewConversationIntro({
 }
 
 const styles = StyleSheet.create({
+  // A flex basis of zero keeps tall content from shrinking the composer.
+  viewport: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
   greeting: { alignItems: 'center', gap: spacing.sm },
 });

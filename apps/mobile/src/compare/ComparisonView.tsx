@@ -84,5 +84,5 @@ export function ComparisonView({ comparison, tree }: ComparisonViewProps): React
 }
 
 const styles = StyleSheet.create({
-  panelControl: { marginHorizontal: spacing.lg },
+  panelControl: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { Button, IconTile, ListRow, RowGroup, Sheet } from '@branchlight/design';
+import { Button, Icon, IconTile, ListRow, RowGroup, Sheet } from '@branchlight/design';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -65,7 +65,7 @@ export function ConsentSheet(): ReactElement {
           role="link"
           leading={<IconTile icon="shield-check-outline" tone="accent" />}
           title="Privacy policy"
-          hasChevron
+          trailing={<Icon name="open-in-new" size={18} color="textTertiary" />}
           onPress={() => openUrl(privacyUrl)}
         />
       </RowGroup>

@@ -82,7 +82,7 @@ function SearchFooter({ search }: SearchFooterProps): ReactNode {
         tone="danger"
         title="Some results are missing"
         message={getErrorText(search.error)}
-        action={{ label: 'Try again', onPress: search.retrySearch }}
+        action={{ label: 'Retry', onPress: search.retrySearch }}
         style={styles.error}
       />
     );

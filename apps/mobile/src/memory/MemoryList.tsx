@@ -67,7 +67,7 @@ export function MemoryList({ items, onAdd, onEdit }: MemoryListProps): ReactElem
       <ConfirmationDialog
         {...describeDeletion(itemsToDelete)}
         isOpen={itemsToDelete.length > 0}
-        confirmLabel="Delete"
+        confirmLabel={itemsToDelete.length > 1 ? 'Clear memory' : 'Delete'}
         isDestructive
         onConfirm={deleteItems}
         onClose={() => setItemsToDelete([])}

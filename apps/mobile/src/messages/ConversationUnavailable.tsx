@@ -29,13 +29,13 @@ export function ConversationUnavailable({
           icon="cloud-off-outline"
           tone="warning"
           title="Not downloaded yet"
-          message="This chat isn’t on this phone. It will open as soon as you’re connected."
+          message="This chat isn’t on this device. It will open as soon as you’re connected."
           action={backAction}
         />
       )}
       {status === 'deleted' && (
         <EmptyState
-          icon="delete-outline"
+          icon="trash-can-outline"
           tone="neutral"
           title="This chat was deleted"
           message="Its messages and branches are no longer available."

@@ -37,7 +37,7 @@ export function MissingMessageView({
       {status === 'ready' && (
         <ScreenScrollView>
           <EmptyState
-            icon="delete-outline"
+            icon="trash-can-outline"
             tone="neutral"
             title="No longer in this chat"
             message="The branch that this was on has been deleted."

@@ -1,4 +1,4 @@
-import { fonts, Icon, useTheme, type IconName } from '@branchlight/design';
+import { fonts, Icon, useIsTablet, useTheme, type IconName } from '@branchlight/design';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,6 +34,7 @@ function renderTabIcon(routeName: keyof TabParamList, isFocused: boolean): React
 
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
+  const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -41,9 +42,11 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        // The bar's height is fixed, so a scaled label would be clipped on Android.
+        tabBarAllowFontScaling: false,
         tabBarIcon: ({ focused }) => renderTabIcon(route.name, focused),
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, isTablet && styles.tabletLabel],
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       })}
     >
@@ -59,4 +62,5 @@ export function TabNavigator(): ReactElement {
 const styles = StyleSheet.create({
   // Overrides the navigator's weight, with which Android would fall back to the system font.
   label: { fontFamily: fonts.medium, fontWeight: undefined, fontSize: 11, lineHeight: 14 },
+  tabletLabel: { fontSize: 14, lineHeight: 17 },
 });

@@ -45,7 +45,7 @@ export async function loadAccountStores(storage: AccountStorage): Promise<Accoun
     storage.setItem(STORAGE_NAME, JSON.stringify(persistedStates)).catch(() => {
       showToast({
         type: 'error',
-        title: 'Couldn’t save on this phone',
+        title: 'Couldn’t save on this device',
         message: 'Free up some storage to keep your changes.',
       });
     });

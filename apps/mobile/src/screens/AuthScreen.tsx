@@ -17,5 +17,11 @@ export function AuthScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', width: '100%', maxWidth: 440, paddingHorizontal: spacing.xl },
+  content: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -73,7 +73,7 @@ test('"Clear all" is queued as the ids that the user saw', async () => {
   const app = await renderOffline('First', 'Second');
 
   await pressButton('Clear all');
-  await pressButton('Delete');
+  await pressButton('Clear memory');
 
   expect(app.stores.getStore(editQueueStore).getState().edits).toMatchObject([
     { type: 'deleteMemories', memoryIds: ['id-First', 'id-Second'] },

@@ -32,7 +32,7 @@ export function SignOutRow(): ReactElement {
       <ConfirmationDialog
         isOpen={isConfirming}
         title="Sign out?"
-        message={`${lostData} on this phone will be erased. Your chats stay in your account.`}
+        message={`${lostData} on this device will be erased. Your chats stay in your account.`}
         confirmLabel="Sign out"
         isDestructive={editCount > 0}
         isLoading={signOutMutation.isPending}

@@ -8,7 +8,10 @@ export type DictationState = 'idle' | 'requestingPermission' | 'recording' | 'st
 
 const ERROR_TEXTS: Record<SpeechErrorReason, { title: string; message: string }> = {
   noSpeech: { title: 'Didn’t hear anything', message: 'Tap the microphone and try again.' },
-  unavailable: { title: 'Dictation isn’t available', message: 'This phone has no speech service.' },
+  unavailable: {
+    title: 'Dictation isn’t available',
+    message: 'This device has no speech service.',
+  },
   failed: { title: 'Dictation stopped', message: 'Tap the microphone to continue.' },
 };
 

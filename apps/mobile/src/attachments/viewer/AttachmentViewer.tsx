@@ -30,7 +30,7 @@ export function AttachmentViewer({ attachment, onShare }: AttachmentViewerProps)
       <ScreenScrollView>
         <ErrorState
           title="Couldn’t download this file"
-          message="It isn’t on this phone yet. Check your connection."
+          message="It isn’t on this device yet. Check your connection."
           onRetry={() => void refetch()}
         />
       </ScreenScrollView>

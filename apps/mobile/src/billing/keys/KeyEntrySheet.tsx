@@ -77,7 +77,7 @@ function KeyForm({ provider, onSaved }: KeyFormProps): ReactNode {
         name="key"
         label="API key"
         placeholder="Paste your key"
-        hint="Encrypted on our server, and never stored on this phone."
+        hint="Encrypted on our server, and never stored on this device."
         secureTextEntry
         autoCapitalize="none"
         autoCorrect={false}

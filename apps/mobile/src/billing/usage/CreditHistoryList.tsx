@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApiClient } from '../../api/apiClient';
 import { listCreditHistory } from '../../api/creditsApi';
+import { useStackNavigation } from '../../navigation/routes';
 import { QueryFallback } from '../../offline/QueryFallback';
 import { billingQueryKeys } from '../billingQueries';
 import { CreditHistoryRow } from './CreditHistoryRow';
@@ -67,6 +68,8 @@ function useCreditHistory(): HistoryQuery {
 }
 
 function HistoryPlaceholder({ history }: { history: HistoryQuery }): ReactNode {
+  const navigation = useStackNavigation();
+
   if (history.isFetching) {
     return <SkeletonRows label="Loading history" rowCount={8} />;
   }
@@ -79,6 +82,7 @@ function HistoryPlaceholder({ history }: { history: HistoryQuery }): ReactNode {
         icon="receipt-text-outline"
         title="No activity yet"
         message="Purchases, and replies that you pay for with credits, appear here."
+        action={{ label: 'Buy credits', onPress: () => navigation.goBack() }}
       />
     </ScreenScrollView>
   );

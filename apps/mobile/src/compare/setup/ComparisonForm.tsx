@@ -97,7 +97,7 @@ export function ComparisonForm({
         <RowGroup>
           <PreferenceRow
             title="Blind mode"
-            subtitle="Shuffle the answers, and hide names and costs until you keep one."
+            subtitle="Shuffle answers and hide names until you keep one"
             leading={<IconTile icon="eye-off-outline" />}
             value={isBlind}
             onValueChange={setIsBlind}

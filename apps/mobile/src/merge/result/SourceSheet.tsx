@@ -61,7 +61,7 @@ export function SourceSheet({
       {!message && tree.isComplete && (
         <Banner
           tone="neutral"
-          icon="delete-outline"
+          icon="trash-can-outline"
           message="The rest of this message was deleted with its branch."
         />
       )}

@@ -16,7 +16,7 @@ import { LATEST_IMPORT_QUERY_KEY, useLatestImport } from './useLatestImport';
 // iOS holds a whole multipart body in memory, and ends an app that uses too much of it.
 const MAX_FILE_SIZE_BYTES = 500 * 1024 ** 2;
 const OVERSIZED_FILE_TEXT = 'That file is over 500 MB. Unzip it and choose conversations.json.';
-const UNREADABLE_FILE_TEXT = 'That file couldn’t be opened. Save it to this phone and try again.';
+const UNREADABLE_FILE_TEXT = 'That file couldn’t be opened. Save it to this device and try again.';
 
 export type ImportUpload =
   | { status: 'idle' | 'picking' }
