@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { createWorkletsPlugin } from './workletsPlugin.mts';
+import { APP_SOURCE, createWorkletsPlugin, LIBRARY_SOURCE } from './workletsPlugin.mts';
 
 // React Native libraries ship their browser implementation as `.web.*` files, and JSX in `.js`.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -20,12 +20,12 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     cacheDir: path.join(import.meta.dirname, '../../../../node_modules/.vite'),
     clearScreen: false,
-    plugins: [createWorkletsPlugin(), react()],
+    plugins: [createWorkletsPlugin([APP_SOURCE, LIBRARY_SOURCE]), react()],
     define: { ...define, 'import.meta.env.API_PORT': process.env.API_PORT ?? '8000' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       rolldownOptions: {
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([LIBRARY_SOURCE])],
         transform: { define },
         resolve: { extensions },
         moduleTypes,
