@@ -1,4 +1,11 @@
-import { openChat, sendPrompt } from './support/chatActions';
+import { openChat, sendPrompt, waitForReply } from './support/chatActions';
+import {
+  COMPARED_MODELS,
+  COMPARED_PROMPT,
+  createComparison,
+  keepAnswer,
+  openComparison,
+} from './support/compareActions';
 import {
   deleteConversation,
   getConversationRow,
@@ -31,6 +38,22 @@ test('scrolling loads older chats', async ({ page, openApp, account }) => {
     await page.mouse.wheel(0, 4000);
     await expect(getConversationRow(page, oldest.title)).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test('keeping an answer updates the branch count of its chat', async ({
+  page,
+  openApp,
+  account,
+}) => {
+  await createComparison(account.apiClient);
+  await openApp();
+  await openComparison(page);
+
+  await keepAnswer(page, COMPARED_MODELS[1].label);
+  await waitForReply(page);
+  await pressButton(page, 'Back');
+
+  await expect(getConversationRow(page, COMPARED_PROMPT)).toContainText('3 branches');
 });
 
 test('a reply moves its chat to the top', async ({ page, openApp, account }) => {

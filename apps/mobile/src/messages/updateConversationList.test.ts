@@ -7,22 +7,38 @@ import { updateConversationList } from './updateConversationList';
 
 jest.useFakeTimers();
 
-function getPageIdsAfterUpdate(conversationId) {
+const LISTED_TIME = '2027-01-01T00:00:00Z';
+const LATER_TIME = '2027-01-02T00:00:00Z';
+
+function getPagesAfterUpdate(changes) {
   const queryClient = new QueryClient();
-  const pages = ['recent', 'old'].map((id) => ({ items: [createConversation({ id })] }));
+  const pages = ['recent', 'old'].map((id) => ({
+    items: [createConversation({ id, updatedAt: LISTED_TIME })],
+  }));
   queryClient.setQueryData(queryKeys.allConversations, { pages });
-  setSnapshot(queryClient, { conversation: createConversation({ id: conversationId }) });
+  setSnapshot(queryClient, {
+    conversation: createConversation({ updatedAt: LISTED_TIME, ...changes }),
+  });
 
-  updateConversationList(queryClient, conversationId);
+  updateConversationList(queryClient, changes.id);
 
-  const list = queryClient.getQueryData(queryKeys.allConversations);
-  return list.pages.map(({ items }) => items.map(({ id }) => id));
+  return queryClient.getQueryData(queryKeys.allConversations).pages.map(({ items }) => items);
 }
 
 test('an updated chat moves from its page to the top', () => {
-  expect(getPageIdsAfterUpdate('old')).toEqual([['old', 'recent'], []]);
+  const pages = getPagesAfterUpdate({ id: 'old', updatedAt: LATER_TIME });
+
+  expect(pages).toMatchObject([[{ id: 'old' }, { id: 'recent' }], []]);
 });
 
 test('a new chat is added at the top', () => {
-  expect(getPageIdsAfterUpdate('new')).toEqual([['new', 'recent'], ['old']]);
+  const pages = getPagesAfterUpdate({ id: 'new' });
+
+  expect(pages).toMatchObject([[{ id: 'new' }, { id: 'recent' }], [{ id: 'old' }]]);
+});
+
+test('a chat with the same update time changes on its own page', () => {
+  const pages = getPagesAfterUpdate({ id: 'old', preview: 'Another branch' });
+
+  expect(pages).toMatchObject([[{ id: 'recent' }], [{ id: 'old', preview: 'Another branch' }]]);
 });

@@ -17,11 +17,24 @@ export function updateConversationList(queryClient: QueryClient, conversationId:
     void queryClient.invalidateQueries({ queryKey: queryKeys.conversationList });
     return;
   }
-  queryClient.setQueryData(
-    queryKeys.allConversations,
-    moveToFirstPage(listState.data, conversation),
-  );
+  // A branch switch changes the preview but not `updatedAt`, so the row keeps its position.
+  const keepsPosition = listState.data.pages
+    .flatMap((page) => page.items)
+    .some(({ id, updatedAt }) => id === conversationId && updatedAt === conversation.updatedAt);
+  const updatePages = keepsPosition ? replaceConversation : moveToFirstPage;
+  queryClient.setQueryData(queryKeys.allConversations, updatePages(listState.data, conversation));
   void queryClient.invalidateQueries({ queryKey: queryKeys.conversationSearch });
+}
+
+function replaceConversation(
+  list: ConversationPages,
+  conversation: Conversation,
+): ConversationPages {
+  const pages = list.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === conversation.id ? conversation : item)),
+  }));
+  return { ...list, pages };
 }
 
 function moveToFirstPage(list: ConversationPages, conversation: Conversation): ConversationPages {

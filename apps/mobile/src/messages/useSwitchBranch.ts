@@ -6,6 +6,7 @@ import { editConversation } from '../api/conversationApi';
 import { getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
 import { indexMessages } from './messageIndex';
 import { getBranchLeaf } from './treeTraversal';
+import { updateConversationList } from './updateConversationList';
 
 /**
  * Returns a function that activates the leaf of `messageId`'s branch. The cache changes at once,
@@ -47,9 +48,13 @@ function saveActiveLeaf(
     scope: { id: mutationKey.join('/') },
     mutationFn: () =>
       editConversation(apiClient, conversationId, { activeLeafId }).catch(() => null),
-    onSettled() {
+    onSettled(savedConversation) {
       if (queryClient.isMutating({ mutationKey }) === 1) {
-        void syncConversation(queryClient, conversationId);
+        void syncConversation(queryClient, conversationId).then(() => {
+          if (savedConversation) {
+            updateConversationList(queryClient, conversationId);
+          }
+        });
       }
     },
   });

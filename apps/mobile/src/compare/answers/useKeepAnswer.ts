@@ -5,6 +5,7 @@ import { keepAnswer } from '../../api/comparisonsApi';
 import type { CompareGroup, Message } from '../../api/schema';
 import { invalidateBillingQueries } from '../../billing/billingQueries';
 import { syncConversation } from '../../messages/conversationQuery';
+import { updateConversationList } from '../../messages/updateConversationList';
 import { useNativeServices } from '../../native/NativeServicesProvider';
 import { useStackNavigation } from '../../navigation/routes';
 
@@ -23,6 +24,7 @@ export function useKeepAnswer(
     async onSuccess(_group, { wasBlind }) {
       void invalidateBillingQueries(queryClient);
       await syncConversation(queryClient, conversationId);
+      updateConversationList(queryClient, conversationId);
       haptics.playEffect('success');
       if (!wasBlind && navigation.isFocused()) {
         navigation.popTo('Conversation', { conversationId, focusMessageId: reply.id });
