@@ -11,8 +11,6 @@ import type { Sharing } from '../src/native/sharing';
 import type { Speech, SpeechErrorReason, SpeechListener } from '../src/native/speech';
 import { createMemoryKeyValueStorage, createMemorySessionStorage } from './memoryStorage';
 
-export type FakeNativeServices = ReturnType<typeof createFakeNativeServices>;
-
 /** In-memory device services. Commands are Jest mocks, so tests can assert on or override them. */
 export function createFakeNativeServices() {
   return {
