@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { queryKeys } from '../src/api/queryKeys';
 import type { Message, MessagePage } from '../src/api/schema';
@@ -82,6 +82,8 @@ export async function renderConversation(messages: Message[], options: Conversat
     focusMessageId: options.focusMessageId,
   });
   await screen.findByLabelText('Message');
+  // FlashList updates its state once more in the frame after its first layout.
+  await act(() => new Promise(requestAnimationFrame));
   return app;
 }
 

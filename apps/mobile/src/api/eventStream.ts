@@ -60,6 +60,8 @@ function createEventStreamAdapter(url: string, handlers: EventStreamHandlers): A
         readNewText();
       };
       request.onerror = () => abortRequest(new AxiosError('The connection failed'));
+      // React Native reports the operating system's own timeouts here, not as errors.
+      request.ontimeout = () => abortRequest(new AxiosError('The connection timed out'));
       request.onload = () => {
         clearTimeout(idleTimer);
         readNewText();

@@ -5,33 +5,40 @@ const BATCH_SIZE = 200;
  * One call for a conversation of thousands of messages would block the thread for several frames.
  */
 export async function stringifyInBatches(value: unknown): Promise<string> {
+  return (await createJsonParts(value)).join('');
+}
+
+/** Returns parts instead of a string, so that the text is copied once and not once a level. */
+async function createJsonParts(value: unknown): Promise<string[]> {
   if (Array.isArray(value)) {
-    return stringifyArray(value);
+    return ['[', ...(await createItemParts(value)), ']'];
   }
   if (typeof value === 'object' && value !== null) {
-    return stringifyObject(value);
+    return ['{', ...(await createMemberParts(value)), '}'];
   }
-  return JSON.stringify(value);
+  return [JSON.stringify(value)];
 }
 
-async function stringifyArray(items: unknown[]): Promise<string> {
-  const batches: string[] = [];
+async function createItemParts(items: unknown[]): Promise<string[]> {
+  const parts: string[] = [];
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) {
+    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+    const textWithoutBrackets = JSON.stringify(batch).slice(1, -1);
+    parts.push(startIndex > 0 ? ',' : '', textWithoutBrackets);
+    if (items.length > BATCH_SIZE) {
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
     }
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
-    batches.push(JSON.stringify(batch).slice('['.length, -']'.length));
   }
-  return `[${batches.join(',')}]`;
+  return parts;
 }
 
-async function stringifyObject(record: object): Promise<string> {
-  const members: string[] = [];
+async function createMemberParts(record: object): Promise<string[]> {
+  const parts: string[] = [];
   for (const [key, value] of Object.entries(record)) {
     if (value !== undefined) {
-      members.push(`${JSON.stringify(key)}:${await stringifyInBatches(value)}`);
+      const separator = parts.length > 0 ? ',' : '';
+      parts.push(`${separator}${JSON.stringify(key)}:`, ...(await createJsonParts(value)));
     }
   }
-  return `{${members.join(',')}}`;
+  return parts;
 }

@@ -120,12 +120,12 @@ test.each([
   await waitFor(() => expect(services.clipboard.copyText).toHaveBeenCalledWith(expectedText));
 });
 
-test('Share opens the share sheet with the reply', async () => {
+test('Share opens the share sheet with the reply as plain text', async () => {
   const { services } = await renderConversation(MARKDOWN_MESSAGES);
 
   await selectReplyAction('Share');
 
-  await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith('Use **Postgres**.'));
+  await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith('Use Postgres.'));
 });
 
 test('a merged reply is copied without its citations', async () => {

@@ -13,7 +13,10 @@ export function useTextActions({ id: messageId, role }: Message, text: string): 
   const copyText = useClipboard();
 
   function shareText(): void {
-    sharing.shareText(text).catch(() => showToast({ type: 'error', title: 'Couldn’t share this' }));
+    const plainText = role === 'user' ? text : convertToPlainText(text);
+    sharing
+      .shareText(plainText)
+      .catch(() => showToast({ type: 'error', title: 'Couldn’t share this' }));
   }
 
   if (text === '') {

@@ -20,9 +20,11 @@ function renderAutoScroll() {
     act(() => scrollProps.onScroll({ nativeEvent }));
   }
   const growContent = () => act(() => scrollProps.onContentSizeChange(390, 2500));
+  const resizeViewport = (height) =>
+    act(() => scrollProps.onLayout({ nativeEvent: { layout: { height } } }));
 
   scrollTo(1400);
-  return { result, scrollProps, scrollToEnd, scrollTo, growContent };
+  return { result, scrollProps, scrollToEnd, scrollTo, growContent, resizeViewport };
 }
 
 test('follows growing content while the reader is at the end', () => {
@@ -84,4 +86,31 @@ test('reports when the reader is far from the end', () => {
   scrollTo(500);
 
   expect(result.current.isAwayFromEnd).toBe(true);
+});
+
+test('keeps a visible end in view when the viewport shrinks', () => {
+  const { result, scrollToEnd, resizeViewport } = renderAutoScroll();
+  result.current.stopFollowing();
+
+  resizeViewport(300);
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('holds an earlier position when the viewport shrinks', () => {
+  const { scrollToEnd, scrollTo, resizeViewport } = renderAutoScroll();
+  scrollTo(500);
+
+  resizeViewport(300);
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+test('scrolls again in the next frame, when the new layout has been applied', async () => {
+  const { scrollToEnd, growContent } = renderAutoScroll();
+  growContent();
+
+  await new Promise(requestAnimationFrame);
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(2);
 });

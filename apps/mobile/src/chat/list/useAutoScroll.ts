@@ -39,10 +39,16 @@ export function useAutoScroll<Item>(
       setIsAwayFromEnd(!isFollowingRef.current && getDistanceFromEnd() > JUMP_BUTTON_DISTANCE);
     }
 
-    function followEnd(): void {
+    function scrollIfFollowing(): void {
       if (isFollowingRef.current && !isDraggingRef.current) {
         listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
       }
+    }
+
+    function followEnd(): void {
+      scrollIfFollowing();
+      // Android runs a scroll command before it applies the layout of the same frame.
+      requestAnimationFrame(scrollIfFollowing);
       updateJumpButton();
     }
 
@@ -80,10 +86,19 @@ export function useAutoScroll<Item>(
           isDraggingRef.current = false;
         },
         onContentSizeChange(_width, contentHeight) {
-          metricsRef.current = { ...metricsRef.current, contentHeight };
-          followEnd();
+          if (contentHeight > 0) {
+            metricsRef.current = { ...metricsRef.current, contentHeight };
+            followEnd();
+          }
         },
         onLayout({ nativeEvent: { layout } }) {
+          // A list that is hidden behind another screen can report a height of 0.
+          if (layout.height === 0) {
+            return;
+          }
+          // The keyboard or a growing composer must not cover an end that is in view.
+          const isShrinking = layout.height < metricsRef.current.viewportHeight;
+          isFollowingRef.current ||= isShrinking && getDistanceFromEnd() <= END_TOLERANCE;
           metricsRef.current = { ...metricsRef.current, viewportHeight: layout.height };
           followEnd();
         },
