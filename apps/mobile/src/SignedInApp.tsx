@@ -6,7 +6,7 @@ import type { Account } from './auth/account';
 import { BillingHost } from './billing/BillingHost';
 import { ConsentSheet } from './consent/ConsentSheet';
 import { startConversationCleanup } from './conversations/conversationCleanup';
-import { ReplyStreamProvider } from './messages/ReplyStreamProvider';
+import { ReplyStreamProvider } from './messages/streaming/ReplyStreamProvider';
 import { useNativeServices } from './native/NativeServicesProvider';
 import { StackNavigator } from './navigation/StackNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';

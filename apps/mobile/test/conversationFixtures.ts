@@ -1,7 +1,7 @@
 import type { Branch, Conversation, Message, MessagePage } from '../src/api/schema';
 import { mergeMessagePage } from '../src/messages/conversationSnapshot';
 import { buildConversationTree } from '../src/messages/conversationTree';
-import { getMessageDefaults } from '../src/messages/pendingMessages';
+import { getMessageDefaults } from '../src/messages/sending/pendingMessages';
 
 export const CONVERSATION_ID = 'conversation-1';
 

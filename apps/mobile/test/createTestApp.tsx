@@ -9,7 +9,7 @@ import { createApiClient } from '../src/api/apiClient';
 import { openAccount } from '../src/auth/account';
 import { AccountProvider } from '../src/auth/AccountProvider';
 import { AppConfigContext, type AppConfig } from '../src/common/appConfig';
-import { ReplyStreamProvider } from '../src/messages/ReplyStreamProvider';
+import { ReplyStreamProvider } from '../src/messages/streaming/ReplyStreamProvider';
 import { NativeServicesProvider } from '../src/native/NativeServicesProvider';
 import type { StackParamList } from '../src/navigation/routes';
 import { ConnectionProvider } from '../src/offline/ConnectionProvider';

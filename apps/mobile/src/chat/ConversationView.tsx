@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MergeTrayPill } from '../merge/MergeTrayPill';
 import type { ConversationTree } from '../messages/conversationTree';
-import { useIsSending } from '../messages/pendingMessages';
+import { useIsSending } from '../messages/sending/pendingMessages';
 import {
   MessageCommandsContext,
   type MessageCommands,

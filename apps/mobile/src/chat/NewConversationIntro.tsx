@@ -3,7 +3,7 @@ import { useState, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AttachmentSourceSheet } from '../attachments/AttachmentSourceSheet';
-import { usePromptDraftActions } from '../messages/usePromptDraft';
+import { usePromptDraftActions } from '../messages/sending/usePromptDraft';
 import { ContextChips } from '../modelContext/ContextChips';
 import { useConnectionStatus } from '../offline/useConnectionStatus';
 import type { PromptPosition } from './composer/usePromptPosition';

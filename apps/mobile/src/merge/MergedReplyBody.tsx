@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MergeJob, Message } from '../api/schema';
 import type { ConversationTree } from '../messages/conversationTree';
-import { ReplyBody } from '../messages/ReplyBody';
+import { ReplyBody } from '../messages/reply/ReplyBody';
 import { isReplyRunning } from '../messages/replyStatus';
 import { Citation } from './result/Citation';
 import { getCitedExcerpts, type CitedExcerpt } from './result/citedExcerpts';

@@ -8,7 +8,7 @@ import { usePendingEdits } from '../offline/editQueue';
 import { conversationQueryOptions } from './conversationQuery';
 import { buildConversationTree, type ConversationTree } from './conversationTree';
 import { useNewConversation } from './newConversationStore';
-import { pendingMessageStore } from './pendingMessages';
+import { pendingMessageStore } from './sending/pendingMessages';
 
 export type UnavailableStatus = 'notDownloaded' | 'deleted' | 'failed';
 

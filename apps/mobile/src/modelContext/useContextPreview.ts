@@ -5,8 +5,8 @@ import { previewContext } from '../api/contextApi';
 import type { ContextPreview } from '../api/schema';
 import { useDraftAttachments } from '../attachments/useDraftAttachments';
 import { useNewConversation } from '../messages/newConversationStore';
+import { usePromptDraft } from '../messages/sending/usePromptDraft';
 import { useConversationTree } from '../messages/useConversationTree';
-import { usePromptDraft } from '../messages/usePromptDraft';
 import type { StackParamList } from '../navigation/routes';
 import { usePendingEdits } from '../offline/editQueue';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
 import { useRequireConsent } from '../../consent/useRequireConsent';
-import { useReplyOutput } from '../../messages/useReplyOutput';
-import { useSendPrompt } from '../../messages/useSendPrompt';
+import { useReplyOutput } from '../../messages/reply/useReplyOutput';
+import { useSendPrompt } from '../../messages/sending/useSendPrompt';
 import { ModelSelectionSheet } from '../../models/ModelSelectionSheet';
 
 interface RegenerateSheetProps {

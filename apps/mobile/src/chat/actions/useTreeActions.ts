@@ -4,7 +4,7 @@ import type { Message } from '../../api/schema';
 import { useDraftAttachments } from '../../attachments/useDraftAttachments';
 import { canExcerptMessage } from '../../merge/canExcerptMessage';
 import type { ConversationTree } from '../../messages/conversationTree';
-import { usePromptDraftActions } from '../../messages/usePromptDraft';
+import { usePromptDraftActions } from '../../messages/sending/usePromptDraft';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { findPrompt } from '../findPrompt';

@@ -4,9 +4,9 @@ import { useWindowDimensions, View, type TextInput as NativeTextInput } from 're
 
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useRequireConsent } from '../../consent/useRequireConsent';
-import { useIsSending } from '../../messages/pendingMessages';
 import { isReplyRunning } from '../../messages/replyStatus';
-import { usePromptDraft } from '../../messages/usePromptDraft';
+import { useIsSending } from '../../messages/sending/pendingMessages';
+import { usePromptDraft } from '../../messages/sending/usePromptDraft';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';

@@ -2,7 +2,7 @@ import { IconButton } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
-import { useStopReply } from '../../messages/useStopReply';
+import { useStopReply } from '../../messages/sending/useStopReply';
 
 interface SendButtonProps {
   /** Turns the button into Stop. */

@@ -1,8 +1,8 @@
 import { Keyboard } from 'react-native';
 
 import { useDraftAttachments } from '../../attachments/useDraftAttachments';
-import { usePromptDraft } from '../../messages/usePromptDraft';
-import { useSendPrompt } from '../../messages/useSendPrompt';
+import { usePromptDraft } from '../../messages/sending/usePromptDraft';
+import { useSendPrompt } from '../../messages/sending/useSendPrompt';
 import { useSetComposerOptions } from './composerStore';
 import type { ComposerModel } from './useComposerModel';
 import type { PromptPosition } from './usePromptPosition';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Branch, Conversation, Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
-import { useIsSending } from '../../messages/pendingMessages';
+import { useIsSending } from '../../messages/sending/pendingMessages';
 import { findMessage } from '../../messages/treeTraversal';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';

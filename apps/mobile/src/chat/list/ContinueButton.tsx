@@ -2,7 +2,7 @@ import { Button } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
-import { useSendPrompt } from '../../messages/useSendPrompt';
+import { useSendPrompt } from '../../messages/sending/useSendPrompt';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { useListedModelId } from '../composer/useComposerModel';
 

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMessageChain, createPrompt, createReply } from '../../../test/conversationFixtures';
 import { pressButton, renderConversation } from '../../../test/renderConversation';
-import { ReplyBody } from '../../messages/ReplyBody';
+import { ReplyBody } from '../../messages/reply/ReplyBody';
 
-jest.mock('../../messages/ReplyBody', () => ({
-  ReplyBody: jest.fn(jest.requireActual('../../messages/ReplyBody').ReplyBody),
+jest.mock('../../messages/reply/ReplyBody', () => ({
+  ReplyBody: jest.fn(jest.requireActual('../../messages/reply/ReplyBody').ReplyBody),
 }));
 
 const FORKED_MESSAGES = [

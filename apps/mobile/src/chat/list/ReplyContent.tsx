@@ -7,12 +7,12 @@ import { GeneratedImagePlaceholder } from '../../attachments/GeneratedImagePlace
 import { MessageAttachments } from '../../attachments/MessageAttachments';
 import { MergeDivider } from '../../merge/MergeDivider';
 import { MergedReplyBody } from '../../merge/MergedReplyBody';
-import { ReplyBody } from '../../messages/ReplyBody';
-import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
-import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
+import { ReplyBody } from '../../messages/reply/ReplyBody';
+import { ReplyFailureCard } from '../../messages/reply/ReplyFailureCard';
+import { ReplyFinishNotice } from '../../messages/reply/ReplyFinishNotice';
+import { TrimmedContextNote } from '../../messages/reply/TrimmedContextNote';
+import { useReplyOutput } from '../../messages/reply/useReplyOutput';
 import { isReplyRunning } from '../../messages/replyStatus';
-import { TrimmedContextNote } from '../../messages/TrimmedContextNote';
-import { useReplyOutput } from '../../messages/useReplyOutput';
 import { useOpenMessageActions } from '../actions/useOpenMessageActions';
 import { ContinueButton } from './ContinueButton';
 import { LongPressArea } from './LongPressArea';

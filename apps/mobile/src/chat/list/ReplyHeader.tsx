@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Branch, Message } from '../../api/schema';
 import { ComparisonLink } from '../../compare/ComparisonLink';
-import { formatReplyCost } from '../../messages/formatReplyCost';
-import { ReplyLabel } from '../../messages/ReplyLabel';
+import { formatReplyCost } from '../../messages/reply/formatReplyCost';
+import { ReplyLabel } from '../../messages/reply/ReplyLabel';
 
 interface ReplyHeaderProps {
   reply: Message;

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import type { CompareGroup, Message } from '../../api/schema';
 import { canExcerptMessage } from '../../merge/canExcerptMessage';
 import { isReplyRunning } from '../../messages/replyStatus';
-import { useStopReply } from '../../messages/useStopReply';
+import { useStopReply } from '../../messages/sending/useStopReply';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { useKeepAnswer } from './useKeepAnswer';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { CompareGroup, Message } from '../../api/schema';
-import { formatReplyCost } from '../../messages/formatReplyCost';
-import { ReplyBody } from '../../messages/ReplyBody';
-import { ReplyFailureCard } from '../../messages/ReplyFailureCard';
-import { ReplyFinishNotice } from '../../messages/ReplyFinishNotice';
-import { ReplyLabel } from '../../messages/ReplyLabel';
-import { TrimmedContextNote } from '../../messages/TrimmedContextNote';
+import { formatReplyCost } from '../../messages/reply/formatReplyCost';
+import { ReplyBody } from '../../messages/reply/ReplyBody';
+import { ReplyFailureCard } from '../../messages/reply/ReplyFailureCard';
+import { ReplyFinishNotice } from '../../messages/reply/ReplyFinishNotice';
+import { ReplyLabel } from '../../messages/reply/ReplyLabel';
+import { TrimmedContextNote } from '../../messages/reply/TrimmedContextNote';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
 

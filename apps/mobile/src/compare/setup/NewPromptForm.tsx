@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttachButton } from '../../attachments/AttachButton';
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useDraftAttachments } from '../../attachments/useDraftAttachments';
-import { usePromptDraft } from '../../messages/usePromptDraft';
+import { usePromptDraft } from '../../messages/sending/usePromptDraft';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Attachment, Message, SendRequest } from '../api/schema';
+import type { Attachment, Message, SendRequest } from '../../api/schema';
 import { getMessageDefaults } from './pendingMessages';
 
 export interface PromptSubmission extends Pick<

@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
 
-import { defineAccountStore, useAccountStore, useAccountStoreApi } from '../offline/accountStores';
+import {
+  defineAccountStore,
+  useAccountStore,
+  useAccountStoreApi,
+} from '../../offline/accountStores';
 
 interface PromptDraft {
   text: string;

@@ -2,9 +2,9 @@ import { Badge, ColorDot, Skeleton, spacing, Text, type Tone } from '@branchligh
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Message } from '../api/schema';
-import { AutoBadge } from '../models/AutoBadge';
-import { isReplyRunning } from './replyStatus';
+import type { Message } from '../../api/schema';
+import { AutoBadge } from '../../models/AutoBadge';
+import { isReplyRunning } from '../replyStatus';
 
 interface ReplyLabelProps {
   reply: Message;

@@ -1,5 +1,5 @@
-import type { ReplyEvent } from '../api/replyApi';
-import { defineAccountStore, useAccountStore } from '../offline/accountStores';
+import type { ReplyEvent } from '../../api/replyApi';
+import { defineAccountStore, useAccountStore } from '../../offline/accountStores';
 
 export interface LiveReply {
   text: string;

@@ -1,6 +1,6 @@
-import type { Message } from '../api/schema';
-import { formatCredits } from '../billing/formatCredits';
-import { isReplyRunning } from './replyStatus';
+import type { Message } from '../../api/schema';
+import { formatCredits } from '../../billing/formatCredits';
+import { isReplyRunning } from '../replyStatus';
 
 /** Returns null for a reply that has no cost to show: a running, failed or imported one. */
 export function formatReplyCost(reply: Message): string | null {

@@ -1,19 +1,19 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { useApiClient } from '../api/apiClient';
-import { hasErrorCode } from '../api/apiError';
-import { sendPrompt } from '../api/replyApi';
-import { usePaymentPrompts } from '../billing/usePaymentPrompts';
-import { useAccountStoreApi } from '../offline/accountStores';
-import { syncConversation } from './conversationQuery';
-import { useNewConversation } from './newConversationStore';
+import { useApiClient } from '../../api/apiClient';
+import { hasErrorCode } from '../../api/apiError';
+import { sendPrompt } from '../../api/replyApi';
+import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
+import { useAccountStoreApi } from '../../offline/accountStores';
+import { syncConversation } from '../conversationQuery';
+import { useNewConversation } from '../newConversationStore';
+import { useReplyStreamManager } from '../streaming/ReplyStreamProvider';
 import { pendingMessageStore } from './pendingMessages';
 import {
   createPendingMessages,
   createSendRequest,
   type PromptSubmission,
 } from './promptSubmission';
-import { useReplyStreamManager } from './ReplyStreamProvider';
 
 /** The prompt shows in the tree at once. The mutation succeeds when the server accepts it. */
 export function useSendPrompt(

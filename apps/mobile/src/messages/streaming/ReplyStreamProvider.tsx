@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { useApiClient } from '../api/apiClient';
-import { useRequiredContext } from '../common/useRequiredContext';
-import { useAccountStoreApi } from '../offline/accountStores';
+import { useApiClient } from '../../api/apiClient';
+import { useRequiredContext } from '../../common/useRequiredContext';
+import { useAccountStoreApi } from '../../offline/accountStores';
+import { useReleaseNewConversation } from '../newConversationStore';
 import { liveReplyStore } from './liveReplies';
-import { useReleaseNewConversation } from './newConversationStore';
 import { ReplyStreamManager } from './ReplyStreamManager';
 
 interface ReplyStreamProviderProps {

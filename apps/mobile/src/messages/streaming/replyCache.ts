@@ -1,15 +1,15 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
-import type { ReplyEvent } from '../api/replyApi';
-import { invalidateBillingQueries } from '../billing/billingQueries';
-import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
-import type { ConversationSnapshot } from './conversationSnapshot';
+import type { ReplyEvent } from '../../api/replyApi';
+import { invalidateBillingQueries } from '../../billing/billingQueries';
+import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from '../conversationQuery';
+import type { ConversationSnapshot } from '../conversationSnapshot';
+import { indexMessages } from '../messageIndex';
+import { isReplyRunning } from '../replyStatus';
+import { updateConversationList } from '../updateConversationList';
 import { applyReplyEvent, type LiveReplies, type LiveReplyEvent } from './liveReplies';
 import { mergeStartEvent } from './mergeStartEvent';
-import { indexMessages } from './messageIndex';
-import { isReplyRunning } from './replyStatus';
-import { updateConversationList } from './updateConversationList';
 
 /** Where stream events are stored: text in `liveReplies`, and records in the query cache. */
 export interface ReplyCache {

@@ -2,7 +2,7 @@ import { Badge, formatCount, spacing } from '@branchlight/design';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Message } from '../api/schema';
+import type { Message } from '../../api/schema';
 
 interface TrimmedContextNoteProps {
   reply: Message;

@@ -1,6 +1,6 @@
 import type { IconName, Tone } from '@branchlight/design';
 
-import type { Message } from '../api/schema';
+import type { Message } from '../../api/schema';
 
 interface FailureDescription {
   icon: IconName;

@@ -1,5 +1,5 @@
-import type { Message } from '../api/schema';
-import { defineAccountStore, useAccountStore } from '../offline/accountStores';
+import type { Message } from '../../api/schema';
+import { defineAccountStore, useAccountStore } from '../../offline/accountStores';
 
 /** The messages of a request that the server has not yet accepted, keyed by conversation id. */
 export const pendingMessageStore = defineAccountStore<Record<string, Message[] | undefined>>({

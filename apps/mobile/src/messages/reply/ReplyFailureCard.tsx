@@ -2,16 +2,16 @@ import { Button, IconButton, spacing } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Message } from '../api/schema';
-import { usePaymentPrompts } from '../billing/usePaymentPrompts';
-import { useSwitchToCredits } from '../billing/useSwitchToCredits';
-import { ModelSelectionSheet } from '../models/ModelSelectionSheet';
-import { useModel } from '../models/useModels';
-import { useConnectionStatus } from '../offline/useConnectionStatus';
+import type { Message } from '../../api/schema';
+import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
+import { useSwitchToCredits } from '../../billing/useSwitchToCredits';
+import { ModelSelectionSheet } from '../../models/ModelSelectionSheet';
+import { useModel } from '../../models/useModels';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { useRetryReply } from '../sending/useRetryReply';
 import { describeReplyFailure, isKeyFailure } from './describeReplyFailure';
 import { ReplyNotice } from './ReplyNotice';
 import { useReplyOutput } from './useReplyOutput';
-import { useRetryReply } from './useRetryReply';
 
 interface ReplyFailureCardProps {
   reply: Message;

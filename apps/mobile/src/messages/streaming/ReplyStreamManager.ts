@@ -1,13 +1,13 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import type { ApiClient } from '../api/apiClient';
-import { ApiError, hasErrorCode } from '../api/apiError';
-import { resumeReplies, type ReplyEvent, type ReplyStreamOptions } from '../api/replyApi';
-import { listSnapshots, subscribeToSnapshots } from './cachedSnapshots';
-import { syncConversation } from './conversationQuery';
-import type { ConversationSnapshot } from './conversationSnapshot';
+import type { ApiClient } from '../../api/apiClient';
+import { ApiError, hasErrorCode } from '../../api/apiError';
+import { resumeReplies, type ReplyEvent, type ReplyStreamOptions } from '../../api/replyApi';
+import { listSnapshots, subscribeToSnapshots } from '../cachedSnapshots';
+import { syncConversation } from '../conversationQuery';
+import type { ConversationSnapshot } from '../conversationSnapshot';
+import { isReplyRunning } from '../replyStatus';
 import { releaseFinishedReplies, storeReplyEvent, type ReplyCache } from './replyCache';
-import { isReplyRunning } from './replyStatus';
 
 const INITIAL_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 8000;

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 
-import { useApiClient } from '../api/apiClient';
-import { retryReply } from '../api/replyApi';
-import type { Message } from '../api/schema';
-import { usePaymentPrompts } from '../billing/usePaymentPrompts';
-import { useReplyStreamManager } from './ReplyStreamProvider';
+import { useApiClient } from '../../api/apiClient';
+import { retryReply } from '../../api/replyApi';
+import type { Message } from '../../api/schema';
+import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
+import { useReplyStreamManager } from '../streaming/ReplyStreamProvider';
 
 interface ReplyRetry {
   reply: Message;

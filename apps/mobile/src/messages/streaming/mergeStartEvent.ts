@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { StartEvent } from '../api/schema';
+import type { StartEvent } from '../../api/schema';
 import {
   mergeMessages,
   selectActiveLeafId,
   type ConversationSnapshot,
-} from './conversationSnapshot';
+} from '../conversationSnapshot';
 
 const EMPTY_RECORDS = { messages: [], branches: [], compareGroups: [], mergeJobs: [] };
 

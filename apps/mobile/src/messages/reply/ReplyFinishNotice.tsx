@@ -1,8 +1,8 @@
 import { Button } from '@branchlight/design';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Message } from '../api/schema';
-import { usePaymentPrompts } from '../billing/usePaymentPrompts';
+import type { Message } from '../../api/schema';
+import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
 import { ReplyNotice } from './ReplyNotice';
 
 interface ReplyFinishNoticeProps {

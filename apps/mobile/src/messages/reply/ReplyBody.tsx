@@ -2,12 +2,12 @@ import { Markdown, type MarkdownProps } from '@branchlight/design/markdown';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Message } from '../api/schema';
-import { useNativeServices } from '../native/NativeServicesProvider';
-import { useOpenUrl } from '../native/useOpenUrl';
-import { useConnectionStatus } from '../offline/useConnectionStatus';
-import { useLiveReply, type LiveReply } from './liveReplies';
-import { isReplyRunning } from './replyStatus';
+import type { Message } from '../../api/schema';
+import { useNativeServices } from '../../native/NativeServicesProvider';
+import { useOpenUrl } from '../../native/useOpenUrl';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { isReplyRunning } from '../replyStatus';
+import { useLiveReply, type LiveReply } from '../streaming/liveReplies';
 import { StreamingIndicator, type StreamingPhase } from './StreamingIndicator';
 
 interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'> {

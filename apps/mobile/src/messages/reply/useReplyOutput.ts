@@ -1,5 +1,5 @@
-import type { Message } from '../api/schema';
-import { useModel } from '../models/useModels';
+import type { Message } from '../../api/schema';
+import { useModel } from '../../models/useModels';
 
 /** Returns what the model of `reply` produces. */
 export function useReplyOutput(reply: Message | undefined): 'text' | 'image' {
