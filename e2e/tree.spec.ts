@@ -41,7 +41,7 @@ test('branching from the second message adds a path and leaves the original unch
   account,
   openApp,
 }) => {
-  const { conversationId } = await createConversation(account.apiClient, [
+  const { conversationId, turns } = await createConversation(account.apiClient, [
     FIRST_PROMPT,
     'Plan the migration',
   ]);
@@ -59,7 +59,8 @@ test('branching from the second message adds a path and leaves the original unch
   const branchStart = await getNodeCenter(getNodes(page, 'You: Try sharding'));
   expect(branchStart.y).toBe(originalStart.y);
   expect(branchStart.x).not.toBe(originalStart.x);
-  const { items } = await getMessagePage(account.apiClient, conversationId);
+  const { items, branches } = await getMessagePage(account.apiClient, conversationId);
+  expect(branches.find((branch) => !branch.isRoot).forkMessageId).toBe(turns[0].replyIds[0]);
   expect(items).toEqual(expect.arrayContaining(original.items));
 });
 
