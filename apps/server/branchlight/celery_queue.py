@@ -5,6 +5,7 @@ import ssl
 
 import structlog
 from celery import Celery
+from celery.signals import setup_logging
 from kombu.exceptions import OperationalError
 from sqlalchemy import make_url
 
@@ -22,7 +23,12 @@ def get_redis_key_prefix(settings: Settings) -> str:
     return f"{make_url(settings.database_url).database}:"
 
 
+def _keep_logging_configuration(**_arguments: object) -> None:
+    """Without a receiver of `setup_logging`, Celery sets the root logger's level to WARNING."""
+
+
 def create_celery(settings: Settings) -> Celery:
+    setup_logging.connect(_keep_logging_configuration)
     celery = Celery("branchlight", broker=settings.redis_url)
     celery.conf.update(
         broker_transport_options={
@@ -37,7 +43,6 @@ def create_celery(settings: Settings) -> Celery:
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
         # The in-memory scheduler needs no state file.
         beat_scheduler="celery.beat:Scheduler",
     )
