@@ -3,10 +3,14 @@ import { existsSync } from 'node:fs';
 import { concurrently } from 'concurrently';
 
 import { findPython, SERVER_DIRECTORY } from './prerequisites';
+import { runServerCommand } from './serverCommand';
 
 if (existsSync('.env')) {
   process.loadEnvFile('.env');
 }
+
+// Runs first, so that the error for a missing service is the only output.
+runServerCommand(['-m', 'dev.startup']);
 
 const python = `"${findPython()}"`;
 

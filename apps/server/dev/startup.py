@@ -1,4 +1,4 @@
-"""What the development API and worker do before they start."""
+"""Checks PostgreSQL and Redis, and creates and migrates the development database."""
 
 from redis import Redis, RedisError
 from sqlalchemy import make_url
@@ -6,6 +6,7 @@ from structlog.dev import ConsoleRenderer, plain_traceback
 
 from branchlight.celery_queue import REDIS_TIMEOUT_SECONDS
 from branchlight.logs import configure_logging
+from branchlight.settings import load_settings
 from dev.databases import prepare_database
 from dev.settings import DevSettings
 
@@ -26,3 +27,7 @@ def check_redis(redis_url: str) -> None:
             f"Cannot connect to Redis at {make_url(redis_url)} ({error}). "
             "Start it, or set REDIS_URL."
         ) from None
+
+
+if __name__ == "__main__":
+    prepare_process(load_settings(DevSettings))
