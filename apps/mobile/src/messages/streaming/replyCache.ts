@@ -2,6 +2,7 @@ import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import type { ReplyEvent } from '../../api/replyApi';
+import type { Message } from '../../api/schema';
 import { invalidateBillingQueries } from '../../billing/billingQueries';
 import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from '../conversationQuery';
 import type { ConversationSnapshot } from '../conversationSnapshot';
@@ -25,19 +26,39 @@ export function storeReplyEvent(
   switch (event.type) {
     case 'start':
       setSnapshot(queryClient, mergeStartEvent(getSnapshot(queryClient, conversationId), event));
+      refreshQueries(queryClient, conversationId);
       break;
     case 'done':
       cacheMessage(queryClient, event.message);
+      // A comparison is refreshed once, after its last answer.
+      if (!isComparisonRunning(queryClient, event.message)) {
+        refreshQueries(queryClient, conversationId);
+      }
       break;
     case 'error':
       if (event.reply) {
         cacheMessage(queryClient, event.reply);
       }
+      refreshQueries(queryClient, conversationId);
       break;
     default:
       liveReplies.setState((replies) => applyReplyEvent(replies, event));
-      return;
   }
+}
+
+function isComparisonRunning(
+  queryClient: QueryClient,
+  { conversationId, compareGroupId }: Message,
+): boolean {
+  const messages = getSnapshot(queryClient, conversationId)?.messages ?? [];
+  return (
+    compareGroupId !== null &&
+    messages.some((message) => message.compareGroupId === compareGroupId && isReplyRunning(message))
+  );
+}
+
+/** Refetches what a reply changes besides its own message, such as the preview and the balance. */
+function refreshQueries(queryClient: QueryClient, conversationId: string): void {
   void syncConversation(queryClient, conversationId).then(() =>
     updateConversationList(queryClient, conversationId),
   );
