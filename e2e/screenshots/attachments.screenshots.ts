@@ -49,6 +49,15 @@ test('files in a draft and on a prompt', async ({ page }) => {
   await captureScreen(page, 'attachment-prompt');
 });
 
+test('a draft with the maximum file count', async ({ page }) => {
+  await attachFiles(
+    page,
+    [1, 2, 3, 4, 5].map((week) => createTextFile(`week-${week}.txt`)),
+  );
+  await pressButton(page, 'Attach');
+  await captureScreen(page, 'attachment-limit');
+});
+
 test('viewers', async ({ page }) => {
   const { image, pdf } = await createReportFiles(page);
   await attachFiles(page, [CSV_FILE, pdf, image]);

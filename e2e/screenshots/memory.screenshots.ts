@@ -14,6 +14,11 @@ import { openTab, pressButton, pressDialogButton } from '../support/navigation';
 import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
+async function openContextPreview(page) {
+  await pressButton(page, 'Persona and memory');
+  await page.getByRole('button', { name: 'What the model sees' }).click();
+}
+
 test('first memory item', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Memory');
@@ -112,8 +117,7 @@ test('context that is trimmed', async ({ page, account, openApp }) => {
   ]);
   await openApp();
   await openChat(page, 'Review the annual report');
-  await pressButton(page, 'Persona and memory');
-  await page.getByRole('button', { name: 'What the model sees' }).click();
+  await openContextPreview(page);
   await expect(page.getByText('Your next message goes to')).toBeVisible();
   await captureScreen(page, 'context-preview-trimmed');
 });
@@ -122,17 +126,21 @@ test('context of an image request', async ({ page, openApp }) => {
   await openApp();
   await openNewChat(page);
   await getPromptInput(page).fill('Draw a picture of a lighthouse');
-  await pressButton(page, 'Persona and memory');
-  await page.getByRole('button', { name: 'What the model sees' }).click();
+  await openContextPreview(page);
   await expect(page.getByText('from your description alone')).toBeVisible();
   await captureScreen(page, 'context-preview-image');
 });
 
-test('context that is loading', async ({ page, openApp }) => {
+test('context that is loading or failed', async ({ page, openApp }) => {
   await stallRequests(page, '**/messages/context');
   await openApp();
   await openNewChat(page);
-  await pressButton(page, 'Persona and memory');
-  await page.getByRole('button', { name: 'What the model sees' }).click();
+  await openContextPreview(page);
   await captureScreen(page, 'context-preview-loading');
+  await failRequests(page, '**/messages/context');
+  await page.reload();
+  await openNewChat(page);
+  await openContextPreview(page);
+  await expect(page.getByText('Couldn’t prepare this request')).toBeVisible();
+  await captureScreen(page, 'context-preview-error');
 });

@@ -33,6 +33,18 @@ test('excerpt picker', async ({ page, account, openApp }) => {
   await captureScreen(page, 'picker-too-long');
 });
 
+test('excerpt picker of a deleted message', async ({ page, account, openApp }) => {
+  await createComparison(account.apiClient);
+  await openApp();
+  await openComparison(page);
+  await getButton(await showColumn(page, firstModel.label), 'Pick parts to merge').click();
+  await page.context().setOffline(true);
+  await deleteAnswerBranch(account.apiClient, firstModel.id);
+  await page.context().setOffline(false);
+  await page.getByText('No longer in this chat').waitFor();
+  await captureScreen(page, 'picker-deleted');
+});
+
 test('excerpt picker with a table', async ({ page, account, openApp }) => {
   await createComparison(account.apiClient);
   await overrideReplyContent(page, WIDE_TABLE);

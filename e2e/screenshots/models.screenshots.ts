@@ -3,7 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getPromptInput, openNewChat, sendPrompt, submitPrompt } from '../support/chatActions';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
-import { failRequests } from '../support/networkFaults';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 
 test('model picker', async ({ page, account, openApp }) => {
@@ -28,11 +28,20 @@ test('model picker', async ({ page, account, openApp }) => {
   await captureScreen(page, 'models-compare');
 });
 
+test('model picker while loading', async ({ page, openApp }) => {
+  await stallRequests(page, '**/models');
+  await openApp();
+  await openNewChat(page);
+  await pressButton(page, 'Model: Auto');
+  await captureScreen(page, 'models-loading');
+});
+
 test('model picker after a server error', async ({ page, openApp }) => {
   await failRequests(page, '**/models');
   await openApp();
   await openNewChat(page);
   await pressButton(page, 'Model: Auto');
+  await page.getByText('Couldn’t load the models').waitFor();
   await captureScreen(page, 'models-error');
 });
 
