@@ -37,6 +37,7 @@ export { Screen, ScreenBannerContext } from './layout/Screen';
 export { ScreenScrollView } from './layout/ScreenScrollView';
 export { SectionHeader } from './layout/SectionHeader';
 export { StackHeader } from './layout/StackHeader';
+export { useIsLargeText } from './layout/useIsLargeText';
 export { useIsTablet } from './layout/useIsTablet';
 
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';

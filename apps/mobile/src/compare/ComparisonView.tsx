@@ -68,7 +68,7 @@ export function ComparisonView({ comparison, tree }: ComparisonViewProps): React
         options={PANELS}
         value={panel}
         onChange={setPanel}
-        style={styles.panelControl}
+        style={[styles.panelControl, promptLineCount === 0 && styles.belowHeader]}
       />
       {panel === 'answers' ? (
         <AnswerPager
@@ -85,4 +85,5 @@ export function ComparisonView({ comparison, tree }: ComparisonViewProps): React
 
 const styles = StyleSheet.create({
   panelControl: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  belowHeader: { marginTop: spacing.sm },
 });

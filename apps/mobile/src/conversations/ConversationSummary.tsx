@@ -1,4 +1,4 @@
-import { formatCount, Icon, spacing, Text } from '@branchlight/design';
+import { formatCount, Icon, spacing, Text, useIsLargeText } from '@branchlight/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,13 +21,19 @@ export function ConversationSummary({
 }: ConversationSummaryProps): ReactElement {
   const { title, preview, branchCount, personaName } = conversation;
   const details = [formatCount(branchCount, 'branch', 'branches'), personaName].filter(Boolean);
+  const isLargeText = useIsLargeText();
+  const titleLineCount = isLargeText ? 2 : 1;
 
   return (
     <View style={styles.summary}>
       <BranchGlyph branchCount={branchCount} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="rowStrong" numberOfLines={searchTerms ? undefined : 1} style={styles.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text
+            variant="rowStrong"
+            numberOfLines={searchTerms ? undefined : titleLineCount}
+            style={!isLargeText && styles.fill}
+          >
             {searchTerms ? (
               <HighlightedSegments segments={splitAtMatches(title, searchTerms)} />
             ) : (

@@ -36,7 +36,7 @@ export function PersonaOptions({
         <ListRow
           title="Couldn’t load your personas"
           subtitle="Tap to try again"
-          leading={<IconTile icon="refresh" tone="danger" />}
+          leading={<IconTile icon="alert-circle-outline" tone="danger" />}
           onPress={() => void refetch()}
         />
       )}

@@ -35,6 +35,7 @@ type SheetPanelProps = SheetContentProps & {
 
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
+const HEADER_TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
 
 /** Slides up from the bottom edge of a phone, and is a centred card on a tablet. */
 export function SheetPanel({
@@ -94,16 +95,11 @@ export function SheetPanel({
             <View style={styles.handle} />
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text role="heading" variant="sectionTitle" numberOfLines={2}>
+                <Text role="heading" variant="sectionTitle" {...HEADER_TEXT_LIMITS}>
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-                  >
+                  <Text variant="caption" color="textSecondary" {...HEADER_TEXT_LIMITS}>
                     {subtitle}
                   </Text>
                 ) : null}

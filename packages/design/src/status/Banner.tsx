@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Tone } from '../theme/themes';
 import { radius, spacing } from '../theme/tokens';
@@ -39,7 +34,7 @@ export function Banner({
   const { tints } = useTheme();
   const isStrip = variant === 'strip';
   const maxFontSizeMultiplier = isStrip ? MAX_TITLE_FONT_SCALE : undefined;
-  const isActionBelowText = useWindowDimensions().fontScale > MAX_TITLE_FONT_SCALE;
+  const isActionBelowText = useIsLargeText();
   const actionButton = action && (
     <Touchable onPress={action.onPress} style={styles.action}>
       <Text variant="captionStrong">{action.label}</Text>

@@ -1,4 +1,11 @@
-import { IconTile, ListRow, SegmentedControl, spacing, Text } from '@branchlight/design';
+import {
+  IconTile,
+  ListRow,
+  SegmentedControl,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@branchlight/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +32,7 @@ const PAYMENT_MODES = [
 
 export function ProviderRow({ provider }: ProviderRowProps): ReactNode {
   const { showKeyEntry } = usePaymentPrompts();
+  const isLargeText = useIsLargeText();
 
   if (provider.key) {
     return (
@@ -41,7 +49,7 @@ export function ProviderRow({ provider }: ProviderRowProps): ReactNode {
       aria-label={`Add key for ${provider.label}`}
       title={provider.label}
       subtitle={provider.acceptsCredits ? 'Paid with credits' : 'Needs your own key'}
-      leading={<IconTile text={provider.label.charAt(0)} />}
+      leading={!isLargeText && <IconTile text={provider.label.charAt(0)} />}
       trailing={
         <Text variant="rowStrong" color="accent">
           Add key

@@ -7,6 +7,7 @@ import {
   ListRow,
   showToast,
   Spinner,
+  useIsLargeText,
 } from '@branchlight/design';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
@@ -32,6 +33,7 @@ const STATUS_BADGES: Record<KeyStatus, ComponentProps<typeof Badge>> = {
 export function StoredKeyRow({ provider, storedKey }: StoredKeyRowProps): ReactNode {
   const apiClient = useApiClient();
   const { showKeyEntry } = usePaymentPrompts();
+  const isLargeText = useIsLargeText();
   const [overlay, setOverlay] = useState<'menu' | 'deletion' | null>(null);
   const keyTest = useKeyMutation({ mutationFn: () => testProviderKey(apiClient, provider.id) });
   const deletion = useKeyMutation({ mutationFn: () => deleteProviderKey(apiClient, provider.id) });
@@ -54,7 +56,7 @@ export function StoredKeyRow({ provider, storedKey }: StoredKeyRowProps): ReactN
         aria-label={`${provider.label} key ending in ${storedKey.last4}, ${badge.label}`}
         title={provider.label}
         subtitle={`•••• ${storedKey.last4}`}
-        leading={<IconTile text={provider.label.charAt(0)} />}
+        leading={!isLargeText && <IconTile text={provider.label.charAt(0)} />}
         trailing={
           <>
             {keyTest.isPending || deletion.isPending ? <Spinner /> : <Badge {...badge} />}

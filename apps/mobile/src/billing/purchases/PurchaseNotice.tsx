@@ -54,7 +54,7 @@ export function PurchaseNotice(): ReactNode {
   return (
     <Banner
       {...NOTICES[status]}
-      action={{ label: 'OK', onPress: () => store.setState({ status: null }) }}
+      action={{ label: 'Dismiss', onPress: () => store.setState({ status: null }) }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { IconTile, spacing, Touchable } from '@branchlight/design';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CitedExcerpt } from './citedExcerpts';
 
@@ -9,6 +9,9 @@ interface CitationProps {
   onPress: () => void;
 }
 
+const INLINE_WIDTH = 24;
+const INLINE_HEIGHT = 16;
+
 /** Only vertical, because a horizontal slop would cover the neighbouring citation. */
 const HIT_SLOP = { top: spacing.md, bottom: spacing.lg };
 
@@ -16,14 +19,16 @@ export function Citation({
   excerpt: { excerptNumber, source },
   onPress,
 }: CitationProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Touchable
       aria-label={`Citation ${excerptNumber}, ${source.author}`}
       hitSlop={HIT_SLOP}
       onPress={onPress}
-      style={styles.citation}
+      style={{ minWidth: INLINE_WIDTH * fontScale, minHeight: INLINE_HEIGHT * fontScale }}
     >
-      <View style={styles.tile}>
+      <View style={[styles.tile, { transform: [{ scale: fontScale }] }]}>
         <IconTile size="small" text={String(excerptNumber)} tone={source.tone} />
       </View>
     </Touchable>
@@ -32,6 +37,5 @@ export function Citation({
 
 // A view inside text stands on the baseline. The tile overhangs it, to be centred on the line.
 const styles = StyleSheet.create({
-  citation: { minWidth: 24, minHeight: 16 },
-  tile: { position: 'absolute', top: 0, left: 2 },
+  tile: { position: 'absolute', top: 0, left: 2, transformOrigin: 'left top' },
 });

@@ -6,7 +6,7 @@ import { FactList, type Fact } from '../FactList';
 import { useShareExport } from './useShareExport';
 
 const INCLUDED_DATA: Fact[] = [
-  { icon: 'source-branch', title: 'Chats', subtitle: 'Every branch, comparison and merge' },
+  { icon: 'chat-outline', title: 'Chats', subtitle: 'Every branch, comparison and merge' },
   {
     icon: 'account-circle-outline',
     title: 'Personas',

@@ -1,4 +1,4 @@
-import { timings } from '@branchlight/design';
+import { timings, useIsTablet } from '@branchlight/design';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -29,9 +29,12 @@ export interface CameraController {
   ensureNodeVisible: () => void;
 }
 
+const TABLET_ZOOM = 1.4;
+
 export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point): CameraController {
+  const minDefaultZoom = useIsTablet() ? TABLET_ZOOM : 1;
   // Nodes have a fixed size, so the system's text size scales the whole graph.
-  const defaultZoom = Math.max(useWindowDimensions().fontScale, 1);
+  const defaultZoom = Math.max(useWindowDimensions().fontScale, minDefaultZoom);
   const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
   const getInitialCamera = (): Camera =>
     framePoint(activeLeaf, getInitialZoom(defaultZoom, scene), scene);
