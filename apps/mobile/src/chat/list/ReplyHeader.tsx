@@ -29,8 +29,10 @@ export function ReplyHeader({ reply, branch, isBlind }: ReplyHeaderProps): React
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
   cost: { marginLeft: 'auto' },

@@ -1,4 +1,4 @@
-import { Badge, Card, spacing, Text } from '@branchlight/design';
+import { Badge, Card, spacing, Text, useIsTablet } from '@branchlight/design';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -30,12 +30,14 @@ export const AnswerColumn = memo(function AnswerColumn({
   tone,
   group,
 }: AnswerColumnProps): ReactElement {
+  const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
+
   return (
     <Card role="region" aria-label={name} style={styles.card}>
       <View style={styles.header}>
         <ReplyLabel reply={reply} tone={tone} />
         {reply.kept && <Badge label="Kept" tone="accent" />}
-        <Text variant="caption" color="textTertiary" style={styles.metrics}>
+        <Text variant="caption" color="textTertiary" style={metricsStyle}>
           {formatMetrics(reply, group.isBlind)}
         </Text>
       </View>
@@ -63,6 +65,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   metrics: { marginLeft: 'auto' },
+  // Answers that are side by side start at the same height, whatever the length of their names.
+  metricsRow: { width: '100%' },
   viewport: { flex: 1 },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
