@@ -1,5 +1,5 @@
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -28,3 +28,6 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => onlineManager.setOnline(true));
+// The library's own cleanup first yields to timers, which then update components outside `act`.
+// Importing `pure` above registers this hook before it.
+afterEach(cleanupAsync);
