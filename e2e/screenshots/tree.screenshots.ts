@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
 import { stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
-import { getNodes, openTree, selectBranchAction } from '../support/treeActions';
+import { getNodes, openTree } from '../support/treeActions';
 
 test('tree of a decision', async ({ page, account, openApp }) => {
   await seedAccount(account.apiClient);
@@ -21,7 +21,8 @@ test('tree of a decision', async ({ page, account, openApp }) => {
   await pressDialogButton(page, 'Rename branch');
   await captureScreen(page, 'tree-rename');
   await pressDialogButton(page, 'Cancel');
-  await selectBranchAction(page, getNodes(page, 'Current message'), 'Delete branch');
+  await page.getByRole('button', { name: 'Options for' }).click();
+  await pressDialogButton(page, 'Delete branch');
   await captureScreen(page, 'tree-delete');
   await pressDialogButton(page, 'Cancel');
 
