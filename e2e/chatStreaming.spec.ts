@@ -127,6 +127,16 @@ test.describe('in a chat of 2,000 messages', () => {
     expect(await page.getByRole('article').count()).toBeLessThan(40);
   });
 
+  test('the list is still at its end after the merge tray appears', async ({ page }) => {
+    await getButton(getLatestReply(page), 'Add to merge tray').click();
+    await page.getByRole('checkbox').first().check();
+
+    await getButton(page, 'Add to merge tray').click();
+
+    await expect(getButton(page, '1 in merge tray')).toBeVisible();
+    await expect(getButton(getLatestReply(page), 'More actions')).toBeInViewport({ ratio: 1 });
+  });
+
   test('the list follows a stream that outgrows the screen', async ({ page }) => {
     await submitPrompt(page, 'Which offer? /long');
 

@@ -2,8 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-/** Within this distance of the end, the reader is at the end. */
-const END_TOLERANCE = 8;
+/** Within this distance of the end, the reader is at the end. It exceeds the list's padding. */
+const END_TOLERANCE = 16;
 const JUMP_BUTTON_DISTANCE = 160;
 
 interface AutoScrollControls {
