@@ -5,7 +5,6 @@ import { RefreshControl, StyleSheet } from 'react-native';
 
 import type { Conversation } from '../api/schema';
 import { showErrorToast } from '../api/showErrorToast';
-import { useDeferredWhileUnfocused } from '../common/useDeferredWhileUnfocused';
 import { groupConversationsByDay, type ConversationListItem } from './conversationListItems';
 import { ConversationRow } from './ConversationRow';
 import type { ConversationActionHandler } from './useConversationActions';
@@ -25,9 +24,7 @@ export function ConversationList({
 }: ConversationListProps): ReactElement {
   const { colors } = useTheme();
   const now = useForegroundTime();
-  const items = useDeferredWhileUnfocused(
-    useMemo(() => groupConversationsByDay(conversations, now), [conversations, now]),
-  );
+  const items = useMemo(() => groupConversationsByDay(conversations, now), [conversations, now]);
   const [isPulled, setIsPulled] = useState(false);
 
   function refreshList(): void {

@@ -5,7 +5,6 @@ import type { Conversation } from '../api/schema';
 import { ConversationSkeleton } from '../chat/ConversationSkeleton';
 import { ConversationView } from '../chat/ConversationView';
 import { ConversationHeader } from '../chat/header/ConversationHeader';
-import { useDeferredWhileUnfocused } from '../common/useDeferredWhileUnfocused';
 import { ConversationDialogs } from '../conversations/ConversationDialogs';
 import { useConversationActions } from '../conversations/useConversationActions';
 import { useConversationList } from '../conversations/useConversationList';
@@ -19,7 +18,6 @@ export function ConversationScreen({
 }: StackScreenProps<'Conversation'>): ReactElement {
   const { conversationId, focusMessageId } = route.params;
   const { tree, status, error, refetch } = useConversationTree(conversationId);
-  const deferredTree = useDeferredWhileUnfocused(tree);
   const actions = useConversationActions();
   const { startAction } = actions;
   const openMenu = useCallback(
@@ -45,21 +43,16 @@ export function ConversationScreen({
       </Screen>
     );
   }
-  const shownTree = deferredTree ?? tree;
   return (
     <Screen
       header={
-        <ConversationHeader
-          conversationId={conversationId}
-          tree={shownTree}
-          onOpenMenu={openMenu}
-        />
+        <ConversationHeader conversationId={conversationId} tree={tree} onOpenMenu={openMenu} />
       }
     >
       <ConversationView
         key={conversationId}
         conversationId={conversationId}
-        tree={shownTree}
+        tree={tree}
         focusMessageId={focusMessageId}
       />
       <ConversationDialogs {...actions} />
