@@ -56,7 +56,7 @@ class Base(DeclarativeBase):
     }
 
 
-def references(
+def create_foreign_key(
     column: str, *, ondelete: Literal["CASCADE", "SET NULL"], use_alter: bool = False
 ) -> ForeignKey:
     """Return a foreign key that is checked at commit, so rows can be inserted in any order."""

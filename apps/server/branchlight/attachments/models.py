@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 
 
 class AttachmentKind(StrEnum):
@@ -19,10 +19,12 @@ class AttachmentRow(Base):
     __tablename__ = "attachments"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(
+        create_foreign_key("users.id", ondelete="CASCADE"), index=True
+    )
     # Null before the message is sent and after it is deleted.
     message_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="SET NULL"), index=True
+        create_foreign_key("messages.id", ondelete="SET NULL"), index=True
     )
     # The index within the message. Null before the message is sent.
     position: Mapped[int | None] = mapped_column(SmallInteger)

@@ -6,7 +6,7 @@ from sqlalchemy import Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 from branchlight.errors import ErrorCode
 from branchlight.job_state import JobState
 
@@ -16,14 +16,14 @@ class CompareGroupRow(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     conversation_id: Mapped[UUID] = mapped_column(
-        references("conversations.id", ondelete="CASCADE"), index=True
+        create_foreign_key("conversations.id", ondelete="CASCADE"), index=True
     )
     prompt_message_id: Mapped[UUID] = mapped_column(
-        references("messages.id", ondelete="CASCADE"), index=True
+        create_foreign_key("messages.id", ondelete="CASCADE"), index=True
     )
     model_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
     kept_message_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="SET NULL"), index=True
+        create_foreign_key("messages.id", ondelete="SET NULL"), index=True
     )
     is_blind: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -35,7 +35,7 @@ class DifferenceReportRow(Base):
     # The id of the reply attempt that generates the report.
     id: Mapped[UUID] = mapped_column(primary_key=True)
     compare_group_id: Mapped[UUID] = mapped_column(
-        references("compare_groups.id", ondelete="CASCADE"), unique=True
+        create_foreign_key("compare_groups.id", ondelete="CASCADE"), unique=True
     )
     model_id: Mapped[str]
     state: Mapped[JobState]

@@ -17,7 +17,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 from branchlight.edits import EditableRow
 from branchlight.errors import ErrorCode
 
@@ -61,18 +61,18 @@ class ConversationRow(EditableRow):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(create_foreign_key("users.id", ondelete="CASCADE"))
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
     folded_title: Mapped[str] = mapped_column(
         Computed("fold_search_text(title::text)", persisted=True), deferred=True
     )
     persona_id: Mapped[UUID | None] = mapped_column(
-        references("personas.id", ondelete="SET NULL"), index=True
+        create_foreign_key("personas.id", ondelete="SET NULL"), index=True
     )
     memory_enabled: Mapped[bool] = mapped_column(default=True)
     # Null only while the conversation has no message.
     active_leaf_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="SET NULL", use_alter=True), index=True
+        create_foreign_key("messages.id", ondelete="SET NULL", use_alter=True), index=True
     )
     revision: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -89,11 +89,11 @@ class BranchRow(EditableRow):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     conversation_id: Mapped[UUID] = mapped_column(
-        references("conversations.id", ondelete="CASCADE"), index=True
+        create_foreign_key("conversations.id", ondelete="CASCADE"), index=True
     )
     name: Mapped[str] = mapped_column(String(MAX_BRANCH_NAME_LENGTH))
     fork_message_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="CASCADE", use_alter=True), index=True
+        create_foreign_key("messages.id", ondelete="CASCADE", use_alter=True), index=True
     )
     origin: Mapped[BranchOrigin] = mapped_column(default=BranchOrigin.MANUAL)
     is_root: Mapped[bool] = mapped_column(default=False)
@@ -131,10 +131,12 @@ class MessageRow(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     conversation_id: Mapped[UUID] = mapped_column(
-        references("conversations.id", ondelete="CASCADE")
+        create_foreign_key("conversations.id", ondelete="CASCADE")
     )
-    branch_id: Mapped[UUID] = mapped_column(references("branches.id", ondelete="CASCADE"))
-    parent_id: Mapped[UUID | None] = mapped_column(references("messages.id", ondelete="CASCADE"))
+    branch_id: Mapped[UUID] = mapped_column(create_foreign_key("branches.id", ondelete="CASCADE"))
+    parent_id: Mapped[UUID | None] = mapped_column(
+        create_foreign_key("messages.id", ondelete="CASCADE")
+    )
     # The number of ancestors.
     depth: Mapped[int]
     starts_branch: Mapped[bool]
@@ -165,6 +167,6 @@ class MessageRow(Base):
     is_key_paid: Mapped[bool] = mapped_column(default=False)
     duration_ms: Mapped[int | None]
     compare_group_id: Mapped[UUID | None] = mapped_column(
-        references("compare_groups.id", ondelete="SET NULL", use_alter=True)
+        create_foreign_key("compare_groups.id", ondelete="SET NULL", use_alter=True)
     )
     kept: Mapped[bool] = mapped_column(default=False)

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 
 
 class CreditReason(StrEnum):
@@ -34,12 +34,12 @@ class CreditTxnRow(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(create_foreign_key("users.id", ondelete="CASCADE"))
     delta: Mapped[int]
     reason: Mapped[CreditReason]
     reference: Mapped[str]
     attempt_id: Mapped[UUID | None] = mapped_column(
-        references("reply_attempts.id", ondelete="CASCADE")
+        create_foreign_key("reply_attempts.id", ondelete="CASCADE")
     )
     phase: Mapped[AttemptPhase | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

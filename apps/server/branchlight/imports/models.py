@@ -7,7 +7,7 @@ from sqlalchemy import Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 from branchlight.errors import ErrorCode
 from branchlight.job_state import JobState
 
@@ -40,7 +40,7 @@ class ImportJobRow(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(create_foreign_key("users.id", ondelete="CASCADE"))
     file_name: Mapped[str]
     # Null once the uploaded file has been deleted.
     storage_key: Mapped[str | None]
@@ -76,9 +76,9 @@ class ConversationOriginRow(Base):
     __table_args__ = (Index(None, "user_id", "source", "source_id"),)
 
     conversation_id: Mapped[UUID] = mapped_column(
-        references("conversations.id", ondelete="CASCADE"), primary_key=True
+        create_foreign_key("conversations.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(create_foreign_key("users.id", ondelete="CASCADE"))
     source: Mapped[ImportSource]
     source_id: Mapped[str]
     # Includes the messages that the user has deleted since, which must not come back.

@@ -5,7 +5,7 @@ from sqlalchemy import Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 from branchlight.job_state import JobState
 
 
@@ -14,7 +14,7 @@ class MergeJobRow(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     conversation_id: Mapped[UUID] = mapped_column(
-        references("conversations.id", ondelete="CASCADE"), index=True
+        create_foreign_key("conversations.id", ondelete="CASCADE"), index=True
     )
     # Parallel arrays: excerpt n was taken from source message n.
     source_message_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
@@ -23,6 +23,6 @@ class MergeJobRow(Base):
     model_id: Mapped[str]
     state: Mapped[JobState]
     result_message_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="CASCADE"), unique=True
+        create_foreign_key("messages.id", ondelete="CASCADE"), unique=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, references
+from branchlight.database import Base, create_foreign_key
 
 
 class KeyStatus(StrEnum):
@@ -18,7 +18,7 @@ class ProviderKeyRow(Base):
     __table_args__ = (UniqueConstraint("user_id", "provider"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID] = mapped_column(create_foreign_key("users.id", ondelete="CASCADE"))
     provider: Mapped[str]
     encrypted_key: Mapped[bytes]
     last4: Mapped[str]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from branchlight.database import Base, get_current_time, references
+from branchlight.database import Base, create_foreign_key, get_current_time
 
 
 class AttemptKind(StrEnum):
@@ -32,12 +32,14 @@ class ReplyAttemptRow(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(references("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(
+        create_foreign_key("users.id", ondelete="CASCADE"), index=True
+    )
     conversation_id: Mapped[UUID | None] = mapped_column(
-        references("conversations.id", ondelete="SET NULL"), index=True
+        create_foreign_key("conversations.id", ondelete="SET NULL"), index=True
     )
     message_id: Mapped[UUID | None] = mapped_column(
-        references("messages.id", ondelete="SET NULL"), index=True
+        create_foreign_key("messages.id", ondelete="SET NULL"), index=True
     )
     kind: Mapped[AttemptKind]
     model_id: Mapped[str]
