@@ -1,5 +1,5 @@
 import { IconButton, LargeTitleHeader, Screen, SearchInput, spacing } from '@branchlight/design';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_SEARCH_QUERY_LENGTH } from '../api/searchApi';
@@ -12,7 +12,7 @@ import { useSearchQuery } from '../search/useSearchQuery';
 export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>): ReactElement {
   const startConversation = useStartConversation();
   const [query, setQuery] = useSearchQuery();
-  const deferredQuery = useDeferredValue(query.trim());
+  const trimmedQuery = query.trim();
 
   function openNewConversation(): void {
     navigation.navigate('Conversation', { conversationId: startConversation() });
@@ -30,10 +30,10 @@ export function ConversationListScreen({ navigation }: TabScreenProps<'Chats'>):
         maxLength={MAX_SEARCH_QUERY_LENGTH}
         style={styles.searchInput}
       />
-      {deferredQuery === '' ? (
+      {trimmedQuery === '' ? (
         <RecentConversations onStartConversation={openNewConversation} />
       ) : (
-        <SearchResults query={deferredQuery} onClear={() => setQuery('')} />
+        <SearchResults query={trimmedQuery} onClear={() => setQuery('')} />
       )}
     </Screen>
   );
