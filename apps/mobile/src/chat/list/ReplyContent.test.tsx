@@ -27,7 +27,9 @@ test.each([
 ])('a reply shows %s', async (_description, overrides, expectedText) => {
   await renderReply(overrides);
 
-  expect(within(await screen.findByLabelText('Latest reply')).getByText(expectedText)).toBeVisible();
+  expect(
+    within(await screen.findByLabelText('Latest reply')).getByText(expectedText),
+  ).toBeVisible();
 });
 
 test('Continue asks the same model for the rest of a reply that was cut off', async () => {
