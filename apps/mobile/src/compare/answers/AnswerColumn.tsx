@@ -15,6 +15,7 @@ import { AnswerActions } from './AnswerActions';
 
 interface AnswerColumnProps extends Answer {
   group: CompareGroup;
+  isOffscreen: boolean;
 }
 
 function formatMetrics(reply: Message, isBlind: boolean): string {
@@ -29,6 +30,7 @@ export const AnswerColumn = memo(function AnswerColumn({
   name,
   tone,
   group,
+  isOffscreen,
 }: AnswerColumnProps): ReactElement {
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
 
@@ -44,7 +46,7 @@ export const AnswerColumn = memo(function AnswerColumn({
       <ScrollView style={styles.viewport} contentContainerStyle={styles.body}>
         {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
         <TrimmedContextNote reply={reply} />
-        <ReplyBody reply={reply} />
+        <ReplyBody reply={reply} isOffscreen={isOffscreen} />
         <ReplyFinishNotice reply={reply} />
       </ScrollView>
       <AnswerActions reply={reply} group={group} />

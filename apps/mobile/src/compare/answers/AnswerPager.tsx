@@ -68,9 +68,13 @@ export function AnswerPager({
         style={styles.pager}
         contentContainerStyle={styles.pages}
       >
-        {answers.map((answer) => (
+        {answers.map((answer, index) => (
           <View key={answer.reply.id} style={[styles.page, { width: pageWidth }]}>
-            <AnswerColumn {...answer} group={group} />
+            <AnswerColumn
+              {...answer}
+              group={group}
+              isOffscreen={index < columnIndex || index >= columnIndex + visibleCount}
+            />
           </View>
         ))}
       </ScrollView>
