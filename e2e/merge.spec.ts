@@ -103,10 +103,19 @@ test.describe('with three excerpts in the tray', () => {
     const handle = getTrayPart(page, 1).getByTestId('drag-handle');
     await handle.hover();
     const { x } = await handle.boundingBox();
-    const { y, height } = await getTrayPart(page, 3).boundingBox();
+    const getPartBox = (partNumber) => getTrayPart(page, partNumber).boundingBox();
+    const { y, width, height } = await getPartBox(3);
 
-    await page.mouse.down();
+    // The list ignores a press until it has measured its cards. A card grows when it is picked up.
+    await expect(async () => {
+      await page.mouse.up();
+      await page.mouse.down();
+      await expect
+        .poll(async () => (await getPartBox(1)).width, { timeout: 2000 })
+        .toBeGreaterThan(width);
+    }).toPass({ timeout: 20_000 });
     await page.mouse.move(x, y + height / 2, { steps: 60 });
+    await expect.poll(async () => (await getPartBox(3)).y).toBeLessThan(y);
     await page.mouse.up();
 
     await expect(getTrayPart(page, 3)).toContainText(firstModel.label);

@@ -40,6 +40,12 @@ export const test = baseTest.extend<Fixtures>({
   hasCredits: [true, { option: true }],
   hasConsent: [true, { option: true }],
 
+  page: async ({ page }, use) => {
+    await use(page);
+    // A background refetch can be inside a route handler when the test ends.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   account: async ({ apiPort, hasCredits, hasConsent }, use) => {
     const userName = `tester-${randomUUID().slice(0, 8)}`;
     const apiClient = axios.create({

@@ -31,7 +31,10 @@ export default defineConfig(({ mode }) => {
         moduleTypes,
       },
     },
-    build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: 4000 },
+    build: {
+      rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
+      chunkSizeWarningLimit: 4000,
+    },
     server: address,
     preview: address,
   };
