@@ -1,4 +1,4 @@
-import { openChat, sendPrompt, waitForReply } from './support/chatActions';
+import { openChat, openNewChat, sendPrompt, waitForReply } from './support/chatActions';
 import {
   COMPARED_MODELS,
   COMPARED_PROMPT,
@@ -26,6 +26,16 @@ test('a new account shows "No chats yet" with a start button', async ({ page, op
 
   await expect(page.getByText('No chats yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Start a chat' })).toBeVisible();
+});
+
+test('opening a new chat and leaving creates no empty chat', async ({ page, openApp, account }) => {
+  await openApp();
+
+  await openNewChat(page);
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  expect(await listTitles(account)).toEqual([]);
 });
 
 test('scrolling loads older chats', async ({ page, openApp, account }) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createConversation } from '../../test/conversationFixtures';
 import { createTestApp } from '../../test/createTestApp';
@@ -111,4 +112,14 @@ test('a failed search can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Choose Zürich')).toBeOnTheScreen();
+});
+
+test('pulling the list down loads new chats', async () => {
+  const app = await renderChats();
+  app.apiMock.onGet('/conversations').reply(200, createTitlePage(['From another device']));
+
+  // A refresh control has no role or text to query.
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('From another device')).toBeOnTheScreen();
 });
