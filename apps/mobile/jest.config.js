@@ -35,7 +35,11 @@ function defineProject(platform) {
       ],
     },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFiles: [
+      '<rootDir>/test/disableAnimations.ts',
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setUp.ts'],
   };
 }

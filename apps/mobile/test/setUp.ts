@@ -1,6 +1,7 @@
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
+import { format } from 'node:util';
+
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,13 +12,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// Animations of React Native's `Animated`, such as a toast's, finish at once.
-Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
-
-// The query cache notifies components from a timer, which is outside a test's own `act` calls.
-notifyManager.setBatchNotifyFunction((notifyObservers) => act(notifyObservers));
 
 // Garbage collection timers of the query cache must not keep the test process alive.
 timeoutManager.setTimeoutProvider({
@@ -27,7 +23,16 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// A test that expects an error or a warning replaces the method with `jest.spyOn`.
+const consoleMessages: string[] = [];
+for (const methodName of ['error', 'warn'] as const) {
+  console[methodName] = (...values: unknown[]) => {
+    consoleMessages.push(String(new Error(format(...values)).stack));
+  };
+}
+
 beforeEach(() => onlineManager.setOnline(true));
 // The library's own cleanup first yields to timers, which then update components outside `act`.
 // Importing `pure` above registers this hook before it.
 afterEach(cleanupAsync);
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
