@@ -36,8 +36,15 @@ export function GraphContent({
       ? nodes.filter((node) => hasOverlap(renderWindow, getNodeBounds(node)))
       : [];
   const cameraTransform = useAnimatedStyle(() => {
-    const { x, y, zoom } = camera.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
+    const { x, y, zoom, horizontalZoom } = camera.get();
+    return {
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { scaleX: horizontalZoom },
+        { scaleY: zoom },
+      ],
+    };
   });
 
   return (

@@ -27,22 +27,24 @@ const INACTIVE_OPACITY = 0.5;
 export const GraphShapes = memo(function GraphShapes({
   model,
   nodes,
-  renderWindow: { left, top, right, bottom, scale },
+  renderWindow: { left, top, right, bottom, scale, stretch },
 }: GraphShapesProps): ReactElement {
   const { colors, tints } = useTheme();
-  const [width, height] = [right - left, bottom - top];
+  const [width, height] = [(right - left) * stretch, bottom - top];
   const detailLevel = getDetailLevel(scale);
   // Strokes keep their width on screen while the graph is zoomed out.
   const strokeUnit = 1 / Math.min(scale, 1);
-  const groups = groupByAppearance(model, nodes);
-  const activeLeaf = nodes.find((node) => node.message.id === model.tree.activeLeafId);
+  const stretchedNodes = nodes.map((node) => stretchNode(node, stretch));
+  const groups = groupByAppearance(model, stretchedNodes);
+  const activeLeaf = stretchedNodes.find((node) => node.message.id === model.tree.activeLeafId);
+  const transform = [{ scaleX: 1 / scale / stretch }, { scaleY: 1 / scale }];
 
   return (
-    <View aria-hidden style={[styles.surface, { left, top, transform: [{ scale: 1 / scale }] }]}>
+    <View aria-hidden style={[styles.surface, { left, top, transform }]}>
       <Svg
         width={width * scale}
         height={height * scale}
-        viewBox={`${left} ${top} ${width} ${height}`}
+        viewBox={`${left * stretch} ${top} ${width} ${height}`}
       >
         {groups.map((group) => (
           <Path
@@ -80,6 +82,11 @@ export const GraphShapes = memo(function GraphShapes({
     </View>
   );
 });
+
+function stretchNode(node: GraphNode, stretch: number): GraphNode {
+  const { x, parentX } = node;
+  return { ...node, x: x * stretch, parentX: parentX === null ? null : parentX * stretch };
+}
 
 /** Groups on the active path come last, so that they are drawn on top. */
 function groupByAppearance(model: TreeModel, nodes: GraphNode[]): NodeGroup[] {

@@ -2,12 +2,12 @@ import {
   convertToGraphPoint,
   framePoint,
   getFitZoom,
-  getInitialZoom,
+  getReadableZoom,
   getVisibleBounds,
   panCamera,
   zoomCamera,
 } from './camera';
-import { containsPoint, hasOverlap, intersectBounds } from './geometry';
+import { COLUMN_WIDTH, containsPoint, hasOverlap, intersectBounds } from './geometry';
 import { getRenderWindow } from './renderWindow';
 
 const viewport = { width: 390, height: 700 };
@@ -49,22 +49,35 @@ test('the fit zoom shows the whole tree', () => {
   expect(intersectBounds(getVisibleBounds(fittedCamera, viewport), bounds)).toEqual(bounds);
 });
 
+test('the columns of a fitted deep tree stay apart', () => {
+  const { horizontalZoom } = framePoint({ x: 0, y: 0 }, getFitZoom(scene), scene);
+
+  expect(COLUMN_WIDTH * horizontalZoom).toBeGreaterThan(10);
+});
+
 test.each([
   [114, 1],
-  [488, 0.75],
-  [1000, 1],
-])('a tree that is %d points wide opens at zoom %d', (treeWidth, expectedZoom) => {
+  [400, 0.915],
+  [492, 1],
+])('a deep tree that is %d points wide opens at zoom %d', (treeWidth, expectedZoom) => {
   const treeBounds = { ...bounds, left: 0, right: treeWidth };
 
-  expect(getInitialZoom(1, { viewport, bounds: treeBounds })).toBe(expectedZoom);
+  expect(getReadableZoom(1, { viewport, bounds: treeBounds })).toBe(expectedZoom);
+});
+
+test('a small tree opens enlarged', () => {
+  const treeBounds = { left: 0, top: 0, right: 240, bottom: 344 };
+
+  expect(getReadableZoom(1, { viewport, bounds: treeBounds })).toBe(1.4);
 });
 
 test.each([0.004, 0.1, 0.6, 1, 2])('at zoom %d the drawn surface is near viewport size', (zoom) => {
-  const { top, bottom, scale } = getRenderWindow(
+  const { left, top, right, bottom, scale, stretch } = getRenderWindow(
     zoomCamera(camera, zoom, { x: 0, y: 0 }, scene),
     scene,
   );
 
+  expect((right - left) * scale * stretch).toBeLessThan(3 * viewport.width);
   expect((bottom - top) * scale).toBeLessThan(2 * viewport.height);
 });
 

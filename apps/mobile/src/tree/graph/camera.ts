@@ -4,8 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Bounds, Point, Size } from './geometry';
 
-/** Maps graph coordinates to the viewport: `viewportPoint = graphPoint * zoom + (x, y)`. */
-export type Camera = Record<'x' | 'y' | 'zoom', number>;
+/** Maps the graph to the viewport: `viewportPoint = graphPoint * (horizontalZoom, zoom) + (x, y)`. */
+export type Camera = Record<'x' | 'y' | 'zoom' | 'horizontalZoom', number>;
 
 export interface Scene {
   viewport: Size;
@@ -15,7 +15,11 @@ export interface Scene {
 const MAX_ZOOM = 2;
 /** A small tree can be zoomed out this far. A large one can be zoomed out until it fits. */
 const MIN_ZOOM = 0.4;
-const MIN_INITIAL_ZOOM_RATIO = 0.7;
+/** Columns stop converging at this zoom, so that the branches of a deep tree stay apart. */
+const MIN_HORIZONTAL_ZOOM = 0.1;
+/** A small tree is enlarged this far to fill the viewport. */
+const MAX_FIT_ZOOM = 1.4;
+const MIN_READABLE_ZOOM_RATIO = 0.9;
 
 /** The bottom margin keeps the last row clear of the zoom controls. */
 const FRAME_MARGINS = { side: 12, top: 20, bottom: 112 };
@@ -23,7 +27,7 @@ const FRAME_MARGINS = { side: 12, top: 20, bottom: 112 };
 export function convertToGraphPoint(camera: Camera, viewportPoint: Point): Point {
   'worklet';
   return {
-    x: (viewportPoint.x - camera.x) / camera.zoom,
+    x: (viewportPoint.x - camera.x) / camera.horizontalZoom,
     y: (viewportPoint.y - camera.y) / camera.zoom,
   };
 }
@@ -40,10 +44,9 @@ function getWidthFitZoom({ viewport, bounds }: Scene): number {
   return (viewport.width - 2 * FRAME_MARGINS.side) / (bounds.right - bounds.left);
 }
 
-/** Returns `defaultZoom`, or a lower zoom if that shows every branch with readable labels. */
-export function getInitialZoom(defaultZoom: number, scene: Scene): number {
-  const zoom = Math.min(getWidthFitZoom(scene), defaultZoom);
-  return zoom >= defaultZoom * MIN_INITIAL_ZOOM_RATIO ? zoom : defaultZoom;
+function getHorizontalZoom(zoom: number, scene: Scene): number {
+  'worklet';
+  return Math.max(zoom, Math.min(getWidthFitZoom(scene), MIN_HORIZONTAL_ZOOM));
 }
 
 /** Returns the zoom at which the whole tree fills the viewport. */
@@ -52,20 +55,26 @@ export function getFitZoom(scene: Scene): number {
   const { viewport, bounds } = scene;
   const { top, bottom } = FRAME_MARGINS;
   const frameHeight = Math.max(viewport.height - top - bottom, viewport.height / 2);
-  return Math.min(getWidthFitZoom(scene), frameHeight / (bounds.bottom - bounds.top));
+  return Math.min(getWidthFitZoom(scene), frameHeight / (bounds.bottom - bounds.top), MAX_FIT_ZOOM);
+}
+
+/** Returns a zoom that shows every branch with readable labels, or else `defaultZoom`. */
+export function getReadableZoom(defaultZoom: number, scene: Scene): number {
+  const zoom = clamp(defaultZoom, getFitZoom(scene), getWidthFitZoom(scene));
+  return zoom >= defaultZoom * MIN_READABLE_ZOOM_RATIO ? zoom : defaultZoom;
 }
 
 /** Moves `camera` by `offset`, as far as the tree still reaches a margin inside the viewport. */
 export function panCamera(camera: Camera, offset: Point, { viewport, bounds }: Scene): Camera {
   'worklet';
-  const { zoom } = camera;
-  const visibleWidth = Math.min((bounds.right - bounds.left) * zoom, viewport.width / 3);
+  const { zoom, horizontalZoom } = camera;
+  const visibleWidth = Math.min((bounds.right - bounds.left) * horizontalZoom, viewport.width / 3);
   const visibleHeight = Math.min((bounds.bottom - bounds.top) * zoom, viewport.height / 3);
   return {
     x: clamp(
       camera.x + offset.x,
-      visibleWidth - bounds.right * zoom,
-      viewport.width - visibleWidth - bounds.left * zoom,
+      visibleWidth - bounds.right * horizontalZoom,
+      viewport.width - visibleWidth - bounds.left * horizontalZoom,
     ),
     y: clamp(
       camera.y + offset.y,
@@ -73,6 +82,7 @@ export function panCamera(camera: Camera, offset: Point, { viewport, bounds }: S
       viewport.height - visibleHeight - bounds.top * zoom,
     ),
     zoom,
+    horizontalZoom,
   };
 }
 
@@ -85,32 +95,33 @@ export function zoomCamera(
 ): Camera {
   'worklet';
   const zoom = clamp(camera.zoom * factor, Math.min(getFitZoom(scene), MIN_ZOOM), MAX_ZOOM);
+  const horizontalZoom = getHorizontalZoom(zoom, scene);
   const anchor = convertToGraphPoint(camera, focalPoint);
-  return panCamera({ x: -anchor.x * zoom, y: -anchor.y * zoom, zoom }, focalPoint, scene);
+  const origin = { x: -anchor.x * horizontalZoom, y: -anchor.y * zoom };
+  return panCamera({ ...origin, zoom, horizontalZoom }, focalPoint, scene);
 }
 
 /** Returns a camera that centres `target` as far as it can without showing space past the tree. */
-export function framePoint(
-  target: Point,
-  requestedZoom: number,
-  { viewport, bounds }: Scene,
-): Camera {
+export function framePoint(target: Point, requestedZoom: number, scene: Scene): Camera {
+  const { viewport, bounds } = scene;
   const zoom = Math.min(requestedZoom, MAX_ZOOM);
+  const horizontalZoom = getHorizontalZoom(zoom, scene);
   const { side, top, bottom } = FRAME_MARGINS;
-  const leftAlignedX = side - bounds.left * zoom;
-  const rightAlignedX = viewport.width - side - bounds.right * zoom;
+  const leftAlignedX = side - bounds.left * horizontalZoom;
+  const rightAlignedX = viewport.width - side - bounds.right * horizontalZoom;
   const topAlignedY = top - bounds.top * zoom;
   const bottomAlignedY = viewport.height - bottom - bounds.bottom * zoom;
   return {
     x:
       leftAlignedX <= rightAlignedX
         ? (leftAlignedX + rightAlignedX) / 2
-        : clamp(viewport.width / 2 - target.x * zoom, rightAlignedX, leftAlignedX),
+        : clamp(viewport.width / 2 - target.x * horizontalZoom, rightAlignedX, leftAlignedX),
     y:
       topAlignedY <= bottomAlignedY
         ? topAlignedY
         : clamp(viewport.height / 2 - target.y * zoom, bottomAlignedY, topAlignedY),
     zoom,
+    horizontalZoom,
   };
 }
 

@@ -24,9 +24,9 @@ export function getNodeBounds({ x, y }: Point): Bounds {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
 
-export function expandBounds({ left, top, right, bottom }: Bounds, margin: number): Bounds {
+export function expandBounds({ left, top, right, bottom }: Bounds, { x, y }: Point): Bounds {
   'worklet';
-  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+  return { left: left - x, top: top - y, right: right + x, bottom: bottom + y };
 }
 
 export function mergeBounds(first: Bounds, second: Bounds): Bounds {

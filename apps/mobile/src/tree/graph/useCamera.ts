@@ -8,7 +8,7 @@ import {
   createCameraAnimation,
   framePoint,
   getFitZoom,
-  getInitialZoom,
+  getReadableZoom,
   getVisibleBounds,
   zoomCamera,
   type Camera,
@@ -36,8 +36,8 @@ export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point)
   // Nodes have a fixed size, so the system's text size scales the whole graph.
   const defaultZoom = Math.max(useWindowDimensions().fontScale, minDefaultZoom);
   const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
-  const getInitialCamera = (): Camera =>
-    framePoint(activeLeaf, getInitialZoom(defaultZoom, scene), scene);
+  const readableZoom = getReadableZoom(defaultZoom, scene);
+  const getInitialCamera = (): Camera => framePoint(activeLeaf, readableZoom, scene);
   const [initialCamera] = useState(getInitialCamera);
   const camera = useSharedValue(initialCamera);
 
@@ -67,12 +67,11 @@ export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point)
     initialCamera,
     scene,
     ensureNodeVisible,
-    focusPoint: (target) => animateCamera(framePoint(target, defaultZoom, scene)),
+    focusPoint: (target) => animateCamera(framePoint(target, readableZoom, scene)),
     changeZoom: (factor) => {
       const target = zoomCamera(camera.get(), factor, getCenter(viewport), scene);
       camera.set(createCameraAnimation(target, timings.normal, ensureNodeVisible));
     },
-    fitTree: () =>
-      animateCamera(framePoint(activeLeaf, Math.min(getFitZoom(scene), defaultZoom), scene)),
+    fitTree: () => animateCamera(framePoint(activeLeaf, getFitZoom(scene), scene)),
   };
 }
