@@ -6,9 +6,11 @@ import {
   sendPrompt,
   submitPrompt,
 } from './support/chatActions';
-import { createConversation, createTurn } from './support/conversationSetup';
+import { createConversation, createTurn, getMessagePage } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressDialogButton } from './support/navigation';
+import { failRequests } from './support/networkFaults';
+import { seedChat } from './support/seed';
 import { getNodeCenter, getNodes, openTree, selectBranchAction } from './support/treeActions';
 
 const FIRST_PROMPT = 'Pick a database';
@@ -25,10 +27,6 @@ async function createBranchedConversation(apiClient) {
     content: 'Try sharding',
   });
   return conversationId;
-}
-
-async function getMessagePage(apiClient, conversationId) {
-  return (await apiClient.get(`/conversations/${conversationId}/messages`)).data;
 }
 
 async function deleteBranch(page, nodeName) {
@@ -174,4 +172,18 @@ test('twelve branches from the same prompt have distinct names', async ({
     nodes.map((node) => node.ariaLabel),
   );
   expect(new Set(names).size).toBe(12);
+});
+
+test('a tree whose download failed opens after Try again', async ({ page, account, openApp }) => {
+  await seedChat(account.apiClient, 200);
+  await failRequests(page, /messages\?.*cursor=/);
+  await openApp();
+  await openChat(page, 'Generated chat');
+  await pressButton(page, 'Tree');
+  await expect(page.getByText('Couldn’t open this chat')).toBeVisible();
+  await page.unrouteAll();
+
+  await pressButton(page, 'Try again');
+
+  await expect(getNodes(page, 'Current message')).toBeVisible();
 });

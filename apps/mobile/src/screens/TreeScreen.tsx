@@ -1,4 +1,11 @@
-import { EmptyState, formatCount, IconButton, Screen, StackHeader } from '@branchlight/design';
+import {
+  EmptyState,
+  formatCount,
+  IconButton,
+  Screen,
+  ScreenScrollView,
+  StackHeader,
+} from '@branchlight/design';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import type { Message } from '../api/schema';
@@ -30,18 +37,23 @@ export function TreeScreen({ navigation, route }: StackScreenProps<'Tree'>): Rea
     if (status === 'loading' || (tree?.isComplete === false && isOnline && !error)) {
       return <TreeSkeleton />;
     }
-    if (status !== 'ready' || !tree.isComplete) {
-      const unavailableStatus = status === 'ready' ? 'notDownloaded' : status;
+    if (status !== 'ready') {
+      return <ConversationUnavailable status={status} error={error} onRetry={refetch} />;
+    }
+    if (!tree.isComplete) {
+      const unavailableStatus = isOnline ? 'failed' : 'notDownloaded';
       return <ConversationUnavailable status={unavailableStatus} error={error} onRetry={refetch} />;
     }
     if (tree.messages.length === 0) {
       return (
-        <EmptyState
-          icon="source-branch"
-          title="No messages yet"
-          message="Every message and branch of this chat will appear here."
-          action={{ label: 'Write a message', onPress: () => navigation.goBack() }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="source-branch"
+            title="No messages yet"
+            message="Every message and branch of this chat will appear here."
+            action={{ label: 'Write a message', onPress: () => navigation.goBack() }}
+          />
+        </ScreenScrollView>
       );
     }
     return <TreeExplorer tree={tree} isOutline={isOutline} onOpenMessage={openMessage} />;
@@ -56,11 +68,14 @@ export function TreeScreen({ navigation, route }: StackScreenProps<'Tree'>): Rea
           subtitle={tree?.isComplete ? formatTreeSize(tree) : undefined}
           onBack={() => navigation.goBack()}
           actions={
-            <IconButton
-              icon={isOutline ? 'sitemap-outline' : 'format-list-bulleted'}
-              label={isOutline ? 'Show as graph' : 'Show as outline'}
-              onPress={() => setIsOutline(!isOutline)}
-            />
+            tree?.isComplete &&
+            tree.messages.length > 0 && (
+              <IconButton
+                icon={isOutline ? 'sitemap-outline' : 'format-list-bulleted'}
+                label={isOutline ? 'Show as graph' : 'Show as outline'}
+                onPress={() => setIsOutline(!isOutline)}
+              />
+            )
           }
         />
       }
