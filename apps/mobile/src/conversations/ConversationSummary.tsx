@@ -1,4 +1,5 @@
 import { formatCount, Icon, spacing, Text, useIsLargeText } from '@branchlight/design';
+import { convertFormulasToText } from '@branchlight/design/markdown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,7 +47,7 @@ export function ConversationSummary({
         </View>
         {preview ? (
           <Text variant="row" color="textSecondary" numberOfLines={1}>
-            {preview}
+            {convertFormulasToText(preview)}
           </Text>
         ) : null}
         <View style={styles.detailLine}>

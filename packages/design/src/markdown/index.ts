@@ -1,4 +1,5 @@
 export { Markdown, type MarkdownProps } from './Markdown';
+export { convertFormulasToText } from './text/convertFormulasToText';
 export { convertToPlainText } from './text/convertToPlainText';
 export { removeCitations } from './text/removeCitations';
 export { segmentMarkdown, type MarkdownSegment } from './text/segmentMarkdown';
