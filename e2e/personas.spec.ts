@@ -133,3 +133,16 @@ test('an unsent chat can be sent after its persona is deleted', async ({
   await openNewChat(page);
   await expect(await sendPrompt(page, 'Review my plan')).toBeVisible();
 });
+
+test('a narrow phone has the persona in the chat’s menu', async ({ page, account, openApp }) => {
+  await createPersona(account.apiClient);
+  await createConversation(account.apiClient, ['Review my plan']);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp();
+  await openChat(page, 'Review my plan');
+
+  await pressButton(page, 'Chat options');
+  await pressDialogButton(page, 'Persona and memory');
+
+  await expect(page.getByRole('radio', { name: 'Critic' })).toBeVisible();
+});

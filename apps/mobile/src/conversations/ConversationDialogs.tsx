@@ -1,9 +1,20 @@
-import { ActionSheet, ConfirmationDialog, formatCount, TextInputDialog } from '@branchlight/design';
+import {
+  ActionSheet,
+  ConfirmationDialog,
+  formatCount,
+  TextInputDialog,
+  type SheetAction,
+} from '@branchlight/design';
 import type { ReactNode } from 'react';
 
 import { useQueueEdit } from '../offline/editQueue';
 import { ShareConversationSheet } from '../transfer/export/ShareConversationSheet';
 import type { ConversationActions } from './useConversationActions';
+
+interface ConversationDialogsProps extends ConversationActions {
+  /** Header actions that do not fit the screen. The menu lists them first. */
+  overflowActions?: SheetAction[];
+}
 
 const MAX_TITLE_LENGTH = 80;
 
@@ -12,7 +23,8 @@ export function ConversationDialogs({
   conversation,
   startAction,
   endAction,
-}: ConversationActions): ReactNode {
+  overflowActions = [],
+}: ConversationDialogsProps): ReactNode {
   const queueEdit = useQueueEdit();
 
   if (conversation === null) {
@@ -31,6 +43,7 @@ export function ConversationDialogs({
         isOpen={activeAction === 'showMenu'}
         title={title}
         actions={[
+          ...overflowActions,
           {
             label: 'Share',
             icon: 'export-variant',

@@ -1,5 +1,5 @@
-import { Screen, StackHeader } from '@branchlight/design';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { Screen, StackHeader, type SheetAction } from '@branchlight/design';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
 import type { Conversation } from '../api/schema';
 import { ConversationSkeleton } from '../chat/ConversationSkeleton';
@@ -20,8 +20,12 @@ export function ConversationScreen({
   const { tree, status, error, refetch } = useConversationTree(conversationId);
   const actions = useConversationActions();
   const { startAction } = actions;
+  const [overflowActions, setOverflowActions] = useState<SheetAction[]>([]);
   const openMenu = useCallback(
-    (conversation: Conversation) => startAction('showMenu', conversation),
+    (conversation: Conversation, headerActions: SheetAction[]) => {
+      setOverflowActions(headerActions);
+      startAction('showMenu', conversation);
+    },
     [startAction],
   );
 
@@ -55,7 +59,7 @@ export function ConversationScreen({
         tree={tree}
         focusMessageId={focusMessageId}
       />
-      <ConversationDialogs {...actions} />
+      <ConversationDialogs {...actions} overflowActions={overflowActions} />
     </Screen>
   );
 }

@@ -1,6 +1,13 @@
-import { getBranchTone, IconButton, spacing, StackHeader } from '@branchlight/design';
+import {
+  getBranchTone,
+  IconButton,
+  spacing,
+  StackHeader,
+  useIsLargeText,
+  type SheetAction,
+} from '@branchlight/design';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Branch, Conversation, Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
@@ -16,8 +23,11 @@ import { BranchSwitcherSheet } from './BranchSwitcherSheet';
 interface ConversationHeaderProps {
   conversationId: string;
   tree: ConversationTree;
-  onOpenMenu: (conversation: Conversation) => void;
+  onOpenMenu: (conversation: Conversation, overflowActions: SheetAction[]) => void;
 }
+
+/** Below this window width, four buttons leave too little room for the title. */
+const MIN_FULL_HEADER_WIDTH = 375;
 
 export const ConversationHeader = memo(function ConversationHeader({
   conversationId,
@@ -32,6 +42,14 @@ export const ConversationHeader = memo(function ConversationHeader({
   const [openSheet, setOpenSheet] = useState<'branches' | 'context' | null>(null);
   const { conversation } = tree;
   const branch = findBranch(tree, position.lastMessage);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isContextInMenu = conversation !== null && (isNarrow || isLargeText);
+  const contextAction = {
+    icon: 'account-circle-outline',
+    label: 'Persona and memory',
+    onPress: () => setOpenSheet('context'),
+  } as const;
 
   return (
     <>
@@ -48,11 +66,7 @@ export const ConversationHeader = memo(function ConversationHeader({
         onBack={() => navigation.goBack()}
         actions={
           <>
-            <IconButton
-              icon="account-circle-outline"
-              label="Persona and memory"
-              onPress={() => setOpenSheet('context')}
-            />
+            {!isContextInMenu && <IconButton {...contextAction} />}
             <IconButton
               icon="view-column-outline"
               label="Compare"
@@ -70,7 +84,7 @@ export const ConversationHeader = memo(function ConversationHeader({
               <IconButton
                 icon="dots-vertical"
                 label="Chat options"
-                onPress={() => onOpenMenu(conversation)}
+                onPress={() => onOpenMenu(conversation, isContextInMenu ? [contextAction] : [])}
                 style={styles.menu}
               />
             )}
