@@ -58,6 +58,22 @@ test('a draft with the maximum file count', async ({ page }) => {
   await captureScreen(page, 'attachment-limit');
 });
 
+test('a file that is downloading', async ({ page }) => {
+  await attachFiles(page, [CSV_FILE]);
+  await stallRequests(page, '**/attachments/*');
+  await pressButton(page, `Open ${CSV_FILE.name}`);
+  await captureScreen(page, 'attachment-downloading');
+});
+
+test('a denied camera', async ({ page, getAppUrl }) => {
+  await page.goto(getAppUrl({ camera: 'denied' }));
+  await openNewChat(page);
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Take photo');
+  await page.getByText('Enable camera in Settings').waitFor();
+  await captureScreen(page, 'attachment-camera-denied');
+});
+
 test('viewers', async ({ page }) => {
   const { image, pdf } = await createReportFiles(page);
   await attachFiles(page, [CSV_FILE, pdf, image]);

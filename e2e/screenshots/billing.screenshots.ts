@@ -47,6 +47,26 @@ test('key entry and an invalid key', async ({ page, account, openApp }) => {
   await captureScreen(page, 'billing-key-rejected');
 });
 
+test('replacing a key', async ({ page, account, openApp }) => {
+  await saveTestedProviderKey(account.apiClient, 'openai', VALID_KEY);
+  await openApp();
+  await openTab(page, 'Billing');
+  await pressButton(page, 'OpenAI key ending in 7f3a, Valid');
+  await pressButton(page, 'Replace key');
+  await stallRequests(page, '**/provider-keys/**');
+  await submitProviderKey(page, VALID_KEY);
+  await captureScreen(page, 'billing-key-testing');
+});
+
+test('a purchase that the server has not confirmed', async ({ page, openApp }) => {
+  await failRequests(page, '**/credits/verify');
+  await openApp();
+  await openTab(page, 'Billing');
+  await buyFirstPack(page);
+  await expect(page.getByText('Your credits are on their way')).toBeVisible();
+  await captureScreen(page, 'billing-purchase-unconfirmed');
+});
+
 test('billing while loading', async ({ page, openApp }) => {
   await stallRequests(page, BILLING_URL_PATTERN);
   await openApp();

@@ -14,7 +14,7 @@ import {
 } from '../support/chatActions';
 import { createConversation } from '../support/conversationSetup';
 import { expect, test } from '../support/fixtures';
-import { seedAccount } from '../support/seed';
+import { seedAccount, seedChat } from '../support/seed';
 
 const QUESTION = 'Postgres or DynamoDB for an order system at 2,000 writes a second?';
 const MESSAGES_URL = '**/conversations/*/messages*';
@@ -145,6 +145,24 @@ test('long text', async ({ page, openApp }) => {
   await sendPrompt(page, `${`${QUESTION} `.repeat(20)}/refuse`);
   await getPromptInput(page).fill(`${QUESTION} `.repeat(8));
   await captureScreen(page, 'chat-long-text');
+});
+
+test('a prompt over the length limit', async ({ page, openApp }) => {
+  await openApp();
+  await openNewChat(page);
+  await getPromptInput(page).fill(`${QUESTION} `.repeat(3000));
+  await expect(page.getByText('Shorten it')).toBeVisible();
+  await captureScreen(page, 'chat-prompt-too-long');
+});
+
+test('a chat that is scrolled up', async ({ page, account, openApp }) => {
+  await seedChat(account.apiClient, 40);
+  await openApp();
+  await openChat(page, 'Generated chat');
+  await getLatestReply(page).hover();
+  await page.mouse.wheel(0, -1500);
+  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  await captureScreen(page, 'chat-scrolled-up');
 });
 
 test('a chat that cannot be shown', async ({ page, account, openApp }) => {

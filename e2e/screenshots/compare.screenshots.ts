@@ -17,6 +17,7 @@ import {
 } from '../support/compareActions';
 import { expect, test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
+import { failRequests } from '../support/networkFaults';
 
 const [firstModel, secondModel] = COMPARED_MODELS;
 
@@ -103,6 +104,23 @@ test.describe('a finished comparison', () => {
     await page.getByRole('button', { expanded: false }).first().click();
     await page.getByText('Each quote was checked').scrollIntoViewIfNeeded();
     await captureScreen(page, 'differences-agreement');
+  });
+
+  test('differences that fail to load', async ({ page }) => {
+    await failRequests(page, '**/differences');
+    await page.getByRole('radio', { name: 'Differences' }).click();
+    await expect(page.getByText('Couldn’t load the differences')).toBeVisible();
+    await captureScreen(page, 'differences-error');
+  });
+
+  test('differences that are outdated', async ({ page }) => {
+    await page.route('**/differences', async (route) => {
+      const response = await route.fetch();
+      const report = await response.json();
+      await route.fulfill({ response, json: report && { ...report, messageIds: [] } });
+    });
+    await findDifferences(page);
+    await captureScreen(page, 'differences-outdated');
   });
 
   test('differences running and failed', async ({ page }) => {

@@ -55,6 +55,9 @@ test.describe('with the sample chats', () => {
     await pressDialogButton(page, 'Rename');
     await page.getByRole('textbox', { name: 'Title' }).waitFor();
     await captureScreen(page, 'chats-rename');
+    await page.getByRole('textbox', { name: 'Title' }).clear();
+    await pressDialogButton(page, 'Save');
+    await captureScreen(page, 'chats-rename-invalid');
   });
 
   test('Chats, offline', async ({ page, context }) => {

@@ -26,6 +26,9 @@ test('first memory item', async ({ page, openApp }) => {
   await captureScreen(page, 'memory-empty');
   await pressButton(page, 'Add an item');
   await captureScreen(page, 'memory-add');
+  await page.getByLabel('What to remember').fill('Team of six');
+  await pressDialogButton(page, 'Close');
+  await captureScreen(page, 'memory-discard');
 });
 
 test('saved memory', async ({ page, account, openApp }) => {
@@ -102,6 +105,16 @@ test('context of a chat', async ({ page, account, openApp }) => {
   await page.getByRole('button', { name: 'What the model sees' }).click();
   await expect(page.getByText('Everything fits')).toBeVisible();
   await captureScreen(page, 'context-preview');
+});
+
+test('context settings while offline', async ({ page, context, account, openApp }) => {
+  await seedAccount(account.apiClient);
+  await openApp();
+  await openChat(page, 'Database for orders');
+  await pressButton(page, 'Persona and memory');
+  await page.getByRole('radio', { name: 'Staff engineer' }).waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, 'context-settings-offline');
 });
 
 test('context that is trimmed', async ({ page, account, openApp }) => {

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { getButton, openChat, waitForReply } from '../support/chatActions';
+import { getButton, getLatestReply, openChat, waitForReply } from '../support/chatActions';
 import {
   COMPARED_CHAT_TITLE,
   COMPARED_MODELS,
@@ -11,6 +11,7 @@ import {
   openComparison,
   showColumn,
 } from '../support/compareActions';
+import { createConversation } from '../support/conversationSetup';
 import { test } from '../support/fixtures';
 import { pressButton, pressDialogButton } from '../support/navigation';
 import { overrideReplyContent, WIDE_TABLE } from '../support/replyContent';
@@ -56,6 +57,27 @@ test('excerpt picker with a table', async ({ page, account, openApp }) => {
   await captureScreen(page, 'picker-rows');
 });
 
+test('a full tray', async ({ page, account, openApp }) => {
+  const steps = Array.from({ length: 10 }, (_, index) => `Move region ${index + 1} to Postgres.`);
+  await createConversation(account.apiClient, ['Plan the migration']);
+  await overrideReplyContent(page, steps.join('\n\n'));
+  await openApp();
+  await openChat(page, 'Plan the migration');
+  const pickButton = getButton(getLatestReply(page), 'Add to merge tray');
+  for (const name of steps) {
+    await pickButton.click();
+    await page.getByRole('checkbox', { name }).check();
+    await pressButton(page, 'Add to merge tray');
+  }
+  await pickButton.click();
+  await captureScreen(page, 'picker-tray-full');
+  await pressButton(page, 'Open tray');
+  await captureScreen(page, 'tray-full');
+  await page.getByRole('textbox', { name: 'Instructions' }).fill('Keep every step. '.repeat(120));
+  await page.getByRole('radiogroup', { name: 'Presets' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tray-instructions-too-long');
+});
+
 test.describe('the tray', () => {
   test.beforeEach(async ({ page, account, openApp }) => {
     await createComparison(account.apiClient);
@@ -75,6 +97,18 @@ test.describe('the tray', () => {
     await captureScreen(page, 'merge-result');
     await reply.getByRole('button', { name: 'Citation 2' }).first().click();
     await captureScreen(page, 'merge-source');
+  });
+
+  test('a citation of a deleted source', async ({ page, account }) => {
+    await fillMergeTray(page);
+    await pressButton(page, 'Merge');
+    const reply = await waitForReply(page);
+    await deleteAnswerBranch(account.apiClient, secondModel.id);
+    await page.reload();
+    await openChat(page, COMPARED_CHAT_TITLE);
+    await reply.getByRole('button', { name: 'Citation 2' }).first().click();
+    await page.getByText('deleted with its branch').waitFor();
+    await captureScreen(page, 'merge-source-deleted');
   });
 
   test('deleted source and clearing', async ({ page, account }) => {

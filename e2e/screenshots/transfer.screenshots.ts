@@ -3,7 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { openChat } from '../support/chatActions';
 import { test } from '../support/fixtures';
 import { pressButton } from '../support/navigation';
-import { stallRequests } from '../support/networkFaults';
+import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
 import {
   createChatGptConversation,
@@ -86,6 +86,14 @@ test('Import upload', async ({ page, context, openApp }) => {
   await pickImportFile(page, '[]');
   await context.setOffline(true);
   await captureScreen(page, 'import-upload-failed');
+});
+
+test('Import status that fails to load', async ({ page, openApp }) => {
+  await failRequests(page, '**/imports');
+  await openApp();
+  await openSettingsRow(page, 'Import chats');
+  await page.getByText('Couldn’t load your last import').waitFor();
+  await captureScreen(page, 'import-status-failed');
 });
 
 for (const [name, changes] of Object.entries(JOB_STATES)) {

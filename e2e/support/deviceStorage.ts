@@ -16,3 +16,9 @@ export async function waitUntilStored(
 ): Promise<void> {
   await expect.poll(async () => (await readDeviceStorage(page)).includes(text)).toBe(isStored);
 }
+
+/** Restarts the app with its session but without its persistent storage. */
+export async function restartWithEmptyStorage(page: Page): Promise<void> {
+  await page.addInitScript(() => indexedDB.deleteDatabase('keyval-store'));
+  await page.reload();
+}

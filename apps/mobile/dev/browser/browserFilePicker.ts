@@ -1,4 +1,4 @@
-import type { FilePicker, PickedFile } from '../../src/native/files';
+import { CameraError, type FilePicker, type PickedFile } from '../../src/native/files';
 import { fetchBlob } from './fetchBlob';
 
 type FileInputAttributes = Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'multiple'>>;
@@ -16,6 +16,11 @@ export const browserFilePicker: FilePicker = {
     URL.revokeObjectURL(file.uri);
     return Promise.resolve();
   },
+};
+
+export const cameraDeniedFilePicker: FilePicker = {
+  ...browserFilePicker,
+  takePhoto: () => Promise.reject(new CameraError('permissionDenied')),
 };
 
 function openFileDialog(attributes: FileInputAttributes): Promise<PickedFile[]> {

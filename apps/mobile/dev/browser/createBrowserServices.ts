@@ -2,7 +2,7 @@ import type { NativeServices } from '../../src/native/nativeServices';
 import { createTestIdentity } from '../createTestIdentity';
 import { createFakeBilling } from '../fakeBilling';
 import { browserFileCache } from './browserFileCache';
-import { browserFilePicker } from './browserFilePicker';
+import { browserFilePicker, cameraDeniedFilePicker } from './browserFilePicker';
 import { browserNetwork, disconnectedNetwork } from './browserNetwork';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserSharing } from './browserSharing';
@@ -15,7 +15,7 @@ import { createScriptedSpeech } from './createScriptedSpeech';
  * - `user=<name>` signs in to a separate account
  * - `signIn=cancelled` or `signIn=failed`
  * - `purchase=cancelled`, `pending`, `refused` or `unavailable`
- * - `microphone=denied`
+ * - `microphone=denied` or `camera=denied`
  * - `network=offline` starts in airplane mode
  */
 export function createBrowserServices(): NativeServices {
@@ -25,7 +25,7 @@ export function createBrowserServices(): NativeServices {
     billing: createFakeBilling({ outcome: query.get('purchase') }),
     clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
     fileCache: browserFileCache,
-    filePicker: browserFilePicker,
+    filePicker: query.get('camera') === 'denied' ? cameraDeniedFilePicker : browserFilePicker,
     haptics: { playEffect: () => undefined },
     identity: createTestIdentity({ userName: query.get('user'), outcome: query.get('signIn') }),
     keyValueStorage: browserKeyValueStorage,
