@@ -3,21 +3,27 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, BindParameter, Select, select
+from sqlalchemy import CTE, BindParameter, Select, select, true
 
 from branchlight.conversations.models import BranchRow, MessageRow
 
 
-def select_path(leaf_id: UUID | BindParameter[UUID], *columns: Any) -> Select[*tuple[Any, ...]]:
-    """Select `columns` of the message `leaf_id` and of its ancestors, first message first."""
+def select_path(
+    leaf_id: UUID | BindParameter[UUID], messages: Select[*tuple[Any, ...]]
+) -> Select[*tuple[Any, ...]]:
+    """Limit the query `messages` to the message `leaf_id` and its ancestors, first message first."""
     segments = select_path_segments(leaf_id)
-    return (
-        select(*columns)
-        .select_from(MessageRow)
-        .join(segments, MessageRow.branch_id == segments.c.branch_id)
-        .where(MessageRow.depth <= segments.c.depth)
+    # With a plain join, PostgreSQL assumes 100 segments and can scan every user's messages. The
+    # ORDER BY stops it from rewriting this subquery as that join.
+    segment_messages = (
+        messages.add_columns(MessageRow.depth)
+        .where(MessageRow.branch_id == segments.c.branch_id, MessageRow.depth <= segments.c.depth)
         .order_by(MessageRow.depth)
+        .correlate(segments)
+        .lateral()
     )
+    *columns, depth = segment_messages.columns
+    return select(*columns).join_from(segments, segment_messages, true()).order_by(depth)
 
 
 def select_path_segments(leaf_id: UUID | BindParameter[UUID]) -> CTE:

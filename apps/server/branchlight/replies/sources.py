@@ -56,14 +56,16 @@ class _PathRow(NamedTuple):
 
 _SELECT_PATH = select_path(
     bindparam("leaf_id"),
-    MessageRow.id,
-    MessageRow.role,
-    MessageRow.content,
-    exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments"),
-    select(MergeJobRow.instructions)
-    .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
-    .label("merge_instructions"),
-).where(MessageRow.status != MessageStatus.FAILED)
+    select(
+        MessageRow.id,
+        MessageRow.role,
+        MessageRow.content,
+        exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments"),
+        select(MergeJobRow.instructions)
+        .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
+        .label("merge_instructions"),
+    ).where(MessageRow.status != MessageStatus.FAILED),
+)
 
 _SELECT_MEMORY_ITEMS = (
     select(MemoryItemRow)

@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.exc import IntegrityError
 
 from branchlight.conversations.models import MessageRow
@@ -55,7 +55,7 @@ async def test_path_runs_through_each_fork(conversation, session):
     await conversation.add_messages("q3", "a3", "q4", parent="a1")
     leaf = await conversation.add_messages("q5", "a5", parent="a3")
 
-    contents = await session.scalars(select_path(leaf.id, MessageRow.content))
+    contents = await session.scalars(select_path(leaf.id, select(MessageRow.content)))
 
     assert contents.all() == ["q1", "a1", "q3", "a3", "q5", "a5"]
 
