@@ -11,7 +11,7 @@ from branchlight.conversations.models import BranchRow, MessageRow
 def select_path(
     leaf_id: UUID | BindParameter[UUID], messages: Select[*tuple[Any, ...]]
 ) -> Select[*tuple[Any, ...]]:
-    """Limit the query `messages` to the message `leaf_id` and its ancestors, first message first."""
+    """Limit the query `messages` to `leaf_id` and its ancestors, first message first."""
     segments = select_path_segments(leaf_id)
     # With a plain join, PostgreSQL assumes 100 segments and can scan every user's messages. The
     # ORDER BY stops it from rewriting this subquery as that join.

@@ -28,7 +28,9 @@ _KINDS_BY_BODY_PATTERN = {
     "moderation_blocked|policy_violation|bio_policy|content_filter|invalid_prompt": (
         FailureKind.REFUSED
     ),
-    '"(image_)?(safety|recitation|prohibited_content|blocklist|spii)"': FailureKind.REFUSED,
+    '"(image_)?(safety|recitation|prohibited_content|blocklist|spii|content_blocked)"': (
+        FailureKind.REFUSED
+    ),
 }
 
 _KINDS_BY_STATUS = {

@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import AsyncGenerator, Mapping
 from pkgutil import resolve_name
-from typing import Any
 
 from branchlight.catalog.catalog import Catalog, WireProtocol
 from branchlight.providers.adapters.base import Adapter
@@ -88,16 +87,16 @@ class ProviderGateway:
             raise GatewayError(FailureKind.PROVIDER_ERROR, f"{provider_id} has no operator key")
         return operator_key.get_secret_value()
 
-    async def _get_adapter(self, provider_id: str) -> Adapter[Any]:
+    async def _get_adapter(self, provider_id: str) -> Adapter:
         if provider_id not in self._adapters:
             adapter = await asyncio.to_thread(self._create_adapter, provider_id)
             # A concurrent call may have created one, whose pool is then in use.
             self._adapters.setdefault(provider_id, adapter)
         return self._adapters[provider_id]
 
-    def _create_adapter(self, provider_id: str) -> Adapter[Any]:
+    def _create_adapter(self, provider_id: str) -> Adapter:
         provider = self._providers[provider_id]
         adapter_name = f"branchlight.providers.adapters.{_ADAPTER_NAMES[provider.protocol]}"
-        adapter_class: type[Adapter[Any]] = resolve_name(adapter_name)
+        adapter_class: type[Adapter] = resolve_name(adapter_name)
         base_url = self._provider_settings[provider_id].base_url or provider.base_url
         return adapter_class(base_url=str(base_url).rstrip("/"))

@@ -75,9 +75,12 @@ class LoopbackProviders:
         """Answer the next request with exactly this response."""
         self._queued_responses.append(web.json_response(body, status=status))
 
-    def enqueue_events(self, *events: JsonObject, is_compressed: bool = False) -> None:
-        """Answer the next request with exactly these server-sent events."""
-        response = web.Response(body=encode_events(*events), content_type="text/event-stream")
+    def enqueue_events(
+        self, *events: JsonObject, trailer: bytes = b"", is_compressed: bool = False
+    ) -> None:
+        """Answer the next request with exactly these server-sent events, then `trailer`."""
+        body = encode_events(*events) + trailer
+        response = web.Response(body=body, content_type="text/event-stream")
         if is_compressed:
             response.enable_compression(web.ContentCoding.gzip)
         self._queued_responses.append(response)

@@ -1,8 +1,11 @@
 """Events and errors that only one provider sends."""
 
+import json
+
 import pytest
 
 from branchlight.providers.gateway import FailureKind, Finish, TextDelta, Usage
+from test.loopback_providers.gemini_format import build_chunk
 from test.providers.streams import (
     LOCAL_MODEL_ID,
     build_request,
@@ -25,6 +28,16 @@ async def test_gemini_blocked_prompt_is_a_refusal(gateway, providers):
     providers.enqueue_events({"promptFeedback": {"blockReason": "PROHIBITED_CONTENT"}})
 
     assert await collect_events(gateway, build_request(GOOGLE_MODEL_ID)) == [Finish("refusal")]
+
+
+@pytest.mark.parametrize("event_count", [0, 1, 3])
+async def test_gemini_error_after_its_events_is_classified(gateway, providers, event_count):
+    trailer = json.dumps({"error": {"code": 503, "status": "UNAVAILABLE"}}, indent=2).encode()
+    providers.enqueue_events(*[build_chunk({"text": "Partial"})] * event_count, trailer=trailer)
+
+    error = await catch_failure(collect_events(gateway, build_request(GOOGLE_MODEL_ID)))
+
+    assert error.kind is FailureKind.BUSY
 
 
 @pytest.mark.filterwarnings("ignore:Interaction stopped before completion")

@@ -109,6 +109,15 @@ async def test_consecutive_replies_share_a_connection(gateway, providers, model_
     assert first.http_request.protocol is second.http_request.protocol
 
 
+async def test_concurrent_replies_each_receive_their_own_stream(gateway, model_id):
+    token_counts = [3, 7, 11]
+    requests = [build_request(model_id, f"/tokens {count}@200") for count in token_counts]
+
+    streams = await asyncio.gather(*(collect_events(gateway, request) for request in requests))
+
+    assert [events[-2].tokens_out for events in streams] == token_counts
+
+
 async def test_tokens_that_arrive_between_ticks_are_all_received(gateway, model_id):
     events = await collect_events(gateway, build_request(model_id, "/tokens 40@200"))
 

@@ -39,7 +39,7 @@ _FINISHES_BY_STOP_REASON = {
 _INPUT_COUNT_NAMES = ("input_tokens", "cache_creation_input_tokens", "cache_read_input_tokens")
 
 
-class MessagesDecoder(StreamDecoder[JsonObject]):
+class MessagesDecoder(StreamDecoder):
     def __init__(self) -> None:
         self._counts: JsonObject = {}
         self._stop_reason = ""
@@ -67,7 +67,7 @@ class MessagesDecoder(StreamDecoder[JsonObject]):
         self.usage = Usage(tokens_in, self._counts.get("output_tokens", 0))
 
 
-class MessagesAdapter(Adapter[JsonObject]):
+class MessagesAdapter(Adapter):
     decoder_class = MessagesDecoder
     sdk_error_class = anthropic.APIError
 

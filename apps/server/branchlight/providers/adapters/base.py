@@ -4,7 +4,7 @@ from abc import ABC, abstractmethod
 from base64 import b64encode
 from collections.abc import AsyncIterator, Callable, Iterator, Mapping
 from contextlib import AbstractAsyncContextManager
-from typing import Any, ClassVar, Generic, TypeVar
+from typing import Any, ClassVar
 
 import httpx2
 
@@ -22,7 +22,6 @@ from branchlight.providers.gateway import (
 )
 
 JsonObject = dict[str, Any]
-EventT = TypeVar("EventT")
 
 # SDK clients are created with this key, so that none reads one from the environment. Every call
 # replaces it.
@@ -36,7 +35,7 @@ HTTP_CLIENT_OPTIONS: dict[str, Any] = {
 }
 
 
-class StreamDecoder(ABC, Generic[EventT]):
+class StreamDecoder(ABC):
     """The state of one response stream."""
 
     usage: Usage | None = None
@@ -44,12 +43,12 @@ class StreamDecoder(ABC, Generic[EventT]):
     """Stays `None` until the provider's terminal event."""
 
     @abstractmethod
-    def decode_event(self, event: EventT) -> Iterator[TextDelta | ReasoningDelta]:
+    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
         """Yield the deltas of one server-sent event, and update `usage` and `finish`."""
 
 
-class Adapter(ABC, Generic[EventT]):
-    decoder_class: type[StreamDecoder[EventT]]
+class Adapter(ABC):
+    decoder_class: type[StreamDecoder]
     sdk_error_class: ClassVar[type[Exception]]
 
     @abstractmethod
@@ -58,7 +57,7 @@ class Adapter(ABC, Generic[EventT]):
     @abstractmethod
     def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AbstractAsyncContextManager[AsyncIterator[EventT]]:
+    ) -> AbstractAsyncContextManager[AsyncIterator[JsonObject]]:
         """Send `request` and provide the response's events. Exiting closes the response."""
 
     @abstractmethod

@@ -35,7 +35,7 @@ _FINISHES_BY_REASON = {"length": Finish("length"), "content_filter": Finish("ref
 _FAILURE_REASONS = {"abort", "error"}
 
 
-class ChatCompletionsDecoder(StreamDecoder[JsonObject]):
+class ChatCompletionsDecoder(StreamDecoder):
     _default_finish = Finish("stop")
 
     def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:

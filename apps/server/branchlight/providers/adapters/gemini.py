@@ -4,7 +4,7 @@ import asyncio
 import json
 from base64 import b64decode
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from typing import TYPE_CHECKING, cast
 
 from google import genai
@@ -12,6 +12,7 @@ from google.genai import errors, types
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
+    HTTP_CLIENT_OPTIONS,
     UNSET_KEY,
     Adapter,
     JsonObject,
@@ -19,6 +20,8 @@ from branchlight.providers.adapters.base import (
     encode_base64,
     get_finish,
 )
+from branchlight.providers.adapters.gemini_http_client import GeminiHttpClient, open_raw_stream
+from branchlight.providers.adapters.json_events import read_json_events
 from branchlight.providers.failures import classify_failure
 from branchlight.providers.gateway import (
     ChatRequest,
@@ -49,28 +52,28 @@ _FINISHES_BY_REASON = {
 }
 
 
-class GeminiDecoder(StreamDecoder[types.GenerateContentResponse]):
-    def decode_event(
-        self, event: types.GenerateContentResponse
-    ) -> Iterator[TextDelta | ReasoningDelta]:
-        if counts := event.usage_metadata:
-            tokens_out = (counts.candidates_token_count or 0) + (counts.thoughts_token_count or 0)
-            self.usage = Usage(counts.prompt_token_count or 0, tokens_out)
-        if event.prompt_feedback and event.prompt_feedback.block_reason:
+class GeminiDecoder(StreamDecoder):
+    def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
+        if counts := event.get("usageMetadata"):
+            tokens_out = counts.get("candidatesTokenCount", 0) + counts.get("thoughtsTokenCount", 0)
+            self.usage = Usage(counts.get("promptTokenCount", 0), tokens_out)
+        if "blockReason" in event.get("promptFeedback", ()):
             self.finish = Finish("refusal")
-        for part in event.parts or ():
-            if part.text:
-                yield ReasoningDelta(part.text) if part.thought else TextDelta(part.text)
-        if event.candidates and (reason := event.candidates[0].finish_reason):
-            self.finish = get_finish(_FINISHES_BY_REASON, reason.value)
+        for candidate in event.get("candidates", ()):
+            for part in candidate.get("content", {}).get("parts", ()):
+                if text := part.get("text"):
+                    yield ReasoningDelta(text) if part.get("thought") else TextDelta(text)
+            if reason := candidate.get("finishReason"):
+                self.finish = get_finish(_FINISHES_BY_REASON, reason)
 
 
-class GeminiAdapter(Adapter[types.GenerateContentResponse]):
+class GeminiAdapter(Adapter):
     decoder_class = GeminiDecoder
     # The errors of the Interactions API have no public base class.
     sdk_error_class = Exception
 
     def __init__(self, *, base_url: str) -> None:
+        self._http_client = GeminiHttpClient(**HTTP_CLIENT_OPTIONS)
         self._client = genai.Client(
             vertexai=False,
             api_key=UNSET_KEY,
@@ -78,22 +81,20 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
                 base_url=base_url,
                 api_version=_API_VERSION,
                 retry_options=types.HttpRetryOptions(attempts=1),
+                httpx_async_client=self._http_client,
             ),
         )
 
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
-    ) -> AsyncIterator[AsyncIterator[types.GenerateContentResponse]]:
-        # Unlike the other SDKs, this one offers no access to the raw events.
-        chunks = await self._client.aio.models.generate_content_stream(
+    ) -> AsyncIterator[AsyncIterator[JsonObject]]:
+        sdk_stream = await self._client.aio.models.generate_content_stream(
             model=model.id, contents="", config=_build_config(model, request, key)
         )
-        try:
-            with _classify_api_errors():
-                yield chunks
-        finally:
-            await _abort_stream(chunks)
+        with _classify_api_errors():
+            async with open_raw_stream(sdk_stream) as response:
+                yield read_json_events(response)
 
     async def check_key(self, key: str) -> None:
         http_options = types.HttpOptions(headers=_build_key_headers(key))
@@ -122,7 +123,7 @@ class GeminiAdapter(Adapter[types.GenerateContentResponse]):
         raise GatewayError(kind, f"response has no image, status={interaction.status}")
 
     async def aclose(self) -> None:
-        await self._client.aio.aclose()
+        await self._http_client.aclose()
 
 
 @contextmanager
@@ -131,14 +132,6 @@ def _classify_api_errors() -> Iterator[None]:
         yield
     except errors.APIError as error:
         raise classify_failure(error.code, json.dumps(error.details)) from None
-
-
-async def _abort_stream(chunks: AsyncIterator[object]) -> None:
-    """Cancel a read of `chunks`. That closes their response, which their `aclose` does not."""
-    with suppress(TimeoutError):
-        async with asyncio.timeout(0):
-            async for _ in chunks:
-                pass
 
 
 def _build_key_headers(key: str) -> dict[str, str]:

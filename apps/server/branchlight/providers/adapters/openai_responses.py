@@ -39,7 +39,7 @@ _FINISHES_BY_INCOMPLETE_REASON = {
 }
 
 
-class ResponsesDecoder(StreamDecoder[JsonObject]):
+class ResponsesDecoder(StreamDecoder):
     _has_refused = False
 
     def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:

@@ -5,11 +5,11 @@ from base64 import b64decode
 import openai
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import HTTP_CLIENT_OPTIONS, UNSET_KEY, Adapter, JsonObject
+from branchlight.providers.adapters.base import HTTP_CLIENT_OPTIONS, UNSET_KEY, Adapter
 from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
 
 
-class OpenAiSdkAdapter(Adapter[JsonObject]):
+class OpenAiSdkAdapter(Adapter):
     sdk_error_class = openai.APIError
 
     def __init__(self, *, base_url: str) -> None:
