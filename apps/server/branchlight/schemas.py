@@ -1,4 +1,4 @@
-"""The base class and the text types of request and response bodies."""
+"""The base classes and the text types of request and response bodies."""
 
 import re
 from collections.abc import Iterable
@@ -32,7 +32,9 @@ StorableText = Annotated[str, AfterValidator(_check_text)]
 TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 
 
-class Schema(BaseModel):
+class UncheckedSchema(BaseModel):
+    """For frequent responses, whose text is known to be storable."""
+
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
@@ -42,6 +44,8 @@ class Schema(BaseModel):
         json_schema_serialization_defaults_required=True,
     )
 
+
+class Schema(UncheckedSchema):
     @model_validator(mode="before")
     @classmethod
     def _refuse_unstorable_text(cls, data: object) -> object:

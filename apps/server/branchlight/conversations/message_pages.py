@@ -9,7 +9,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 from sqlalchemy import Select, Uuid, any_, bindparam, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -26,7 +26,6 @@ from branchlight.database import MAX_INTEGER, Base, list_dicts
 from branchlight.merges.models import MergeJobRow
 from branchlight.merges.schemas import MergeJob
 from branchlight.pagination import Cursor, Page
-from branchlight.schemas import Schema
 
 TAIL_LENGTH = 30
 FIRST_PAGE_SIZE = 50
@@ -53,7 +52,7 @@ class _MessageCursor(Cursor):
     id: UUID = UUID(int=0)
 
 
-def _select_fields(row_class: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
+def _select_fields(row_class: type[Base], schema: type[BaseModel]) -> Select[*tuple[Any, ...]]:
     """Select the columns that `schema` has. Loading entities would cost several times as much."""
     columns = row_class.__table__.columns
     return select(*(column for column in columns if column.name in schema.model_fields)).where(

@@ -19,9 +19,9 @@ _LINK_PATTERN = re.compile(r"!?\[([^\]]*)\]\([^)]*\)?")
 _LINE_MARKER_PATTERN = re.compile(
     r"^[ >]*(?:```.*|[-=*_|: ]{3,}$|#{1,6} |[-*+] (?:\[[ x]\] )?)?", re.MULTILINE
 )
-_INLINE_MARKER_PATTERN = re.compile(r"`+|~~|\*{2,}|(?<!\S)\*(?=\S)|(?<=\S)\*(?!\w)|\|")
-# The end of a heading, list item or table row, which would read as part of the next line.
-_UNPUNCTUATED_LINE_END_PATTERN = re.compile(r"(?<=[^\s.,:;!?…。])[ \t]*\n\s*(?=\S)")
+# Each alternative starts with a literal, which lets `re` skip all other characters.
+_INLINE_MARKER_PATTERN = re.compile(r"`|~~|\||\*\*+|\*(?<!\S\*)(?=\S)|\*(?<=\S\*)(?!\w)")
+_PUNCTUATION_MARKS = tuple(".,:;!?…。")
 
 
 def create_title(prompt: str) -> str:
@@ -41,7 +41,11 @@ def create_branch_name(text: str, *, used_names: Set[str]) -> str:
 
 
 def create_text_preview(markdown: str) -> str:
-    text = _UNPUNCTUATED_LINE_END_PATTERN.sub(" · ", strip_markdown(markdown))
+    text = ""
+    for line in filter(None, map(str.strip, strip_markdown(markdown).split("\n"))):
+        # A heading, list item or table row would otherwise read as part of the next line.
+        needs_separator = text and not text.endswith(_PUNCTUATION_MARKS)
+        text += f" · {line}" if needs_separator else f" {line}"
     return shorten_text(text, MAX_PREVIEW_LENGTH)
 
 

@@ -17,10 +17,10 @@ from branchlight.conversations.models import (
 from branchlight.edits import Edit
 from branchlight.errors import ErrorCode
 from branchlight.pagination import Page
-from branchlight.schemas import Schema, TrimmedText
+from branchlight.schemas import Schema, TrimmedText, UncheckedSchema
 
 
-class Conversation(Schema):
+class Conversation(UncheckedSchema):
     id: UUID
     user_id: UUID
     title: str
@@ -80,7 +80,7 @@ class RoutingReason(Schema):
     is_key_preferred: bool
 
 
-class Message(Schema):
+class Message(UncheckedSchema):
     id: UUID
     conversation_id: UUID
     branch_id: UUID

@@ -8,7 +8,7 @@ from pydantic import Field
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.schemas import Branch, Conversation, Message
 from branchlight.errors import ErrorCode
-from branchlight.schemas import Schema
+from branchlight.schemas import Schema, UncheckedSchema
 
 
 class StartEvent(Schema):
@@ -28,7 +28,7 @@ class ReasoningEvent(Schema):
     message_id: UUID
 
 
-class TokenEvent(Schema):
+class TokenEvent(UncheckedSchema):
     """Event `token`: text to append to a reply."""
 
     name: ClassVar[str] = "token"
