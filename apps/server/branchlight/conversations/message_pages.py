@@ -150,6 +150,12 @@ async def _fetch_message_rows(
     return tail + rows[:limit], position.encode()
 
 
+def convert_message_row(row: MessageRow, attachments: Iterable[AttachmentRow] = ()) -> Message:
+    message = Message.model_validate(row)
+    message.attachments = list(map(Attachment.model_validate, attachments))
+    return message
+
+
 async def convert_message_rows(
     session: AsyncSession, rows: Iterable[MessageValues | MessageRow]
 ) -> list[Message]:

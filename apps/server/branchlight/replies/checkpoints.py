@@ -9,7 +9,7 @@ from sqlalchemy import and_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from branchlight.attachments.models import AttachmentRow
-from branchlight.attachments.schemas import Attachment
+from branchlight.conversations.message_pages import convert_message_row
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow
 from branchlight.conversations.schemas import Message
 from branchlight.errors import NotFoundError
@@ -84,8 +84,7 @@ async def load_stored_replies(
     parameters = {"user_id": user_id, "message_ids": list(message_ids)}
     replies = {}
     for message_row, attempt, image in await session.execute(_SELECT_STORED_REPLIES, parameters):
-        message = Message.model_validate(message_row)
-        message.attachments = [Attachment.model_validate(image)] if image else []
+        message = convert_message_row(message_row, [image] if image else [])
         replies[message.id] = StoredReply(message, attempt)
     return replies
 

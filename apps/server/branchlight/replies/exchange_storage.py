@@ -4,12 +4,11 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.attachments.schemas import Attachment
 from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.service import start_comparison
 from branchlight.conversations import tree
+from branchlight.conversations.message_pages import convert_message_row
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRole, MessageRow
-from branchlight.conversations.schemas import Message
 from branchlight.replies.events import StartEvent
 from branchlight.replies.pipeline import PlannedPrompt
 from branchlight.replies.schemas import SendRequest
@@ -41,8 +40,7 @@ async def store_exchange(
 
     # Unlike `load_start_event`, this reads back no row, which would delay the first token.
     await session.flush()
-    messages = [Message.model_validate(row) for row in [prompt, *replies]]
-    messages[0].attachments = [Attachment.model_validate(row) for row in attachments]
+    messages = [convert_message_row(prompt, attachments), *map(convert_message_row, replies)]
     branches = [branch for branch in [prompt_branch, *reply_branches] if branch is not None]
     return await create_start_event(
         session, user_id=conversation.user_id, messages=messages, branches=branches

@@ -90,11 +90,14 @@ class ReplyRunner:
     async def _commit_settlement(self, job: ReplyJob, outcome: ReplyOutcome) -> Message | ErrorCode:
         """Return the settled reply, or `NOT_FOUND` if the job has no message any more."""
         async with self._context.session_factory.begin() as session:
-            await settle_reply(
+            reply = await settle_reply(
                 session, attempt=job.attempt, outcome=outcome, key=job.plan.selection.key
             )
+            if reply is not None:
+                return reply
             if job.attempt.message_id is None:
                 return ErrorCode.NOT_FOUND
+            # Another process, or a commit whose confirmation was lost, can have settled it.
             replies = await load_stored_replies(
                 session, user_id=job.attempt.user_id, message_ids=[job.attempt.message_id]
             )

@@ -10,7 +10,9 @@ from branchlight.accounts.models import UserRow
 from branchlight.accounts.service import lock_user
 from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.report_storage import finish_difference_report
+from branchlight.conversations.message_pages import convert_message_row
 from branchlight.conversations.models import ConversationRow, MessageRow, MessageStatus
+from branchlight.conversations.schemas import Message
 from branchlight.conversations.tree import try_lock_conversation
 from branchlight.credits.ledger import record_usage
 from branchlight.credits.models import AttemptPhase
@@ -30,8 +32,11 @@ async def settle_reply(
     attempt: ReplyAttemptRow,
     outcome: ReplyOutcome,
     key: ActiveKey | None = None,
-) -> None:
-    """Settle `attempt` with `outcome`. Does nothing if it is settled already."""
+) -> Message | None:
+    """Settle `attempt` with `outcome`, and return the reply that this finished.
+
+    Return None if the attempt is settled already, or if it has no message.
+    """
     conversation = None
     if attempt.conversation_id is not None:
         conversation = await try_lock_conversation(
@@ -41,17 +46,19 @@ async def settle_reply(
     user = await lock_user(session, user_id=attempt.user_id)
     attempt = await session.get_one(ReplyAttemptRow, attempt.id, populate_existing=True)
     if attempt.state is not AttemptState.RUNNING:
-        return
+        return None
 
     available_credits = attempt.reserved_credits + user.credit_balance
     outcome = replace(outcome, charge=min(outcome.charge, available_credits))
+    reply = None
     if attempt.kind is AttemptKind.DIFFERENCES:
         outcome = await finish_difference_report(session, report_id=attempt.id, outcome=outcome)
     elif conversation is not None and attempt.message_id is not None:
-        await _finish_message(session, conversation, attempt, outcome)
+        reply = await _finish_message(session, conversation, attempt, outcome)
     if key is not None:
         await _update_key_status(session, key, outcome)
     _close_attempt(session, user, attempt, outcome)
+    return reply
 
 
 async def _finish_message(
@@ -59,7 +66,7 @@ async def _finish_message(
     conversation: ConversationRow,
     attempt: ReplyAttemptRow,
     outcome: ReplyOutcome,
-) -> None:
+) -> Message:
     message = await session.get_one(MessageRow, attempt.message_id)
     message.revision = conversation.revision
     message.status = MessageStatus(outcome.state)
@@ -70,10 +77,11 @@ async def _finish_message(
     message.tokens_out = outcome.tokens_out
     message.credits_charged = outcome.charge
     message.duration_ms = (outcome.ended_at - attempt.created_at) // timedelta(milliseconds=1)
-    if outcome.image is not None:
-        await link_attachments(session, attachments=[outcome.image], message_id=message.id)
     if attempt.kind is AttemptKind.MERGE:
         await _finish_merge(session, message)
+    images = [outcome.image] if outcome.image else []
+    attachments = await link_attachments(session, attachments=images, message_id=message.id)
+    return convert_message_row(message, attachments)
 
 
 async def _finish_merge(session: AsyncSession, message: MessageRow) -> None:
