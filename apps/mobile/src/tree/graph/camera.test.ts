@@ -62,13 +62,13 @@ test.each([
 ])('a deep tree that is %d points wide opens at zoom %d', (treeWidth, expectedZoom) => {
   const treeBounds = { ...bounds, left: 0, right: treeWidth };
 
-  expect(getReadableZoom(1, { viewport, bounds: treeBounds })).toBe(expectedZoom);
+  expect(getReadableZoom(1, 0.9, { viewport, bounds: treeBounds })).toBe(expectedZoom);
 });
 
 test('a small tree opens enlarged', () => {
   const treeBounds = { left: 0, top: 0, right: 240, bottom: 344 };
 
-  expect(getReadableZoom(1, { viewport, bounds: treeBounds })).toBe(1.4);
+  expect(getReadableZoom(1, 0.9, { viewport, bounds: treeBounds })).toBe(1.4);
 });
 
 test.each([0.004, 0.1, 0.6, 1, 2])('at zoom %d the drawn surface is near viewport size', (zoom) => {

@@ -19,7 +19,6 @@ const MIN_ZOOM = 0.4;
 const MIN_HORIZONTAL_ZOOM = 0.1;
 /** A small tree is enlarged this far to fill the viewport. */
 const MAX_FIT_ZOOM = 1.4;
-const MIN_READABLE_ZOOM_RATIO = 0.9;
 
 /** The bottom margin keeps the last row clear of the zoom controls. */
 const FRAME_MARGINS = { side: 12, top: 20, bottom: 112 };
@@ -58,10 +57,10 @@ export function getFitZoom(scene: Scene): number {
   return Math.min(getWidthFitZoom(scene), frameHeight / (bounds.bottom - bounds.top), MAX_FIT_ZOOM);
 }
 
-/** Returns a zoom that shows every branch with readable labels, or else `defaultZoom`. */
-export function getReadableZoom(defaultZoom: number, scene: Scene): number {
+/** Returns a zoom of at least `minZoom` that shows every branch, or else `defaultZoom`. */
+export function getReadableZoom(defaultZoom: number, minZoom: number, scene: Scene): number {
   const zoom = clamp(defaultZoom, getFitZoom(scene), getWidthFitZoom(scene));
-  return zoom >= defaultZoom * MIN_READABLE_ZOOM_RATIO ? zoom : defaultZoom;
+  return zoom >= minZoom ? zoom : defaultZoom;
 }
 
 /** Moves `camera` by `offset`, as far as the tree still reaches a margin inside the viewport. */

@@ -30,13 +30,15 @@ export interface CameraController {
 }
 
 const TABLET_ZOOM = 1.4;
+const MIN_READABLE_ZOOM = 0.9;
 
 export function useCamera(layout: TreeLayout, viewport: Size, activeLeaf: Point): CameraController {
   const minDefaultZoom = useIsTablet() ? TABLET_ZOOM : 1;
   // Nodes have a fixed size, so the system's text size scales the whole graph.
-  const defaultZoom = Math.max(useWindowDimensions().fontScale, minDefaultZoom);
+  const { fontScale } = useWindowDimensions();
+  const defaultZoom = Math.max(fontScale, minDefaultZoom);
   const scene = useMemo(() => ({ viewport, bounds: layout.bounds }), [viewport, layout]);
-  const readableZoom = getReadableZoom(defaultZoom, scene);
+  const readableZoom = getReadableZoom(defaultZoom, MIN_READABLE_ZOOM * fontScale, scene);
   const getInitialCamera = (): Camera => framePoint(activeLeaf, readableZoom, scene);
   const [initialCamera] = useState(getInitialCamera);
   const camera = useSharedValue(initialCamera);
