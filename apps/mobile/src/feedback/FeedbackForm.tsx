@@ -41,6 +41,7 @@ export function FeedbackForm({ onSent }: FeedbackFormProps): ReactElement {
   const apiClient = useApiClient();
   const draft = useAccountStoreApi(draftStore);
   const email = useCurrentUser().data?.email;
+  const receiptHint = email ? `A receipt goes to ${email}` : undefined;
   const isOnline = useConnectionStatus() === 'online';
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
@@ -76,7 +77,7 @@ export function FeedbackForm({ onSent }: FeedbackFormProps): ReactElement {
           control={control}
           name="text"
           label="Your feedback"
-          hint={email ? `A receipt goes to ${email}` : undefined}
+          hint={isOnline ? receiptHint : 'Reconnect to send this. Your text is saved.'}
           characterLimit={MAX_FEEDBACK_LENGTH}
           multiline
           style={styles.input}

@@ -5,6 +5,8 @@ import {
   ScreenScrollView,
   Skeleton,
   spacing,
+  Spinner,
+  Text,
 } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +41,11 @@ export function AttachmentViewer({ attachment, onShare }: AttachmentViewerProps)
   if (!file) {
     return (
       <View accessible role="progressbar" aria-label="Downloading" style={styles.loading}>
-        <Skeleton height="100%" borderRadius={radius.card} />
+        <Skeleton height="100%" borderRadius={radius.card} style={StyleSheet.absoluteFill} />
+        <Spinner />
+        <Text variant="row" color="textSecondary">
+          Downloading…
+        </Text>
       </View>
     );
   }
@@ -65,5 +71,11 @@ export function AttachmentViewer({ attachment, onShare }: AttachmentViewerProps)
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1, padding: spacing.lg },
+  loading: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    margin: spacing.lg,
+  },
 });

@@ -132,7 +132,7 @@ test('a prompt past the length limit is explained and cannot be sent', async () 
 
   fireEvent.changeText(getInput(), 'a'.repeat(200_001));
 
-  expect(screen.getByText(/up to 200,000 characters/)).toBeVisible();
+  expect(screen.getByText('Over 200,000 characters')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -58,6 +58,7 @@ export const PromptInput = memo(function PromptInput({
       {type !== 'continue' && lastMessage && <PositionBanner type={type} message={lastMessage} />}
       <DraftAttachmentList draftKey={draftKey} />
       <DictationStatus dictation={dictation} />
+      {isTooLong && <PromptLengthError />}
       <TextInput
         ref={inputRef}
         aria-label="Message"
@@ -69,7 +70,6 @@ export const PromptInput = memo(function PromptInput({
         onChangeText={setText}
         style={[styles.input, { maxHeight }]}
       />
-      {isTooLong && <PromptLengthError />}
       <View style={styles.toolbar}>
         <PromptOptions conversationId={conversationId} draftKey={draftKey} disabled={isOffline} />
         <View style={styles.spacer} />

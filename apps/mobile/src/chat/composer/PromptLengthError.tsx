@@ -1,22 +1,35 @@
-import { countCharacters, formatNumber, spacing, Text } from '@branchlight/design';
+import {
+  Banner,
+  countCharacters,
+  formatNumber,
+  radius,
+  spacing,
+  useAnnouncement,
+} from '@branchlight/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 const MAX_PROMPT_LENGTH = 200_000;
+const TITLE = `Over ${formatNumber(MAX_PROMPT_LENGTH)} characters`;
 
 export function isPromptTooLong(text: string): boolean {
   return text.length > MAX_PROMPT_LENGTH && countCharacters(text) > MAX_PROMPT_LENGTH;
 }
 
 export function PromptLengthError(): ReactElement {
+  useAnnouncement(TITLE);
+
   return (
-    <Text role="alert" variant="caption" color="danger" style={styles.error}>
-      A message can have up to {formatNumber(MAX_PROMPT_LENGTH)} characters. Shorten it, or attach
-      the text as a file.
-    </Text>
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={TITLE}
+      message="Shorten it, or attach it as a file."
+      style={styles.error}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  error: { marginHorizontal: spacing.sm, marginTop: spacing.sm, borderRadius: radius.card },
 });
