@@ -30,6 +30,27 @@ async def test_gemini_blocked_prompt_is_a_refusal(gateway, providers):
     assert await collect_events(gateway, build_request(GOOGLE_MODEL_ID)) == [Finish("refusal")]
 
 
+@pytest.mark.parametrize("ending", [b"\r\n\r\n", b"\r\n", b""])
+async def test_gemini_last_event_is_read_with_any_line_ending(gateway, providers, ending):
+    providers.enqueue_events(trailer=b'data: {"candidates": [{"finishReason": "STOP"}]}' + ending)
+
+    assert await collect_events(gateway, build_request(GOOGLE_MODEL_ID)) == [Finish("stop")]
+
+
+async def test_gemini_null_field_counts_as_absent(gateway, providers):
+    providers.enqueue_events(
+        {
+            "candidates": [{"content": None, "finishReason": "STOP"}],
+            "promptFeedback": None,
+            "usageMetadata": {"promptTokenCount": 7, "candidatesTokenCount": None},
+        }
+    )
+
+    events = await collect_events(gateway, build_request(GOOGLE_MODEL_ID))
+
+    assert events == [Usage(7, 0), Finish("stop")]
+
+
 @pytest.mark.parametrize("event_count", [0, 1, 3])
 async def test_gemini_error_after_its_events_is_classified(gateway, providers, event_count):
     trailer = json.dumps({"error": {"code": 503, "status": "UNAVAILABLE"}}, indent=2).encode()
@@ -83,10 +104,17 @@ async def test_openai_final_event_may_exceed_one_mebibyte(gateway, providers):
     assert await collect_events(gateway, build_request(OPENAI_MODEL_ID)) == [Finish("stop")]
 
 
-async def test_compressed_stream_is_decoded(gateway, providers):
-    providers.enqueue_events({"type": "response.completed", "response": {}}, is_compressed=True)
+@pytest.mark.parametrize(
+    ("model_id", "final_event"),
+    [
+        (OPENAI_MODEL_ID, {"type": "response.completed", "response": {}}),
+        (GOOGLE_MODEL_ID, build_chunk(finishReason="STOP")),
+    ],
+)
+async def test_compressed_stream_is_decoded(gateway, providers, model_id, final_event):
+    providers.enqueue_events(final_event, is_compressed=True)
 
-    assert await collect_events(gateway, build_request(OPENAI_MODEL_ID)) == [Finish("stop")]
+    assert await collect_events(gateway, build_request(model_id)) == [Finish("stop")]
 
 
 async def test_chat_completions_server_may_omit_usage(gateway, providers):

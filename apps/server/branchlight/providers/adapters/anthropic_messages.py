@@ -96,7 +96,7 @@ class MessagesAdapter(Adapter):
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": encode_messages(request, _encode_part)},
         ) as response:
-            yield read_json_events(response.http_response)
+            yield read_json_events(response.http_response.aiter_bytes())
 
     async def check_key(self, key: str) -> None:
         await self._client.models.list(limit=1, extra_headers=_build_key_headers(key))

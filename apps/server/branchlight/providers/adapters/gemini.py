@@ -50,17 +50,18 @@ _FINISHES_BY_REASON = {
     "CONTINUATION": Finish("length"),
     **dict.fromkeys(_REFUSAL_REASONS, Finish("refusal")),
 }
+_OUTPUT_COUNT_NAMES = ("candidatesTokenCount", "thoughtsTokenCount")
 
 
 class GeminiDecoder(StreamDecoder):
     def decode_event(self, event: JsonObject) -> Iterator[TextDelta | ReasoningDelta]:
         if counts := event.get("usageMetadata"):
-            tokens_out = counts.get("candidatesTokenCount", 0) + counts.get("thoughtsTokenCount", 0)
-            self.usage = Usage(counts.get("promptTokenCount", 0), tokens_out)
-        if "blockReason" in event.get("promptFeedback", ()):
+            tokens_out = sum(counts.get(name) or 0 for name in _OUTPUT_COUNT_NAMES)
+            self.usage = Usage(counts.get("promptTokenCount") or 0, tokens_out)
+        if (event.get("promptFeedback") or {}).get("blockReason"):
             self.finish = Finish("refusal")
-        for candidate in event.get("candidates", ()):
-            for part in candidate.get("content", {}).get("parts", ()):
+        for candidate in event.get("candidates") or ():
+            for part in (candidate.get("content") or {}).get("parts") or ():
                 if text := part.get("text"):
                     yield ReasoningDelta(text) if part.get("thought") else TextDelta(text)
             if reason := candidate.get("finishReason"):
@@ -93,8 +94,8 @@ class GeminiAdapter(Adapter):
             model=model.id, contents="", config=_build_config(model, request, key)
         )
         with _classify_api_errors():
-            async with open_raw_stream(sdk_stream) as response:
-                yield read_json_events(response)
+            async with open_raw_stream(sdk_stream) as chunks:
+                yield read_json_events(chunks)
 
     async def check_key(self, key: str) -> None:
         http_options = types.HttpOptions(headers=_build_key_headers(key))

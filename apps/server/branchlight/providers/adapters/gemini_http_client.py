@@ -1,7 +1,7 @@
 """Raw streams for Gemini's generateContent, for which its SDK has no `with_streaming_response`."""
 
 from collections.abc import AsyncIterator
-from contextlib import aclosing, asynccontextmanager
+from contextlib import aclosing, asynccontextmanager, suppress
 from contextvars import ContextVar
 from typing import Any
 
@@ -21,6 +21,8 @@ class GeminiHttpClient(Httpx2AiohttpClient):
     async def send(
         self, request: httpx2.Request, *, stream: bool = False, **options: Any
     ) -> httpx2.Response:
+        # The SDK turns every timeout off in each request.
+        request.extensions["timeout"] = self.timeout.as_dict()
         response = await super().send(request, stream=stream, **options)
         if not (stream and response.is_success):
             return response
@@ -29,26 +31,25 @@ class GeminiHttpClient(Httpx2AiohttpClient):
 
 
 @asynccontextmanager
-async def open_raw_stream(sdk_stream: AsyncIterator[object]) -> AsyncIterator[httpx2.Response]:
-    """Provide the unread response of `sdk_stream`, whose SDK must use a `GeminiHttpClient`."""
+async def open_raw_stream(sdk_stream: AsyncIterator[object]) -> AsyncIterator[AsyncIterator[bytes]]:
+    """Provide the response body of `sdk_stream`, whose SDK must use a `GeminiHttpClient`."""
     # On this read, the SDK sends its request and raises its error for a failure status.
     await anext(sdk_stream, None)
     async with aclosing(_streaming_response.get()) as response:
-        yield httpx2.Response(
-            response.status_code,
-            headers={"Content-Type": "text/event-stream"},
-            content=_read_body(response),
-            request=response.request,
-        )
+        yield _read_body(response)
 
 
 async def _read_body(response: httpx2.Response) -> AsyncIterator[bytes]:
-    """Yield the body, then raise the error that Gemini can append to its events as bare JSON."""
-    # From the last `data:` line on. The line break stands for that line if there is none.
+    """Yield the body. Raise the error that Gemini can send after its last event, as bare JSON."""
+    # From the last `data:` line on. The line break stands for that line until there is one.
     body_tail = b"\n"
     async for chunk in response.aiter_bytes():
         yield chunk
         body_tail = (body_tail + chunk).rpartition(b"\ndata:")[2]
-    _last_event, _, trailer = body_tail.partition(b"\n")
-    if trailer.lstrip().startswith(b"{"):
-        raise classify_stream_failure(from_json(trailer)["error"])
+        _last_event, _, trailer = body_tail.partition(b"\n")
+        if trailer.lstrip().startswith(b"{"):
+            # The JSON is invalid until its last chunk has arrived.
+            with suppress(ValueError):
+                raise classify_stream_failure(from_json(trailer)["error"])
+    # Like the SDK, accept a last event that no blank line follows.
+    yield b"\n\n"

@@ -17,16 +17,15 @@ BACKLOG_CHUNK_BYTES = 8 * 1024
 MAX_EVENT_BYTES = 16 * 1024 * 1024
 
 
-async def read_json_events(response: httpx2.Response) -> AsyncIterator[JsonObject]:
-    # `EventSource` reads only a `Response`, which also decompresses the raw chunks.
-    batched_response = httpx2.Response(
-        response.status_code,
-        headers=response.headers,
-        content=_read_on_ticks(response),
-        request=response.request,
+async def read_json_events(chunks: AsyncIterator[bytes]) -> AsyncIterator[JsonObject]:
+    # `EventSource` reads only a `Response` that has a request.
+    response = httpx2.Response(
+        httpx2.codes.OK,
+        headers={"Content-Type": "text/event-stream"},
+        content=_read_on_ticks(chunks),
+        request=httpx2.Request("POST", "/"),
     )
-    event_source = httpx2.EventSource(batched_response, max_event_size=MAX_EVENT_BYTES)
-    async for server_sent_event in event_source:
+    async for server_sent_event in httpx2.EventSource(response, max_event_size=MAX_EVENT_BYTES):
         if server_sent_event.data in ("", "[DONE]"):
             continue
         event = from_json(server_sent_event.data)
@@ -35,9 +34,9 @@ async def read_json_events(response: httpx2.Response) -> AsyncIterator[JsonObjec
         yield event
 
 
-async def _read_on_ticks(response: httpx2.Response) -> AsyncIterator[bytes]:
+async def _read_on_ticks(chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
     chunk_count = 0
-    async for chunk in response.aiter_raw():
+    async for chunk in chunks:
         yield chunk
         chunk_count += 1
         if chunk_count >= IMMEDIATE_CHUNK_COUNT and len(chunk) < BACKLOG_CHUNK_BYTES:
