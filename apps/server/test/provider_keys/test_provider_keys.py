@@ -1,7 +1,9 @@
+import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
 
+from branchlight.provider_keys import key_checks
 from branchlight.provider_keys.models import KeyStatus
 from branchlight.provider_keys.service import list_provider_keys, load_active_keys, set_key_status
 from branchlight.providers.gateway import FailureKind, GatewayError
@@ -120,6 +122,14 @@ async def test_provider_fault_leaves_the_status_unchanged(
 
     assert await run_key_test(api_client) == expected_outcome
     assert (await get_provider_key(api_client))["status"] == "valid"
+
+
+async def test_check_of_a_stalled_provider_is_inconclusive(api_client, fake_gateway, monkeypatch):
+    await put_provider_key(api_client)
+    monkeypatch.setattr(key_checks, "KEY_CHECK_TIMEOUT_SECONDS", 0)
+    fake_gateway.check_key = lambda _provider_id, _key: asyncio.Event().wait()
+
+    assert await run_key_test(api_client) == "inconclusive"
 
 
 async def test_rejected_replacement_leaves_the_working_key(api_client):
