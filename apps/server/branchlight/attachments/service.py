@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from branchlight.attachments.models import IS_MESSAGE_DELETED, AttachmentKind, AttachmentRow
 from branchlight.attachments.storage import generate_storage_key
 from branchlight.errors import NotFoundError
-from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
+from branchlight.providers.gateway import FailureKind, GatewayError
 
 
 async def get_owned_attachments(
@@ -52,9 +52,9 @@ async def link_attachments(
     return linked_rows
 
 
-def create_generated_image_row(*, user_id: UUID, image: GeneratedImage) -> AttachmentRow:
+def create_generated_image_row(*, user_id: UUID, image: bytes) -> AttachmentRow:
     try:
-        header = Image.open(BytesIO(image.data), formats=["PNG", "JPEG", "WEBP"])
+        header = Image.open(BytesIO(image), formats=["PNG", "JPEG", "WEBP"])
     except UnidentifiedImageError:
         raise GatewayError(FailureKind.PROVIDER_ERROR, "image is not PNG, JPEG or WebP") from None
     return AttachmentRow(
@@ -63,7 +63,7 @@ def create_generated_image_row(*, user_id: UUID, image: GeneratedImage) -> Attac
         kind=AttachmentKind.GENERATED_IMAGE,
         mime=header.get_format_mimetype(),
         file_name=f"generated-image.{str(header.format).lower()}",
-        size_bytes=len(image.data),
+        size_bytes=len(image),
         storage_key=generate_storage_key(),
         width=header.width,
         height=header.height,

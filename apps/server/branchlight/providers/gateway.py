@@ -93,12 +93,6 @@ class Finish:
 GatewayEvent = TextDelta | ReasoningDelta | Usage | Finish
 
 
-@dataclass(frozen=True, slots=True)
-class GeneratedImage:
-    mime: str
-    data: bytes
-
-
 class FailureKind(StrEnum):
     INVALID_KEY = "invalid_key"
     QUOTA_EXHAUSTED = "quota_exhausted"
@@ -134,8 +128,8 @@ class ModelGateway(Protocol):
         Closing the generator closes the provider's connection.
         """
 
-    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> GeneratedImage:
-        """Return one image for `prompt`."""
+    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> bytes:
+        """Return one image file for `prompt`."""
 
     async def check_key(self, provider_id: str, key: str) -> None:
         """Return normally if `provider_id` accepts `key`. Generates no tokens."""

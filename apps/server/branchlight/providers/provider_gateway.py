@@ -12,7 +12,6 @@ from branchlight.providers.gateway import (
     FailureKind,
     GatewayError,
     GatewayEvent,
-    GeneratedImage,
 )
 from branchlight.providers.settings import ProviderSettings
 
@@ -60,7 +59,7 @@ class ProviderGateway:
             yield decoder.usage
         yield decoder.finish
 
-    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> GeneratedImage:
+    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> bytes:
         model = self._models[model_id]
         key = self._select_key(model.provider, key)
         adapter = await self._get_adapter(model.provider)

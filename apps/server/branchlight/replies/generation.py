@@ -128,7 +128,7 @@ async def _generate_image(context: ServerContext, job: ReplyJob, output: ModelOu
     # The row precedes the file, so that the clean-up task finds whatever a failure leaves behind.
     await _commit_image_row(context, row)
     # Stored unchanged, which keeps the image's provenance data.
-    await context.services.attachment_storage.save(row.storage_key, BytesIO(image.data))
+    await context.services.attachment_storage.save(row.storage_key, BytesIO(image))
     output.image = row
     output.finish = Finish("stop")
 

@@ -13,7 +13,6 @@ from branchlight.providers.gateway import (
     Finish,
     GatewayError,
     GatewayEvent,
-    GeneratedImage,
     ReasoningDelta,
     TextDelta,
     TextPart,
@@ -99,7 +98,7 @@ class FakeGateway:
         finally:
             call.is_closed = True
 
-    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> GeneratedImage:
+    async def generate_image(self, model_id: str, prompt: str, key: str | None) -> bytes:
         turns = [Turn("user", [TextPart(prompt)])]
         request = ChatRequest(model_id=model_id, turns=turns, max_output_tokens=0)
         self.calls.append(RecordedCall(request, key))
@@ -108,7 +107,7 @@ class FakeGateway:
         await _apply_interruptions(script, 0)
         await self._wait_for_tokens(script, IMAGE_DURATION_IN_TOKENS)
         _raise_failure(FailureKind.REFUSED if script.finish_reason == "refusal" else script.failure)
-        return GeneratedImage("image/png", await asyncio.to_thread(draw_sample_image, prompt))
+        return await asyncio.to_thread(draw_sample_image, prompt)
 
     async def check_key(self, provider_id: str, key: str) -> None:
         _raise_failure(get_key_failure(key))

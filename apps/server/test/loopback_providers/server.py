@@ -137,7 +137,7 @@ class LoopbackProviders:
 
     async def _generate_base64_image(self, request: ReceivedRequest, prompt: str) -> str:
         image = await self.fake_gateway.generate_image(request.model_id, prompt, request.key)
-        return b64encode(image.data).decode()
+        return b64encode(image).decode()
 
     async def _stream_reply(self, request: ReceivedRequest) -> web.StreamResponse:
         chat_request = request.wire_format.parse_request(request.body, request.model_id)

@@ -1,6 +1,6 @@
 import pytest
 
-from branchlight.providers.gateway import FailureKind, GeneratedImage
+from branchlight.providers.gateway import FailureKind
 from test.fakes.sample_image import draw_sample_image
 from test.providers.streams import catch_failure
 
@@ -10,7 +10,7 @@ pytestmark = pytest.mark.parametrize("model_id", ["gpt-image-2.6-flare", "gemini
 async def test_image_is_generated_from_the_prompt(gateway, model_id):
     image = await gateway.generate_image(model_id, "A lighthouse", None)
 
-    assert image == GeneratedImage("image/png", draw_sample_image("A lighthouse"))
+    assert image == draw_sample_image("A lighthouse")
 
 
 @pytest.mark.parametrize(

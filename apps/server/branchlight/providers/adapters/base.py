@@ -14,7 +14,6 @@ from branchlight.providers.gateway import (
     FailureKind,
     Finish,
     GatewayError,
-    GeneratedImage,
     Part,
     ReasoningDelta,
     TextDelta,
@@ -66,7 +65,7 @@ class Adapter(ABC):
     @abstractmethod
     async def aclose(self) -> None: ...
 
-    async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
+    async def generate_image(self, model: Model, prompt: str, key: str) -> bytes:
         raise GatewayError(FailureKind.PROVIDER_ERROR, f"model {model.id} generates no images")
 
 

@@ -28,7 +28,6 @@ from branchlight.providers.gateway import (
     FailureKind,
     Finish,
     GatewayError,
-    GeneratedImage,
     Part,
     PdfPart,
     ReasoningDelta,
@@ -103,7 +102,7 @@ class GeminiAdapter(Adapter):
         with _classify_api_errors():
             await self._client.aio.models.list(config=config)
 
-    async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
+    async def generate_image(self, model: Model, prompt: str, key: str) -> bytes:
         # The first access imports 30 MiB of modules, which would block the loop for a second.
         interactions = await asyncio.to_thread(lambda: self._client.aio.interactions)
         response = await interactions.create(
@@ -117,7 +116,7 @@ class GeminiAdapter(Adapter):
         interaction = cast("Interaction", response)
         image = interaction.output_image
         if image and image.data:
-            return GeneratedImage(image.mime_type or "image/png", b64decode(image.data))
+            return b64decode(image.data)
         # A model that declines a prompt completes the interaction with text.
         is_refused = interaction.status == "completed"
         kind = FailureKind.REFUSED if is_refused else FailureKind.PROVIDER_ERROR

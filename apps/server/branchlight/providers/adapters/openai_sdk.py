@@ -6,7 +6,7 @@ import openai
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import HTTP_CLIENT_OPTIONS, UNSET_KEY, Adapter
-from branchlight.providers.gateway import FailureKind, GatewayError, GeneratedImage
+from branchlight.providers.gateway import FailureKind, GatewayError
 
 
 class OpenAiSdkAdapter(Adapter):
@@ -26,7 +26,7 @@ class OpenAiSdkAdapter(Adapter):
             if "api.model.read" not in error.response.text:
                 raise
 
-    async def generate_image(self, model: Model, prompt: str, key: str) -> GeneratedImage:
+    async def generate_image(self, model: Model, prompt: str, key: str) -> bytes:
         # The provider bills by size and quality, so fixed values keep `credit_per_image` accurate.
         response = await self._client.images.generate(
             model=model.id,
@@ -37,8 +37,7 @@ class OpenAiSdkAdapter(Adapter):
         )
         if not response.data or not response.data[0].b64_json:
             raise GatewayError(FailureKind.PROVIDER_ERROR, "response has no b64_json")
-        mime = f"image/{response.output_format or 'png'}"
-        return GeneratedImage(mime, b64decode(response.data[0].b64_json))
+        return b64decode(response.data[0].b64_json)
 
     async def aclose(self) -> None:
         await self._client.close()
