@@ -5,20 +5,17 @@ All other messages follow, deepest first, so each page extends that path upwards
 revision follow newest first instead, so that finding them reads no unchanged message.
 """
 
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import Select, Uuid, any_, bindparam, select, true, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, bindparam, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.attachments.models import AttachmentRow
-from branchlight.attachments.schemas import Attachment
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import get_conversation
+from branchlight.conversations.message_conversion import MessageValues, convert_message_rows
 from branchlight.conversations.models import BranchRow, MessageRow
 from branchlight.conversations.paths import select_path_segments
 from branchlight.conversations.schemas import Branch, Conversation, Message
@@ -30,8 +27,6 @@ from branchlight.pagination import Cursor, Page
 TAIL_LENGTH = 30
 FIRST_PAGE_SIZE = 50
 LATER_PAGE_SIZE = 400
-
-MessageValues = dict[str, Any]
 
 
 class MessagePage(Page[Message]):
@@ -95,11 +90,6 @@ _SELECT_COMPARE_GROUPS = _select_fields(CompareGroupRow, CompareGroup).order_by(
     CompareGroupRow.created_at
 )
 _SELECT_MERGE_JOBS = _select_fields(MergeJobRow, MergeJob).order_by(MergeJobRow.created_at)
-_SELECT_ATTACHMENTS = (
-    select(AttachmentRow)
-    .where(AttachmentRow.message_id == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
-    .order_by(AttachmentRow.position)
-)
 
 
 async def read_message_page(
@@ -148,20 +138,3 @@ async def _fetch_message_rows(
         return tail + rows, None
     position.sort_key, position.id = rows[limit - 1]["sort_key"], rows[limit - 1]["id"]
     return tail + rows[:limit], position.encode()
-
-
-def convert_message_row(row: MessageRow, attachments: Iterable[AttachmentRow] = ()) -> Message:
-    message = Message.model_validate(row)
-    message.attachments = list(map(Attachment.model_validate, attachments))
-    return message
-
-
-async def convert_message_rows(
-    session: AsyncSession, rows: Iterable[MessageValues | MessageRow]
-) -> list[Message]:
-    """Return the messages with their attachments, oldest first."""
-    messages = sorted(map(Message.model_validate, rows), key=lambda message: message.created_at)
-    messages_by_id: dict[UUID | None, Message] = {message.id: message for message in messages}
-    for row in await session.scalars(_SELECT_ATTACHMENTS, {"message_ids": list(messages_by_id)}):
-        messages_by_id[row.message_id].attachments.append(Attachment.model_validate(row))
-    return messages

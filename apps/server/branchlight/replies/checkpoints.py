@@ -9,7 +9,7 @@ from sqlalchemy import and_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from branchlight.attachments.models import AttachmentRow
-from branchlight.conversations.message_pages import convert_message_row
+from branchlight.conversations.message_conversion import convert_message_row
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow
 from branchlight.conversations.schemas import Message
 from branchlight.errors import NotFoundError

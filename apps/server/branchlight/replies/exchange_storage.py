@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.service import start_comparison
 from branchlight.conversations import tree
-from branchlight.conversations.message_pages import convert_message_row
+from branchlight.conversations.message_conversion import convert_message_row
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRole, MessageRow
 from branchlight.replies.events import StartEvent
 from branchlight.replies.pipeline import PlannedPrompt
@@ -30,7 +30,7 @@ async def store_exchange(
         return await load_start_event(session, user_id=conversation.user_id, rows=replies)
 
     prompt = MessageRow(id=request.prompt.id, role=MessageRole.USER, content=request.prompt.content)
-    prompt_branch = await _add_message(
+    prompt_branch = await _add_requested_message(
         session, conversation, request, planned.parent, prompt, prompt.content
     )
     reply_branches = await _add_replies(session, conversation, request, prompt, replies)
@@ -67,10 +67,12 @@ async def _add_replies(
     if request.prompt is not None:
         tree.continue_branch(session, conversation=conversation, parent=prompt, message=reply)
         return [None]
-    return [await _add_message(session, conversation, request, prompt, reply, prompt.content)]
+    return [
+        await _add_requested_message(session, conversation, request, prompt, reply, prompt.content)
+    ]
 
 
-async def _add_message(
+async def _add_requested_message(
     session: AsyncSession,
     conversation: ConversationRow,
     request: SendRequest,

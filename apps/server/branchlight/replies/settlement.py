@@ -10,7 +10,7 @@ from branchlight.accounts.models import UserRow
 from branchlight.accounts.service import lock_user
 from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.report_storage import finish_difference_report
-from branchlight.conversations.message_pages import convert_message_row
+from branchlight.conversations.message_conversion import convert_message_row
 from branchlight.conversations.models import ConversationRow, MessageRow, MessageStatus
 from branchlight.conversations.schemas import Message
 from branchlight.conversations.tree import try_lock_conversation

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.conversations.listing import get_conversation
-from branchlight.conversations.message_pages import convert_message_rows
+from branchlight.conversations.message_conversion import convert_message_rows
 from branchlight.conversations.models import BranchRow, MessageRow
 from branchlight.conversations.schemas import Message
 from branchlight.replies.events import StartEvent

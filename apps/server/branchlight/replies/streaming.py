@@ -34,11 +34,11 @@ async def commit_and_stream(
 ) -> EventSourceResponse:
     """Commit, start `jobs` and stream the replies. Without jobs, resume the stored replies."""
     await session.commit()
-    feeds = [runner.start_job(job) for job in jobs]
+    feeds_by_message_id = {job.attempt.message_id: runner.start_job(job) for job in jobs}
 
     replies = [item for item in start_event.messages if item.role is MessageRole.ASSISTANT]
-    if feeds:
-        subscriptions = list(map(Subscription, replies, feeds))
+    if jobs:
+        subscriptions = [Subscription(reply, feeds_by_message_id[reply.id]) for reply in replies]
     else:
         subscriptions = await subscribe_to_replies(
             session, runner, user_id=user_id, message_ids=[reply.id for reply in replies]

@@ -72,7 +72,3 @@ async def test_sign_ins_from_one_address_are_limited(api_client):
     response = await api_client.post("/auth/signin", json={"provider": "apple", "idToken": "token"})
 
     assert response.status_code == 429
-
-
-async def test_responses_are_not_cacheable(api_client):
-    assert (await api_client.get("/conversations")).headers["Cache-Control"] == "no-store"

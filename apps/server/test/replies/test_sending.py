@@ -197,7 +197,7 @@ async def test_invalid_request_is_refused_before_any_provider_call(chat, fake_ga
 
 
 @pytest.mark.settings(max_concurrent_replies=1)
-async def test_concurrency_limit_applies_only_while_replies_run(chat, fake_gateway):
+async def test_reply_over_the_concurrency_limit_is_refused(chat, fake_gateway):
     resume = fake_gateway.pause_after(0)
     running = await chat.start_prompt()
 
@@ -209,4 +209,10 @@ async def test_concurrency_limit_applies_only_while_replies_run(chat, fake_gatew
         429,
         "too_many_replies",
     )
+
+
+@pytest.mark.settings(max_concurrent_replies=1)
+async def test_finished_reply_does_not_count_towards_the_concurrency_limit(chat):
+    await chat.send_prompt()
+
     assert (await chat.post_prompt()).status_code == 200
