@@ -17,9 +17,9 @@ id = "local-model"
 provider = "local"
 label = "Local model"
 capabilities = ["chat"]
-credit_per_1k_in = 0
-credit_per_1k_out = 0
-context_window_tokens = 32_000
+credit_per_1k_in = 1
+credit_per_1k_out = 1
+context_window_tokens = 128_000
 max_output_tokens = 8_000
 """
 
