@@ -17,5 +17,8 @@ const config: AppConfig = {
   termsUrl: 'https://example.com/terms',
 };
 
+// A phone has every font at launch. Loading one on first use would lay out the whole page again.
+document.fonts.forEach((font) => void font.load());
+
 const rootElement = document.getElementById('root') as HTMLElement;
 createRoot(rootElement).render(<App services={createBrowserServices()} config={config} />);

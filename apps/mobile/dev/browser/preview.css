@@ -67,3 +67,11 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * A phone lays out only the views that changed. As a flex container, the scroll view of a compared
+ * answer makes Chromium lay out all of its text again for each token.
+ */
+[role='region'] > div > [rngh-role='ScrollView'] {
+  display: block;
+}
