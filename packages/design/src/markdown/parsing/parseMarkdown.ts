@@ -17,7 +17,8 @@ type IncrementalParser = (source: string, isStreaming: boolean) => Block[];
 
 function tokenizeIncompleteSource(source: string, env: Env): Token[] {
   const tokens = tokenizeBlocks(removeAmbiguousLine(source), env);
-  const lastLeaf = tokens.findLast((token) => token.content !== '');
+  // Text is complete once another block starts, even an empty one. Table cells have no `map`.
+  const lastLeaf = tokens.findLast((token) => token.content !== '' || token.map !== null);
   if (lastLeaf?.type === 'inline') {
     lastLeaf.content = completeInlineSyntax(lastLeaf.content);
   }
