@@ -1,4 +1,5 @@
 import type { BlockTokenNode } from './buildBlocks';
+import { findResumePoint } from './findResumePoint';
 import { joinBlockParts } from './joinBlockParts';
 import type { Block } from './nodes';
 import { splitLines } from './tokenizer';
@@ -9,19 +10,15 @@ export interface Checkpoint {
   blocks: Block[];
   /** The number of the next block, if it is an item of an ordered list. */
   nextOrdinal?: number;
-  /** Set when `source` ends inside a code block or a table. */
+  /** Set when `source` ends inside a code block, a table or a list item. */
   partial?: {
     block: Block;
-    /** The opening fence or header rows, which give the remaining lines their meaning. */
+    /** Is parsed before the remaining lines. */
     header: string;
   };
 }
 
 export const INITIAL_CHECKPOINT: Checkpoint = { source: '', blocks: [] };
-
-const HEADER_LINE_COUNTS: Record<string, number> = { fence: 1, table_open: 2 };
-/** A block's last line may be incomplete or a closing fence. The line before it is neither. */
-const REPARSED_LINE_COUNT = 2;
 
 /** Returns the text that must be parsed to continue from `checkpoint`. */
 export function getRemainingSource(checkpoint: Checkpoint, source: string): string {
@@ -37,39 +34,28 @@ export function appendBlocks(checkpoint: Checkpoint, remainingBlocks: Block[]): 
   );
 }
 
-function truncateBlock(block: Block, bodyLineCount: number): Block {
-  if (block.type === 'code') {
-    return { ...block, code: block.code.split('\n', bodyLineCount).join('\n') };
-  }
-  return block.type === 'table'
-    ? { ...block, rows: block.rows.slice(0, 1 + bodyLineCount) }
-    : block;
-}
-
-/** Moves `checkpoint` to the start of the last block, or to its last lines if it has a header. */
+/** Moves `checkpoint` to the start of the last block, or to a resume point inside it. */
 export function advanceCheckpoint(
   checkpoint: Checkpoint,
   remaining: { source: string; blocks: Block[]; lastNode: BlockTokenNode },
 ): Checkpoint {
   const { token, ordinal } = remaining.lastNode;
-  const [startLine, endLine] = token.map ?? [0, 0];
+  const [startLine] = token.map ?? [0];
   const lines = splitLines(remaining.source);
   const getSourceBefore = (lineIndex: number): string =>
     checkpoint.source + lines.slice(0, lineIndex).join('').slice(checkpoint.partial?.header.length);
 
-  const bodyLine = startLine + (HEADER_LINE_COUNTS[token.type] ?? Infinity);
-  const resumeLine = endLine - REPARSED_LINE_COUNT;
   const finishedBlocks = remaining.blocks.slice(0, -1);
   const lastBlock = remaining.blocks.at(-1);
-  if (lastBlock && resumeLine > bodyLine) {
-    const earlierPart = finishedBlocks.length === 0 ? checkpoint.partial?.block : undefined;
+  const resumePoint = lastBlock && findResumePoint(remaining.lastNode, lastBlock, lines);
+  if (resumePoint) {
+    const { lineIndex, earlierPart, header } = resumePoint;
+    const storedPart = finishedBlocks.length === 0 ? checkpoint.partial?.block : undefined;
     return {
-      source: getSourceBefore(resumeLine),
+      source: getSourceBefore(lineIndex),
       blocks: appendBlocks(checkpoint, finishedBlocks),
-      partial: {
-        block: joinBlockParts(earlierPart, truncateBlock(lastBlock, resumeLine - bodyLine)),
-        header: lines.slice(startLine, bodyLine).join(''),
-      },
+      nextOrdinal: ordinal,
+      partial: { block: joinBlockParts(storedPart, earlierPart), header },
     };
   }
 

@@ -166,6 +166,22 @@ describe('streaming', () => {
     expect(parseAsStream(source)).toEqual(parseMarkdown(RICH_SOURCE));
   });
 
+  test.each([
+    ['numbered children', '2. Top\n   1. a\n   2. b\n   3. c\n2. Next'],
+    ['children with one number', '- Top\n  1. a\n  1. b\n  1. c'],
+    ['three levels', '- [x] Top\n  - a\n    - b\n    - c\n  - d\nlazy line\n\nEnd'],
+    ['paragraphs and a table', '*   Top\n\n    a\n\n    | A |\n    |-|\n    | b |\n\n    c'],
+  ])('matches a single parse of a list item with %s', (_name, source) => {
+    expect(parseAsStream(source)).toEqual(parseMarkdown(source));
+  });
+
+  test('reuses the children of a list item before its last one', () => {
+    const parseBlocks = createIncrementalParser();
+    const [item] = parseBlocks('- Top\n  - one\n  - tw', true);
+
+    expect(parseBlocks('- Top\n  - one\n  - two', true)[0].children[1]).toBe(item.children[1]);
+  });
+
   test('never shows the syntax of half-written Markdown', () => {
     const parseBlocks = createIncrementalParser();
 
@@ -205,6 +221,10 @@ describe('streaming', () => {
 
   test('shows withheld text when the stream ends', () => {
     expect(getVisibleText(parseAsStream('The answer:\n\n42'))).toBe('Theanswer:42');
+  });
+
+  test('keeps the end of a paragraph that a divider follows', () => {
+    expect(getVisibleText(parseAsStream('See items[0]\n\n---\n\nNext'))).toBe('Seeitems[0]Next');
   });
 
   test('resolves a link whose definition arrives last', () => {
