@@ -15,6 +15,10 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
+// React Native defines these globals, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
+
 // Garbage collection timers of the query cache must not keep the test process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),

@@ -17,6 +17,14 @@ const config: AppConfig = {
   termsUrl: 'https://example.com/terms',
 };
 
+// React Native defines these globals, and Safari does not.
+if (!('requestIdleCallback' in globalThis)) {
+  Object.assign(globalThis, {
+    requestIdleCallback: (callback: () => void) => setTimeout(callback),
+    cancelIdleCallback: clearTimeout,
+  });
+}
+
 // A phone has every font at launch. Loading one on first use would lay out the whole page again.
 document.fonts.forEach((font) => void font.load());
 

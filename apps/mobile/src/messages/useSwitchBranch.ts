@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { useApiClient, type ApiClient } from '../api/apiClient';
 import { editConversation } from '../api/conversationApi';
+import { runWhenIdle } from '../common/runWhenIdle';
 import { getSnapshot, setSnapshot, syncConversation } from './conversationQuery';
 import { indexMessages } from './messageIndex';
 import { getBranchLeaf } from './treeTraversal';
@@ -24,7 +25,7 @@ export function useSwitchBranch(conversationId: string): (messageId: string) => 
       const activeLeafId = message && getBranchLeaf(index, message).id;
       if (snapshot && activeLeafId && activeLeafId !== snapshot.activeLeafId) {
         setSnapshot(queryClient, { ...snapshot, activeLeafId });
-        saveActiveLeaf(apiClient, queryClient, conversationId, activeLeafId);
+        runWhenIdle(() => saveActiveLeaf(apiClient, queryClient, conversationId, activeLeafId));
       }
     },
     [apiClient, queryClient, conversationId],

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { isTransientError } from '../api/apiError';
 import { showErrorToast } from '../api/showErrorToast';
@@ -6,6 +6,9 @@ import type { AccountStorage } from './accountStorage';
 import { createQueryPersistence } from './queryPersistence';
 
 const MAX_QUERY_RETRY_COUNT = 2;
+
+// The default scheduler is a timer, which can delay the render of a change by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createAccountQueryClient(storage: AccountStorage): QueryClient {
   const { persister, handleCacheEvent } = createQueryPersistence(storage);

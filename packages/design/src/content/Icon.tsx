@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement, ComponentProps } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/themes';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the control or text beside an icon carries its label. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -36,6 +36,7 @@ export function IconButton({
     checked: { backgroundColor: tints.accent, iconColor: 'accent' },
   } as const;
   const { backgroundColor, iconColor } = appearances[isChecked ? 'checked' : variant];
+  const glyph = <Icon name={icon} size={iconSize} color={iconColor} />;
 
   return (
     <Touchable
@@ -45,9 +46,11 @@ export function IconButton({
       {...touchableProps}
       style={[styles.centered, style]}
     >
-      <View style={[styles.centered, styles.circle, { backgroundColor }]}>
-        <Icon name={icon} size={iconSize} color={iconColor} />
-      </View>
+      {backgroundColor ? (
+        <View style={[styles.centered, styles.circle, { backgroundColor }]}>{glyph}</View>
+      ) : (
+        glyph
+      )}
     </Touchable>
   );
 }

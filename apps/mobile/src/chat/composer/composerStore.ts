@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import {
   defineAccountStore,
@@ -48,10 +49,14 @@ export function useSetComposerOptions(
 ): (changes: Partial<ComposerOptions>) => void {
   const store = useAccountStoreApi(composerStore);
   return useCallback(
-    (changes) =>
-      store.setState((state) => ({
-        [conversationId]: { ...DEFAULT_OPTIONS, ...state[conversationId], ...changes },
-      })),
+    (changes) => {
+      const previous = store.getState()[conversationId] ?? DEFAULT_OPTIONS;
+      const options = { ...previous, ...changes };
+      // Every change to a persisted store is written to the device.
+      if (!shallow(previous, options)) {
+        store.setState({ [conversationId]: options });
+      }
+    },
     [store, conversationId],
   );
 }

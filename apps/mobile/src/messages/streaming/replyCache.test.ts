@@ -12,6 +12,8 @@ import { setSnapshot } from '../conversationQuery';
 import { mergeMessagePage } from '../conversationSnapshot';
 import { storeReplyEvent } from './replyCache';
 
+jest.useFakeTimers();
+
 const ANSWERS = ['first', 'second'].map((id) =>
   createReply(id, 'prompt', { branchId: id, compareGroupId: 'group', status: 'streaming' }),
 );
@@ -26,6 +28,7 @@ function finishAnswers(answers) {
     const message = { ...answer, status: 'complete', revision: answer.revision + 1 };
     storeReplyEvent(cache, CONVERSATION_ID, { type: 'done', messageId: answer.id, message });
   }
+  jest.advanceTimersByTime(0);
   return queryClient.getQueryState(queryKeys.conversation(CONVERSATION_ID));
 }
 

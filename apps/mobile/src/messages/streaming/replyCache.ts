@@ -1,9 +1,10 @@
-import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import type { ReplyEvent } from '../../api/replyApi';
 import type { Message } from '../../api/schema';
 import { invalidateBillingQueries } from '../../billing/billingQueries';
+import { runWhenIdle } from '../../common/runWhenIdle';
 import { cacheMessage, getSnapshot, setSnapshot, syncConversation } from '../conversationQuery';
 import type { ConversationSnapshot } from '../conversationSnapshot';
 import { indexMessages } from '../messageIndex';
@@ -32,7 +33,7 @@ export function storeReplyEvent(
       cacheMessage(queryClient, event.message);
       // A comparison is refreshed once, after its last answer.
       if (!isComparisonRunning(queryClient, event.message)) {
-        refreshQueries(queryClient, conversationId);
+        runWhenIdle(() => refreshQueries(queryClient, conversationId));
       }
       break;
     case 'error':
@@ -63,7 +64,7 @@ function refreshQueries(queryClient: QueryClient, conversationId: string): void 
     updateConversationList(queryClient, conversationId),
   );
   // These refetches are not urgent, so they start after the event has rendered.
-  notifyManager.schedule(() => void invalidateBillingQueries(queryClient));
+  runWhenIdle(() => void invalidateBillingQueries(queryClient));
 }
 
 /** Drops the live text of the replies that `snapshot` holds in their final form. */
