@@ -1,6 +1,7 @@
 import { EmptyState, ScreenScrollView, SkeletonRows } from '@branchlight/design';
 import type { ReactElement } from 'react';
 
+import { DeferredWhileCovered } from '../navigation/DeferredWhileCovered';
 import { QueryFallback } from '../offline/QueryFallback';
 import { ConversationDialogs } from './ConversationDialogs';
 import { ConversationList } from './ConversationList';
@@ -25,7 +26,7 @@ export function RecentConversations({
     return <QueryFallback query={listQuery} errorTitle="Couldn’t load your chats" />;
   }
   return (
-    <>
+    <DeferredWhileCovered>
       {conversations.length > 0 ? (
         <ConversationList
           conversations={conversations}
@@ -43,6 +44,6 @@ export function RecentConversations({
         </ScreenScrollView>
       )}
       <ConversationDialogs {...actions} />
-    </>
+    </DeferredWhileCovered>
   );
 }

@@ -14,6 +14,7 @@ import { ImportScreen } from '../screens/ImportScreen';
 import { MergeTrayScreen } from '../screens/MergeTrayScreen';
 import { PersonaEditorScreen } from '../screens/PersonaEditorScreen';
 import { TreeScreen } from '../screens/TreeScreen';
+import { CoveringScreenCountProvider } from './CoveringScreenCountProvider';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,7 +22,12 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <CoveringScreenCountProvider routeKey={route.key}>{children}</CoveringScreenCountProvider>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Attachment" component={AttachmentScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />

@@ -10,6 +10,7 @@ import { useConversationActions } from '../conversations/useConversationActions'
 import { useConversationList } from '../conversations/useConversationList';
 import { ConversationUnavailable } from '../messages/ConversationUnavailable';
 import { useConversationTree } from '../messages/useConversationTree';
+import { DeferredWhileCovered } from '../navigation/DeferredWhileCovered';
 import { useStackNavigation, type StackScreenProps } from '../navigation/routes';
 
 export function ConversationScreen({
@@ -48,19 +49,21 @@ export function ConversationScreen({
     );
   }
   return (
-    <Screen
-      header={
-        <ConversationHeader conversationId={conversationId} tree={tree} onOpenMenu={openMenu} />
-      }
-    >
-      <ConversationView
-        key={conversationId}
-        conversationId={conversationId}
-        tree={tree}
-        focusMessageId={focusMessageId}
-      />
-      <ConversationDialogs {...actions} overflowActions={overflowActions} />
-    </Screen>
+    <DeferredWhileCovered>
+      <Screen
+        header={
+          <ConversationHeader conversationId={conversationId} tree={tree} onOpenMenu={openMenu} />
+        }
+      >
+        <ConversationView
+          key={conversationId}
+          conversationId={conversationId}
+          tree={tree}
+          focusMessageId={focusMessageId}
+        />
+        <ConversationDialogs {...actions} overflowActions={overflowActions} />
+      </Screen>
+    </DeferredWhileCovered>
   );
 }
 
