@@ -15,6 +15,7 @@ export { Text } from './content/Text';
 
 export { Button } from './controls/Button';
 export { Chip } from './controls/Chip';
+export { GestureScrollView } from './controls/GestureScrollView';
 export { IconButton } from './controls/IconButton';
 export { ListRow } from './controls/ListRow';
 export { PreferenceRow } from './controls/PreferenceRow';

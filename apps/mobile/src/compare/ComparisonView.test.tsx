@@ -62,6 +62,44 @@ function getColumn(name: string) {
   return within(screen.getByLabelText(name));
 }
 
+describe('answers that are taller than the window', () => {
+  async function streamIntoFullColumns() {
+    const names = ['Alpha', 'Beta', 'Gamma'];
+    const app = await renderComparison(
+      names.map((name) => createAnswer(name, RUNNING)),
+      { modelIds: ['alpha', 'beta', 'gamma'] },
+    );
+    const stream = await app.streams.takeRequest();
+    for (const name of names) {
+      await stream.emitToken(name.toLowerCase(), 'Start');
+      fireEvent(getColumn(name).getByText('Start'), 'contentSizeChange', 300, 5000);
+      await stream.emitToken(name.toLowerCase(), ' and end');
+    }
+  }
+
+  test('render further text on screen', async () => {
+    await streamIntoFullColumns();
+
+    expect(getColumn('Alpha').getByText('Start and end')).toBeOnTheScreen();
+  });
+
+  test('render no further text offscreen', async () => {
+    await streamIntoFullColumns();
+
+    expect(getColumn('Gamma').getByText('Start')).toBeOnTheScreen();
+  });
+
+  test('catch up when they are swiped into view', async () => {
+    await streamIntoFullColumns();
+
+    fireEvent.scroll(screen.getByLabelText('Gamma'), {
+      nativeEvent: { contentOffset: { x: 700 } },
+    });
+
+    expect(getColumn('Gamma').getByText('Start and end')).toBeOnTheScreen();
+  });
+});
+
 describe('answers', () => {
   test('keeps interleaved tokens in their own columns', async () => {
     const app = await renderComparison([

@@ -7,8 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
+import { GestureScrollView } from '../controls/GestureScrollView';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
 import { useMarkdownHandlers } from './MarkdownHandlers';
@@ -35,7 +35,7 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
 
   return (
     <View>
-      <ScrollView
+      <GestureScrollView
         horizontal
         scrollEnabled={hasOverflow}
         tabIndex={hasOverflow ? 0 : -1}
@@ -57,7 +57,7 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
             style={StyleSheet.absoluteFill}
           />
         )}
-      </ScrollView>
+      </GestureScrollView>
       {/* The system's indicator appears only during a scroll, so it cannot signal hidden content. */}
       {hasOverflow && (
         <Animated.View

@@ -1,7 +1,6 @@
-import { Badge, Card, spacing, Text, useIsTablet } from '@branchlight/design';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { Badge, Card, GestureScrollView, spacing, Text, useIsTablet } from '@branchlight/design';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CompareGroup, Message } from '../../api/schema';
 import { formatReplyCost } from '../../messages/reply/formatReplyCost';
@@ -18,6 +17,9 @@ interface AnswerColumnProps extends Answer {
   isOffscreen: boolean;
 }
 
+/** In characters. A commit cannot be interrupted, so a column catches up in small steps. */
+const MAX_STEP_LENGTH = 120;
+
 function formatMetrics(reply: Message, isBlind: boolean): string {
   const { durationMs, status } = reply;
   const duration =
@@ -33,6 +35,9 @@ export const AnswerColumn = memo(function AnswerColumn({
   isOffscreen,
 }: AnswerColumnProps): ReactElement {
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
+  const windowHeight = useWindowDimensions().height;
+  // A swipe reveals one screen of a column, so an offscreen one renders no further than that.
+  const [fillsWindow, setFillsWindow] = useState(false);
 
   return (
     <Card role="region" aria-label={name} style={styles.card}>
@@ -43,12 +48,16 @@ export const AnswerColumn = memo(function AnswerColumn({
           {formatMetrics(reply, group.isBlind)}
         </Text>
       </View>
-      <ScrollView style={styles.viewport} contentContainerStyle={styles.body}>
+      <GestureScrollView
+        onContentSizeChange={(_width, height) => setFillsWindow(height > windowHeight)}
+        style={styles.viewport}
+        contentContainerStyle={styles.body}
+      >
         {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
         <TrimmedContextNote reply={reply} />
-        <ReplyBody reply={reply} isOffscreen={isOffscreen} />
+        <ReplyBody reply={reply} maxStepLength={isOffscreen && fillsWindow ? 0 : MAX_STEP_LENGTH} />
         <ReplyFinishNotice reply={reply} />
-      </ScrollView>
+      </GestureScrollView>
       <AnswerActions reply={reply} group={group} />
     </Card>
   );

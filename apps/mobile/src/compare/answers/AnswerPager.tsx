@@ -1,7 +1,6 @@
-import { spacing } from '@branchlight/design';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { GestureScrollView, spacing } from '@branchlight/design';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,7 +22,7 @@ export function AnswerPager({
   columnIndex,
   onColumnChange,
 }: AnswerPagerProps): ReactElement {
-  const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const pagerRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const viewportWidth = useWindowDimensions().width - insets.left - insets.right;
@@ -50,7 +49,7 @@ export function AnswerPager({
           onSelect={(index) => scrollToColumn(index, !isMotionReduced)}
         />
       )}
-      <ScrollView
+      <GestureScrollView
         ref={pagerRef}
         horizontal
         pagingEnabled
@@ -77,7 +76,7 @@ export function AnswerPager({
             />
           </View>
         ))}
-      </ScrollView>
+      </GestureScrollView>
     </View>
   );
 }

@@ -2,10 +2,14 @@ import { Icon, Pulse, spacing, Text, type ColorName, type IconName } from '@bran
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export type StreamingPhase = 'waiting' | 'reasoning' | 'writing' | 'reconnecting';
+import { useAccountStore } from '../../offline/accountStores';
+import { useConnectionStatus } from '../../offline/useConnectionStatus';
+import { getLiveReply, liveReplyStore, type LiveReply } from '../streaming/liveReplies';
+
+type StreamingPhase = 'waiting' | 'reasoning' | 'writing' | 'reconnecting';
 
 interface StreamingIndicatorProps {
-  phase: StreamingPhase;
+  replyId: string;
 }
 
 const PHASES: Record<StreamingPhase, { label: string; icon: IconName; color: ColorName }> = {
@@ -15,10 +19,25 @@ const PHASES: Record<StreamingPhase, { label: string; icon: IconName; color: Col
   reconnecting: { label: 'Reconnecting…', icon: 'wifi-sync', color: 'warning' },
 };
 
+function getPhase({ text, isReasoning, isDisconnected }: LiveReply): StreamingPhase {
+  if (isDisconnected) {
+    return 'reconnecting';
+  }
+  if (isReasoning) {
+    return 'reasoning';
+  }
+  return text === '' ? 'waiting' : 'writing';
+}
+
 export const StreamingIndicator = memo(function StreamingIndicator({
-  phase,
+  replyId,
 }: StreamingIndicatorProps): ReactElement {
-  const { label, icon, color } = PHASES[phase];
+  const isOnline = useConnectionStatus() === 'online';
+  const phase = useAccountStore(liveReplyStore, (replies) =>
+    getPhase(getLiveReply(replies, replyId)),
+  );
+  const { label, icon, color } = PHASES[isOnline ? phase : 'reconnecting'];
+
   return (
     <View role="status" aria-live="polite" style={styles.row}>
       <Pulse>

@@ -1,5 +1,5 @@
 import type { ReplyEvent } from '../../api/replyApi';
-import { defineAccountStore, useAccountStore } from '../../offline/accountStores';
+import { defineAccountStore } from '../../offline/accountStores';
 
 export interface LiveReply {
   text: string;
@@ -26,12 +26,12 @@ const WAITING_REPLY: LiveReply = {
 /** Running replies live outside the query cache, so that a token renders only its own reply. */
 export const liveReplyStore = defineAccountStore<LiveReplies>({ initialState: {} });
 
-export function useLiveReply(replyId: string): LiveReply {
-  return useAccountStore(liveReplyStore, (replies) => replies[replyId] ?? WAITING_REPLY);
+export function getLiveReply(replies: LiveReplies, replyId: string): LiveReply {
+  return replies[replyId] ?? WAITING_REPLY;
 }
 
 export function applyReplyEvent(replies: LiveReplies, event: LiveReplyEvent): LiveReplies {
-  const reply = replies[event.messageId] ?? WAITING_REPLY;
+  const reply = getLiveReply(replies, event.messageId);
   return { ...replies, [event.messageId]: { ...reply, ...getChanges(reply, event) } };
 }
 

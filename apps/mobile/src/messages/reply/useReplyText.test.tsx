@@ -1,0 +1,64 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createReply } from '../../../test/conversationFixtures';
+import { createTestApp } from '../../../test/createTestApp';
+import { applyReplyEvent, liveReplyStore } from '../streaming/liveReplies';
+import { useReplyText } from './useReplyText';
+
+const RUNNING_REPLY = createReply('reply', 'prompt', { status: 'streaming', content: '' });
+
+async function renderReplyText(initialProps = {}) {
+  const app = await createTestApp();
+  const store = app.stores.getStore(liveReplyStore);
+  const renderedTexts: string[] = [];
+
+  function TextRecorder({ reply = RUNNING_REPLY, maxStepLength = Infinity }) {
+    renderedTexts.push(useReplyText(reply, maxStepLength));
+    return null;
+  }
+
+  function emitToken(text: string) {
+    const event = { type: 'token', messageId: RUNNING_REPLY.id, text };
+    act(() => store.setState((replies) => applyReplyEvent(replies, event)));
+  }
+
+  app.render(<TextRecorder {...initialProps} />);
+  const setProps = (props) => screen.rerender(<TextRecorder {...props} />);
+  return { store, renderedTexts, emitToken, setProps };
+}
+
+test('each render adds at most maxStepLength characters', async () => {
+  const { renderedTexts, emitToken } = await renderReplyText({ maxStepLength: 3 });
+
+  emitToken('abcdefg');
+
+  expect(renderedTexts).toEqual(['', 'abc', 'abcdef', 'abcdefg']);
+});
+
+test('a token causes no render while maxStepLength is 0', async () => {
+  const { renderedTexts, emitToken } = await renderReplyText({ maxStepLength: 0 });
+
+  emitToken('abc');
+
+  expect(renderedTexts).toEqual(['']);
+});
+
+test('keeps released live text until the finished reply arrives', async () => {
+  const { store, renderedTexts, emitToken } = await renderReplyText();
+  emitToken('abc');
+
+  act(() => store.setState({}, true));
+
+  expect(renderedTexts.at(-1)).toBe('abc');
+});
+
+test('a retry replaces the text of the failed attempt', async () => {
+  const { renderedTexts, emitToken, setProps } = await renderReplyText({
+    reply: { ...RUNNING_REPLY, status: 'failed', content: 'First attempt' },
+  });
+
+  setProps({ reply: RUNNING_REPLY });
+  emitToken('Second');
+
+  expect(renderedTexts.at(-1)).toBe('Second');
+});
