@@ -1,3 +1,4 @@
+import { waitUntilStored } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton, pressDialogButton } from './support/navigation';
 
@@ -53,6 +54,7 @@ test.describe('Settings', () => {
 
   test('the chosen theme survives a restart', async ({ page }) => {
     await page.getByRole('radio', { name: 'Light' }).click();
+    await waitUntilStored(page, /^light$/m);
     await openTab(page, 'Chats');
 
     await page.reload();

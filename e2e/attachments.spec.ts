@@ -101,6 +101,7 @@ test('a sent photo opens from the cache after a restart', async ({ page }) => {
   const { image } = await createReportFiles(page);
   await attachFiles(page, [image]);
   await sendPrompt(page, 'Explain this chart');
+  await expect(getPrompt(page).locator('img')).toBeAttached();
   await page.route('**/attachments/*', (route) => route.abort());
 
   await page.reload();

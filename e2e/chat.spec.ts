@@ -12,6 +12,7 @@ import {
   waitForReply,
 } from './support/chatActions';
 import { createConversation, getMessagePage } from './support/conversationSetup';
+import { waitUntilStored } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -130,6 +131,7 @@ test('each chat keeps its own draft across a restart', async ({ page, account, o
   await openApp();
   await openChat(page, 'First question');
   await getPromptInput(page).fill('Half a thought');
+  await waitUntilStored(page, 'Half a thought');
   await getButton(page, 'Back').click();
   await openChat(page, 'Second question');
   await expect(getPromptInput(page)).toHaveValue('');

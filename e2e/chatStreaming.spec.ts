@@ -7,6 +7,7 @@ import {
   waitForReply,
 } from './support/chatActions';
 import { createConversation, getMessagePage } from './support/conversationSetup';
+import { waitUntilStored } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { seedAccount } from './support/seed';
 
@@ -128,6 +129,8 @@ test.describe('in a chat of 2,000 messages', () => {
   });
 
   test('the list is still at its end after the merge tray appears', async ({ page }) => {
+    // Each earlier page moves the rows, so the download must be complete.
+    await waitUntilStored(page, '"downloadedRevisions"');
     await getButton(getLatestReply(page), 'Add to merge tray').click();
     await page.getByRole('checkbox').first().check();
 

@@ -219,6 +219,8 @@ test.describe('a horizontal swipe', () => {
 
   test('on a wide table scrolls only the table', async ({ page }) => {
     const column = getColumn(page, firstModel.label);
+    // A scroller takes swipes and focus once it has measured its overflow.
+    await expect(column.locator('[tabindex="0"]').getByRole('table')).toBeVisible();
 
     await swipeLeft(page, column.getByRole('table'));
 

@@ -27,6 +27,7 @@ test.describe('before the first prompt', () => {
   test('declining sends nothing and keeps the draft', async ({ page, account }) => {
     await pressDialogButton(page, 'Not now');
 
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect(getPromptInput(page)).toHaveValue('Rent or buy');
     expect((await account.apiClient.get('/conversations')).data.items).toEqual([]);
   });

@@ -41,7 +41,7 @@ for (const { name, markdown, role } of [
 ] as const) {
   test(`a wide ${name} scrolls to its end on a narrow phone`, async ({ page, showReply }) => {
     const element = (await showReply(markdown)).getByRole(role).first();
-    expect(await getRightEdge(element)).toBeGreaterThan(VIEWPORT.width);
+    await expect.poll(() => getRightEdge(element)).toBeGreaterThan(VIEWPORT.width);
 
     await expect(async () => {
       await scrollRight(page, element);

@@ -44,6 +44,7 @@ test('a memory item is in a new chat’s context until the chat’s memory is tu
     page.getByRole('switch', { name: 'Use memory in this chat' }).click(),
   ]);
   await pressDialogButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
   const reply = await sendPrompt(page, 'And the Sun?');
   await expect(reply).toContainText('“And the Sun?”');
   await expect(reply).not.toContainText('prefers metric units');

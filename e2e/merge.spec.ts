@@ -2,7 +2,6 @@ import {
   getButton,
   getLatestReply,
   openChat,
-  openMessageActions,
   openNewChat,
   sendPrompt,
   submitPrompt,
@@ -19,6 +18,7 @@ import {
   getTrayPart,
   openComparison,
 } from './support/compareActions';
+import { waitUntilStored } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { pressButton, pressDialogButton } from './support/navigation';
 import { overrideReplyContent, WIDE_TABLE } from './support/replyContent';
@@ -31,6 +31,8 @@ test.describe('with three excerpts in the tray', () => {
     await openApp();
     await openComparison(page);
     await fillMergeTray(page);
+    // The tray syncs its chat as it opens, which must precede any change that a test makes.
+    await expect(page.getByText(/^About \d+ credits?$/)).toBeVisible();
   });
 
   test('Merge opens a merge branch with one assistant message', async ({ page, account }) => {
@@ -90,7 +92,7 @@ test.describe('with three excerpts in the tray', () => {
 
   test('the tray survives a restart', async ({ page }) => {
     await page.getByRole('radio', { name: 'Decision note' }).click();
-    await expect(page.getByText(/^About \d+ credits?$/)).toBeVisible();
+    await waitUntilStored(page, 'Write a short decision note');
 
     await page.reload();
     await openChat(page, COMPARED_CHAT_TITLE);
@@ -188,7 +190,8 @@ test.describe('from Chat', () => {
     await submitPrompt(page, 'Which database? /stall-midway');
     await expect(getLatestReply(page)).toContainText('PostgreSQL');
 
-    await openMessageActions(page, getLatestReply(page));
+    // A long press, which opens no menu while the reply runs.
+    await getLatestReply(page).getByTestId('message-text').click({ delay: 800 });
 
     await expect(getButton(page, 'Add to merge tray')).toHaveCount(0);
   });

@@ -14,6 +14,7 @@ async function createPersona(apiClient, fields = {}) {
 async function selectPersona(page, name) {
   await pressButton(page, 'Persona and memory');
   await page.getByRole('radio', { name }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function deletePersona(page, name) {

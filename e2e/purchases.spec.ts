@@ -88,7 +88,10 @@ test.describe('with a balance of 0', () => {
     await buyFirstPack(page);
     await expect(page.getByText('Your credits are on their way')).toBeVisible();
 
-    await pressButton(page, 'Restore purchases');
+    await Promise.all([
+      page.waitForResponse('**/credits/verify'),
+      pressButton(page, 'Restore purchases'),
+    ]);
 
     await expect(page.getByText('Your credits are on their way')).toBeHidden();
     expect(await getCreditBalance(account.apiClient)).toBe(25_000);

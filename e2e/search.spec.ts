@@ -1,6 +1,7 @@
 import { getPrompt } from './support/chatActions';
 import { createConversation, createTurn } from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
+import { openLongPressMenu } from './support/longPress';
 import { pressButton, pressDialogButton } from './support/navigation';
 import { getPromptResult, getSearchInput, getSearchResult } from './support/searchActions';
 import { seedAccount } from './support/seed';
@@ -67,7 +68,7 @@ test('deleting a found chat removes its results', async ({ page, openApp, accoun
   await getSearchInput(page).fill('summit');
   await page.getByRole('heading', { name: 'Messages' }).waitFor();
 
-  await getSearchResult(page, '1 branch').click({ delay: 800 });
+  await openLongPressMenu(getSearchResult(page, '1 branch'));
   await pressDialogButton(page, 'Delete');
   await pressDialogButton(page, 'Delete chat');
 

@@ -119,7 +119,8 @@ test.describe('a chat with a side branch', () => {
   });
 
   test('a branch deleted while its reply streams does not come back', async ({ page }) => {
-    await submitPrompt(page, 'Go on /slow');
+    await submitPrompt(page, 'Go on /slow /long');
+    await expect(page.getByText('Writing…')).toBeVisible();
     await openTree(page);
     const deletion = page.waitForResponse('**/branches/*');
 
@@ -168,6 +169,7 @@ test('twelve branches from the same prompt have distinct names', async ({
 
   await openTree(page);
 
+  await expect(getNodes(page, 'You: Try again')).toHaveCount(12);
   const names = await getNodes(page, 'You: Try again').evaluateAll((nodes) =>
     nodes.map((node) => node.ariaLabel),
   );

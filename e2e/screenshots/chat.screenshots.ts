@@ -44,7 +44,7 @@ test('menus of a chat', async ({ page, account, openApp }) => {
   await selectMessageAction(page, getLatestReply(page), 'Regenerate');
   await captureScreen(page, 'chat-regenerate');
   await getButton(page, 'Close').click();
-  await openMessageActions(page, getPrompt(page));
+  await openMessageActions(getPrompt(page));
   await captureScreen(page, 'chat-prompt-actions');
 });
 

@@ -5,6 +5,7 @@ import {
   swipeConversationRow,
 } from '../support/conversationListActions';
 import { test } from '../support/fixtures';
+import { openLongPressMenu } from '../support/longPress';
 import { pressButton, pressDialogButton } from '../support/navigation';
 import { failRequests, stallRequests } from '../support/networkFaults';
 import { seedAccount } from '../support/seed';
@@ -50,7 +51,7 @@ test.describe('with the sample chats', () => {
   });
 
   test('Chats, menu and rename', async ({ page }) => {
-    await getConversationRow(page, 'Launch email').click({ delay: 800 });
+    await openLongPressMenu(getConversationRow(page, 'Launch email'));
     await captureScreen(page, 'chats-menu');
     await pressDialogButton(page, 'Rename');
     await page.getByRole('textbox', { name: 'Title' }).waitFor();

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-const LONG_PRESS_DURATION_MS = 800;
+import { openLongPressMenu } from './longPress';
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -55,9 +55,8 @@ export async function sendPrompt(page: Page, text: string): Promise<Locator> {
 }
 
 /** Long-presses a prompt or a reply, and returns the sheet of its actions. */
-export async function openMessageActions(page: Page, message: Locator): Promise<Locator> {
-  await message.getByTestId('message-text').click({ delay: LONG_PRESS_DURATION_MS });
-  return page.getByRole('dialog');
+export function openMessageActions(message: Locator): Promise<Locator> {
+  return openLongPressMenu(message.getByTestId('message-text'));
 }
 
 export async function selectMessageAction(
@@ -65,7 +64,7 @@ export async function selectMessageAction(
   message: Locator,
   actionName: string,
 ): Promise<void> {
-  const action = getButton(await openMessageActions(page, message), actionName);
+  const action = getButton(await openMessageActions(message), actionName);
   await action.click();
   await expect(page.getByRole('dialog', { name: /^(Reply|Your message)$/ })).toBeHidden();
 }

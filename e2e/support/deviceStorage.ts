@@ -11,10 +11,11 @@ async function readDeviceStorage(page: Page): Promise<string> {
 /** Waits until the app's persistent storage contains `text`, or no longer does. */
 export async function waitUntilStored(
   page: Page,
-  text: string,
+  text: string | RegExp,
   { isStored = true } = {},
 ): Promise<void> {
-  await expect.poll(async () => (await readDeviceStorage(page)).includes(text)).toBe(isStored);
+  const storedText = expect.poll(() => readDeviceStorage(page));
+  await (isStored ? storedText : storedText.not).toMatch(text);
 }
 
 /** Restarts the app with its session but without its persistent storage. */

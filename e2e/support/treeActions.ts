@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { openLongPressMenu } from './longPress';
 import { pressButton, pressDialogButton } from './navigation';
 
 interface Point {
@@ -32,10 +33,7 @@ export async function selectBranchAction(
   node: Locator,
   actionName: string,
 ): Promise<void> {
-  await node.hover();
-  await page.mouse.down();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await page.mouse.up();
+  await openLongPressMenu(node);
   await pressDialogButton(page, actionName);
 }
 
