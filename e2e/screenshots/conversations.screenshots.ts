@@ -4,7 +4,7 @@ import {
   renameConversation,
   swipeConversationRow,
 } from '../support/conversationListActions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openLongPressMenu } from '../support/longPress';
 import { pressButton, pressDialogButton } from '../support/navigation';
 import { failRequests, stallRequests } from '../support/networkFaults';
@@ -21,6 +21,18 @@ test('Chats, loading', async ({ page, openApp }) => {
   await stallRequests(page, LIST_URL);
   await openApp();
   await captureScreen(page, 'chats-loading');
+});
+
+test('Chats, loading older ones', async ({ page, account, openApp }) => {
+  await seedAccount(account.apiClient, { chats: 70, messages: 2 });
+  await stallRequests(page, /\/conversations\?.*cursor=/);
+  await openApp();
+  await getConversationRow(page, 'Generated chat 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByLabel('Loading more chats')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'chats-loading-more');
 });
 
 test('Chats, failed', async ({ page, openApp }) => {

@@ -44,6 +44,10 @@ test('personas that are loading', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Personas');
   await captureScreen(page, 'personas-loading');
+  await openTab(page, 'Chats');
+  await openNewChat(page);
+  await pressButton(page, 'Persona and memory');
+  await captureScreen(page, 'context-settings-loading');
 });
 
 test('personas that fail to load', async ({ page, openApp }) => {
