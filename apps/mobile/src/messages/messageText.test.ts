@@ -12,3 +12,9 @@ test('a preview joins punctuated paragraphs with a space', () => {
 
   expect(getMessagePreview(reply)).toBe('Use Postgres. It scales.');
 });
+
+test('a preview writes a formula with symbols', () => {
+  const reply = createAnswer('GPT', { content: 'You need $n \\approx 16$ users.' });
+
+  expect(getMessagePreview(reply)).toBe('You need n ≈ 16 users.');
+});

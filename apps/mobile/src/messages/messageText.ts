@@ -1,4 +1,8 @@
-import { convertToPlainText, removeCitations } from '@branchlight/design/markdown';
+import {
+  convertFormulasToText,
+  convertToPlainText,
+  removeCitations,
+} from '@branchlight/design/markdown';
 
 import type { Message } from '../api/schema';
 
@@ -13,7 +17,7 @@ export function getMessagePreview({ role, content, attachments }: Message): stri
   const text =
     role === 'user'
       ? source
-      : convertToPlainText(removeCitations(source))
+      : convertToPlainText(convertFormulasToText(removeCitations(source)))
           .replace(LIST_MARKER_PATTERN, '')
           .replace(UNPUNCTUATED_LINE_END_PATTERN, '$1 · ');
   return text.replace(/\s+/g, ' ').trim() || (attachments[0]?.fileName ?? 'No text');
