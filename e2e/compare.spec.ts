@@ -66,6 +66,15 @@ test.describe('a new prompt', () => {
     ]);
   });
 
+  test('a prompt past the length limit is explained and cannot be compared', async ({ page }) => {
+    await pressButton(page, 'Compare');
+
+    await page.getByRole('textbox', { name: 'Prompt' }).fill('word '.repeat(40_001));
+
+    await expect(page.getByText('Over 200,000 characters').filter({ visible: true })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Compare \d models/ })).toBeDisabled();
+  });
+
   test('a failed column offers Retry while the others finish', async ({ page }) => {
     await startComparison(page, `${COMPARED_PROMPT} /fail ${secondModel.id}`);
 

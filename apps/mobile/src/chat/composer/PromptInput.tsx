@@ -12,7 +12,7 @@ import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';
 import { useDictation } from '../../voice/useDictation';
 import { PositionBanner } from './PositionBanner';
-import { isPromptTooLong, PromptLengthError } from './PromptLengthError';
+import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { PromptOptions } from './PromptOptions';
 import { SendButton } from './SendButton';
 import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttachButton } from '../../attachments/AttachButton';
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useDraftAttachments } from '../../attachments/useDraftAttachments';
+import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { usePromptDraft } from '../../messages/sending/usePromptDraft';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { DictationButton } from '../../voice/DictationButton';
@@ -29,6 +30,8 @@ export function NewPromptForm({
   const attachments = useDraftAttachments(conversationId);
   const dictation = useDictation({ text, onChangeText: setText });
   const prompt = { content: text.trimEnd(), attachments: attachments.storedAttachments };
+  const isEmpty = prompt.content === '' && attachments.count === 0;
+  const isTooLong = isPromptTooLong(text);
 
   function clearDraft(): void {
     dictation.cancel();
@@ -43,10 +46,11 @@ export function NewPromptForm({
     <ComparisonForm
       conversationId={conversationId}
       submission={{ parentId, startsBranch, prompt }}
-      isPromptReady={(prompt.content !== '' || attachments.count > 0) && attachments.isReady}
+      isPromptReady={!isEmpty && !isTooLong && attachments.isReady}
       onStarted={clearDraft}
     >
       <Card style={styles.frame}>
+        {isTooLong && <PromptLengthError />}
         <DraftAttachmentList draftKey={conversationId} />
         <DictationStatus dictation={dictation} />
         <TextInput
