@@ -67,6 +67,19 @@ test('a purchase that the server has not confirmed', async ({ page, openApp }) =
   await captureScreen(page, 'billing-purchase-unconfirmed');
 });
 
+for (const code of ['purchase_refused', 'purchase_revoked', 'purchase_account_mismatch']) {
+  test(`a purchase that fails with ${code}`, async ({ page, openApp }) => {
+    await page.route('**/credits/verify', async (route) =>
+      route.fulfill({ response: await route.fetch(), status: 422, json: { code, message: code } }),
+    );
+    await openApp();
+    await openTab(page, 'Billing');
+    await buyFirstPack(page);
+    await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+    await captureScreen(page, `billing-verification-${code.replaceAll('_', '-')}`);
+  });
+}
+
 test('billing while loading', async ({ page, openApp }) => {
   await stallRequests(page, BILLING_URL_PATTERN);
   await openApp();
@@ -74,6 +87,18 @@ test('billing while loading', async ({ page, openApp }) => {
   await captureScreen(page, 'billing-loading');
   await pressButton(page, 'History');
   await captureScreen(page, 'billing-history-loading');
+});
+
+test('older history while loading', async ({ page, openApp }) => {
+  await page.route('**/credits/history*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), nextCursor: 'older' } });
+  });
+  await stallRequests(page, /credits\/history.*cursor=/);
+  await openApp();
+  await openTab(page, 'Billing');
+  await pressButton(page, 'History');
+  await captureScreen(page, 'billing-history-loading-older');
 });
 
 test('billing after a server error', async ({ page, openApp }) => {

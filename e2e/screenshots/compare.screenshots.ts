@@ -36,6 +36,8 @@ test.describe('a new comparison', () => {
     await captureScreen(page, 'compare-setup-models');
     await pressDialogButton(page, 'Done');
     await captureScreen(page, 'compare-setup');
+    await page.getByRole('textbox', { name: 'Prompt' }).fill('Orders by region. '.repeat(12_000));
+    await captureScreen(page, 'compare-setup-too-long');
   });
 
   test('streaming and stopped', async ({ page }) => {
@@ -106,6 +108,26 @@ test.describe('a finished comparison', () => {
     await captureScreen(page, 'differences-agreement');
   });
 
+  test('a quote that does not fit in the tray', async ({ page }) => {
+    await page.route('**/differences', async (route) => {
+      const response = await route.fetch();
+      const report = await response.json();
+      const [point] = report?.points ?? [];
+      if (point) {
+        point.quotes = Array.from({ length: 11 }, (_, index) => ({
+          ...point.quotes[0],
+          text: `Move region ${index + 1} to Postgres.`,
+        }));
+      }
+      await route.fulfill({ response, json: report });
+    });
+    await findDifferences(page);
+    for (let index = 0; index < 11; index += 1) {
+      await page.getByRole('switch', { name: 'Add the quote' }).nth(index).click();
+    }
+    await captureScreen(page, 'differences-tray-full');
+  });
+
   test('differences that fail to load', async ({ page }) => {
     await failRequests(page, '**/differences');
     await page.getByRole('radio', { name: 'Differences' }).click();
@@ -121,6 +143,18 @@ test.describe('a finished comparison', () => {
     });
     await findDifferences(page);
     await captureScreen(page, 'differences-outdated');
+  });
+
+  test('differences that fail to update', async ({ page }) => {
+    await page.route('**/differences', async (route) => {
+      const response = await route.fetch();
+      const report = await response.json();
+      const failedReport = { ...report, state: 'failed', errorCode: 'model_busy' };
+      await route.fulfill({ response, json: report?.state === 'done' ? failedReport : report });
+    });
+    await findDifferences(page);
+    await expect(page.getByText('Couldn’t update the differences')).toBeVisible();
+    await captureScreen(page, 'differences-update-failed');
   });
 
   test('differences running and failed', async ({ page }) => {
