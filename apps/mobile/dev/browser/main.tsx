@@ -5,6 +5,7 @@ import { version } from '../../package.json';
 import { App } from '../../src/App';
 import type { AppConfig } from '../../src/common/appConfig';
 import { createBrowserServices } from './createBrowserServices';
+import { matchPhoneRuntime } from './matchPhoneRuntime';
 
 // `?apiPort=` points one build of the preview at another local server.
 const apiPort =
@@ -17,16 +18,7 @@ const config: AppConfig = {
   termsUrl: 'https://example.com/terms',
 };
 
-// React Native defines these globals, and Safari does not.
-if (!('requestIdleCallback' in globalThis)) {
-  Object.assign(globalThis, {
-    requestIdleCallback: (callback: () => void) => setTimeout(callback),
-    cancelIdleCallback: clearTimeout,
-  });
-}
-
-// A phone has every font at launch. Loading one on first use would lay out the whole page again.
-document.fonts.forEach((font) => void font.load());
+matchPhoneRuntime();
 
 const rootElement = document.getElementById('root') as HTMLElement;
 createRoot(rootElement).render(<App services={createBrowserServices()} config={config} />);
