@@ -89,6 +89,20 @@ describe('answers that are taller than the window', () => {
     expect(getColumn('Gamma').getByText('Start')).toBeOnTheScreen();
   });
 
+  test('render further text when visible before a kept last answer', async () => {
+    const app = await renderComparison([
+      createAnswer('Alpha', RUNNING),
+      createAnswer('Beta', { kept: true }),
+    ]);
+    const stream = await app.streams.takeRequest();
+    await stream.emitToken('alpha', 'Start');
+    fireEvent(getColumn('Alpha').getByText('Start'), 'contentSizeChange', 300, 5000);
+
+    await stream.emitToken('alpha', ' and end');
+
+    expect(getColumn('Alpha').getByText('Start and end')).toBeOnTheScreen();
+  });
+
   test('catch up when they are swiped into view', async () => {
     await streamIntoFullColumns();
 

@@ -11,7 +11,7 @@ import { calculateColumnLayout, COLUMN_GAP } from './columnLayout';
 
 interface AnswerPagerProps {
   comparison: Comparison;
-  /** The index of the first visible column. */
+  /** The column to show first, as far as the pager can scroll. */
   columnIndex: number;
   onColumnChange: (columnIndex: number) => void;
 }
@@ -28,6 +28,7 @@ export function AnswerPager({
   const viewportWidth = useWindowDimensions().width - insets.left - insets.right;
   const { visibleCount, pageWidth } = calculateColumnLayout(viewportWidth, answers.length);
   const hasHiddenColumns = visibleCount < answers.length;
+  const firstVisibleIndex = Math.min(columnIndex, answers.length - visibleCount);
 
   function scrollToColumn(index: number, animated: boolean): void {
     pagerRef.current?.scrollTo({ x: index * pageWidth, animated });
@@ -44,7 +45,7 @@ export function AnswerPager({
       {hasHiddenColumns && (
         <AnswerTabs
           answers={answers}
-          firstVisibleIndex={columnIndex}
+          firstVisibleIndex={firstVisibleIndex}
           visibleCount={visibleCount}
           onSelect={(index) => scrollToColumn(index, !isMotionReduced)}
         />
@@ -63,7 +64,7 @@ export function AnswerPager({
           hasHiddenColumns &&
           onColumnChange(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
         }
-        onContentSizeChange={() => scrollToColumn(columnIndex, false)}
+        onContentSizeChange={() => scrollToColumn(firstVisibleIndex, false)}
         style={styles.pager}
         contentContainerStyle={styles.pages}
       >
@@ -72,7 +73,7 @@ export function AnswerPager({
             <AnswerColumn
               {...answer}
               group={group}
-              isOffscreen={index < columnIndex || index >= columnIndex + visibleCount}
+              isOffscreen={index < firstVisibleIndex || index >= firstVisibleIndex + visibleCount}
             />
           </View>
         ))}
