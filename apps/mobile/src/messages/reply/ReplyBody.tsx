@@ -38,7 +38,7 @@ export function ReplyBody({
         onCopyCode={clipboard.copyText}
         renderCitation={renderCitation}
       />
-      {isRunning && <StreamingIndicator replyId={reply.id} />}
+      {isRunning && <StreamingIndicator replyId={reply.id} hasText={text !== ''} />}
     </View>
   );
 }

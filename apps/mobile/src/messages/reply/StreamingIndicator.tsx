@@ -10,6 +10,8 @@ type StreamingPhase = 'waiting' | 'reasoning' | 'writing' | 'reconnecting';
 
 interface StreamingIndicatorProps {
   replyId: string;
+  /** Whether any text is shown. The live text is released before this component unmounts. */
+  hasText: boolean;
 }
 
 const PHASES: Record<StreamingPhase, { label: string; icon: IconName; color: ColorName }> = {
@@ -19,22 +21,23 @@ const PHASES: Record<StreamingPhase, { label: string; icon: IconName; color: Col
   reconnecting: { label: 'Reconnecting…', icon: 'wifi-sync', color: 'warning' },
 };
 
-function getPhase({ text, isReasoning, isDisconnected }: LiveReply): StreamingPhase {
+function getPhase({ isReasoning, isDisconnected }: LiveReply, hasText: boolean): StreamingPhase {
   if (isDisconnected) {
     return 'reconnecting';
   }
   if (isReasoning) {
     return 'reasoning';
   }
-  return text === '' ? 'waiting' : 'writing';
+  return hasText ? 'writing' : 'waiting';
 }
 
 export const StreamingIndicator = memo(function StreamingIndicator({
   replyId,
+  hasText,
 }: StreamingIndicatorProps): ReactElement {
   const isOnline = useConnectionStatus() === 'online';
   const phase = useAccountStore(liveReplyStore, (replies) =>
-    getPhase(getLiveReply(replies, replyId)),
+    getPhase(getLiveReply(replies, replyId), hasText),
   );
   const { label, icon, color } = PHASES[isOnline ? phase : 'reconnecting'];
 
