@@ -29,7 +29,8 @@ export function useTextActions({ id: messageId, role }: Message, text: string): 
           {
             label: 'Copy as plain text',
             icon: 'content-copy',
-            onPress: () => copyText(convertToPlainText(text)),
+            // Tabs let a table be pasted into a spreadsheet.
+            onPress: () => copyText(convertToPlainText(text, '\t')),
           },
           {
             label: 'Copy as Markdown',

@@ -23,7 +23,8 @@ function formatSpans(spans: Span[]): string {
   return texts.join('');
 }
 
-function formatBlock(block: Block): string {
+function formatBlock(block: Block, cellSeparator: string): string {
+  const formatChild = (child: Block): string => formatBlock(child, cellSeparator);
   switch (block.type) {
     case 'paragraph':
     case 'heading':
@@ -33,12 +34,12 @@ function formatBlock(block: Block): string {
     case 'formula':
       return block.tex;
     case 'quote':
-      return joinBlocks(block.children, formatBlock);
+      return joinBlocks(block.children, formatChild);
     case 'listItem':
-      return formatListItem(block, '•', formatBlock);
+      return formatListItem(block, '•', formatChild);
     case 'table':
       return block.rows
-        .map((cells) => cells.map(formatSpans).join('\t').replaceAll('\n', ' '))
+        .map((cells) => cells.map(formatSpans).join(cellSeparator).replaceAll('\n', ' '))
         .join('\n');
     case 'divider':
     case 'pendingFormula':
@@ -46,6 +47,6 @@ function formatBlock(block: Block): string {
   }
 }
 
-export function convertToPlainText(markdown: string): string {
-  return joinBlocks(parseMarkdown(markdown), formatBlock);
+export function convertToPlainText(markdown: string, cellSeparator = ' | '): string {
+  return joinBlocks(parseMarkdown(markdown), (block) => formatBlock(block, cellSeparator));
 }
