@@ -3,7 +3,7 @@ import { ApiError, type ApiErrorCode } from './apiError';
 const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   network_error: 'Can’t reach Branchlight. Check your connection.',
   invalid_request: 'That couldn’t be sent. Check it and try again.',
-  unauthorized: 'Your session has ended. Sign in again.',
+  unauthorized: 'Session ended. Sign in again.',
   not_found: 'That has been deleted.',
   conflict: 'That has just changed. Try again.',
   payload_too_large: 'That’s too large to send.',

@@ -5,6 +5,7 @@ import { useWindowDimensions, View, type TextInput as NativeTextInput } from 're
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useRequireConsent } from '../../consent/useRequireConsent';
 import { isReplyRunning } from '../../messages/replyStatus';
+import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { useIsSending } from '../../messages/sending/pendingMessages';
 import { usePromptDraft } from '../../messages/sending/usePromptDraft';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
@@ -12,7 +13,6 @@ import { DictationButton } from '../../voice/DictationButton';
 import { DictationStatus } from '../../voice/DictationStatus';
 import { useDictation } from '../../voice/useDictation';
 import { PositionBanner } from './PositionBanner';
-import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { PromptOptions } from './PromptOptions';
 import { SendButton } from './SendButton';
 import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';

@@ -1,6 +1,5 @@
-import { Button, IconButton, spacing } from '@branchlight/design';
+import { Button } from '@branchlight/design';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Message } from '../../api/schema';
 import { usePaymentPrompts } from '../../billing/usePaymentPrompts';
@@ -68,12 +67,12 @@ function KeyActions({
         variant="secondary"
         onPress={() => showKeyEntry(providerId)}
       />
-      <IconButton
-        icon="refresh"
+      <Button
+        {...buttonProps}
         label="Retry"
-        disabled={buttonProps.disabled}
+        icon="refresh"
+        variant="secondary"
         onPress={retryReply}
-        style={styles.retryIcon}
       />
     </>
   );
@@ -113,7 +112,3 @@ function RetryActions({ reply, disabled }: FailureActionsProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  retryIcon: { marginLeft: -spacing.xs },
-});

@@ -31,5 +31,5 @@ export function PromptLengthError(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { marginHorizontal: spacing.sm, marginTop: spacing.sm, borderRadius: radius.card },
+  error: { margin: spacing.sm, borderRadius: radius.card },
 });
