@@ -39,7 +39,10 @@ test('menus of a chat', async ({ page, account, openApp }) => {
   await openChat(page, 'Which offer?');
 
   await getButton(page, 'Chat options').click();
-  await captureScreen(page, 'chat-options');
+  await captureScreen(page, 'chat-options', async () => {
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Chat options').click();
+  });
   await getButton(page, 'Close').click();
   await selectMessageAction(page, getLatestReply(page), 'Regenerate');
   await captureScreen(page, 'chat-regenerate');
@@ -159,10 +162,11 @@ test('a chat that is scrolled up', async ({ page, account, openApp }) => {
   await seedChat(account.apiClient, 40);
   await openApp();
   await openChat(page, 'Generated chat');
-  await getLatestReply(page).hover();
-  await page.mouse.wheel(0, -1500);
-  await expect(getButton(page, 'Jump to latest')).toBeVisible();
-  await captureScreen(page, 'chat-scrolled-up');
+  await captureScreen(page, 'chat-scrolled-up', async () => {
+    await page.getByLabel('Messages', { exact: true }).hover();
+    await page.mouse.wheel(0, -1500);
+    await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  });
 });
 
 test('a chat that cannot be shown', async ({ page, account, openApp }) => {

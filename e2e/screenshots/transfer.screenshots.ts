@@ -46,11 +46,12 @@ test('Export', async ({ page, context, openApp }) => {
   await openApp();
   await openSettingsRow(page, 'Export your data');
   await captureScreen(page, 'export');
+  await context.setOffline(true);
+  await captureScreen(page, 'export-offline');
+  await context.setOffline(false);
   await page.route('**/me/export', (route) => route.abort());
   await pressButton(page, 'Export everything');
   await captureScreen(page, 'export-failed');
-  await context.setOffline(true);
-  await captureScreen(page, 'export-offline');
 });
 
 test('Import', async ({ page, openApp }) => {

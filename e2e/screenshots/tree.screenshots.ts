@@ -15,8 +15,7 @@ test('tree of a decision', async ({ page, account, openApp }) => {
   await openChat(page, 'Database for orders');
   await openTree(page);
   await captureScreen(page, 'tree-graph');
-  await pressButton(page, 'Fit the whole tree');
-  await captureScreen(page, 'tree-fitted');
+  await captureScreen(page, 'tree-fitted', () => pressButton(page, 'Fit the whole tree'));
 
   await page.getByRole('button', { name: 'Options for' }).click();
   await captureScreen(page, 'tree-branch-menu');
@@ -51,8 +50,7 @@ test('large tree', async ({ page, account, openApp }) => {
     await pressButton(page, 'Zoom out');
   }
   await captureScreen(page, 'tree-large-zoomed-out');
-  await pressButton(page, 'Fit the whole tree');
-  await captureScreen(page, 'tree-large-fitted');
+  await captureScreen(page, 'tree-large-fitted', () => pressButton(page, 'Fit the whole tree'));
 });
 
 test('tree that is still downloading', async ({ page, account, openApp }) => {
