@@ -48,11 +48,20 @@ async function applyVariant(page: Page, { colorScheme, width, height }: Variant)
 
 /**
  * Saves the current state as `screenshots/<variant>/<name>.png` for each theme and size, and
- * checks its labels and contrast in both themes.
+ * checks its labels and contrast in both themes. `setUpState` runs in each variant, for a state
+ * that a change of size resets.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  setUpState?: () => Promise<void>,
+): Promise<void> {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    if (setUpState) {
+      await setUpState();
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
     if (variant.name === variant.colorScheme) {
       expect.soft(await findAccessibilityViolations(page), `${name}, ${variant.name}`).toEqual([]);
