@@ -5,8 +5,8 @@ import { useWindowDimensions, View, type TextInput as NativeTextInput } from 're
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useRequireConsent } from '../../consent/useRequireConsent';
 import { isReplyRunning } from '../../messages/replyStatus';
-import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { useIsSending } from '../../messages/sending/pendingMessages';
+import { isPromptTooLong, PromptLengthError } from '../../messages/sending/PromptLengthError';
 import { usePromptDraft } from '../../messages/sending/usePromptDraft';
 import { useConnectionStatus } from '../../offline/useConnectionStatus';
 import { DictationButton } from '../../voice/DictationButton';
