@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openLongPressMenu } from './longPress';
 
+const INITIAL_SCROLL_DELAY_MS = 150;
+
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -31,6 +33,18 @@ export async function openNewChat(page: Page): Promise<void> {
 export async function openChat(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).first().click();
   await expect(getPromptInput(page)).toBeVisible();
+  await waitForInitialScroll(page);
+}
+
+/**
+ * For 100 ms after it mounts, FlashList returns to its initial row at each render, which would undo
+ * the scroll of the next action. The page's own timer expires after FlashList's, whatever the load.
+ */
+async function waitForInitialScroll(page: Page): Promise<void> {
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    INITIAL_SCROLL_DELAY_MS,
+  );
 }
 
 /** Sends `text` from the composer, without waiting for the reply. */
@@ -55,7 +69,9 @@ export async function sendPrompt(page: Page, text: string): Promise<Locator> {
 }
 
 /** Long-presses a prompt or a reply, and returns the sheet of its actions. */
-export function openMessageActions(message: Locator): Promise<Locator> {
+export async function openMessageActions(message: Locator): Promise<Locator> {
+  await message.waitFor();
+  await waitForInitialScroll(message.page());
   return openLongPressMenu(message.getByTestId('message-text'));
 }
 
