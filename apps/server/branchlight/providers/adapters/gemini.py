@@ -138,9 +138,10 @@ def _build_key_headers(key: str) -> dict[str, str]:
     return {"x-goog-api-key": key}
 
 
-def _build_config(model: Model, request: ChatRequest, key: str) -> types.GenerateContentConfig:
+def _build_config(model: Model, request: ChatRequest, key: str) -> types.GenerateContentConfigDict:
+    """Return a dictionary, because the SDK makes a deep copy of a model, history included."""
     thinking_config = types.ThinkingConfig(include_thoughts=True) if model.has_reasoning else None
-    return types.GenerateContentConfig(
+    return types.GenerateContentConfigDict(
         system_instruction=request.system_text,
         max_output_tokens=request.max_output_tokens,
         thinking_config=thinking_config,
