@@ -1,7 +1,6 @@
 """The in-memory progress of one reply, which any number of subscribers read."""
 
 import asyncio
-from weakref import WeakSet
 
 from branchlight.conversations.schemas import Message
 from branchlight.errors import ErrorCode
@@ -25,7 +24,9 @@ class ReplyFeed:
         # The settled reply, or the reason why there is none. None while the feed is open.
         self.result: Message | ErrorCode | None = None
         # Set on every change.
-        self.listeners: WeakSet[asyncio.Event] = WeakSet()
+        self.listeners: set[asyncio.Event] = set()
+        self._loop = asyncio.get_running_loop()
+        self._closed = asyncio.Event()
         self._pending_tokens: list[str] = []
         self._next_publish_time = 0.0
 
@@ -41,7 +42,7 @@ class ReplyFeed:
 
     def append_text(self, text: str) -> None:
         if not self._pending_tokens:
-            asyncio.get_running_loop().call_at(self._next_publish_time, self.flush_text)
+            self._schedule_flush()
         self._pending_tokens.append(text)
 
     def flush_text(self) -> None:
@@ -51,13 +52,23 @@ class ReplyFeed:
         if chunk:
             self.chunks.append(UNSTORABLE_CHARACTER_PATTERN.sub("\N{REPLACEMENT CHARACTER}", chunk))
             self.is_reasoning = False
-            self._next_publish_time = get_next_tick_time() + PUBLISH_DELAY_SECONDS
+            self._next_publish_time = get_next_tick_time(self._loop)
             self._notify_listeners()
 
     def close(self, result: Message | ErrorCode) -> None:
         self.flush_text()
         self.result = result
+        self._closed.set()
         self._notify_listeners()
+
+    async def wait_until_closed(self) -> None:
+        await self._closed.wait()
+
+    def _schedule_flush(self) -> None:
+        if self._loop.time() >= self._next_publish_time:
+            self._loop.call_soon(self.flush_text)
+        else:
+            self._loop.call_at(self._next_publish_time + PUBLISH_DELAY_SECONDS, self.flush_text)
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:

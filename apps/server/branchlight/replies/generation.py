@@ -89,13 +89,14 @@ async def _stream_text(
         max_output_tokens=job.max_output_tokens,
     )
     timeout_seconds = context.settings.reply_timeout_seconds
+    loop = asyncio.get_running_loop()
     try:
         async with (
             asyncio.timeout(timeout_seconds) as timeout,
             aclosing(context.services.model_gateway.stream(request, _get_api_key(job))) as events,
         ):
             async for event in events:
-                _extend_timeout(timeout, timeout_seconds)
+                _extend_timeout(timeout, loop.time() + timeout_seconds)
                 match event:
                     case TextDelta():
                         feed.append_text(event.text)
@@ -111,9 +112,8 @@ async def _stream_text(
         output.text = feed.text
 
 
-def _extend_timeout(timeout: asyncio.Timeout, timeout_seconds: float) -> None:
-    """Leave at least `timeout_seconds`. The slack spares most tokens the cost of a new timer."""
-    deadline = asyncio.get_running_loop().time() + timeout_seconds
+def _extend_timeout(timeout: asyncio.Timeout, deadline: float) -> None:
+    """Expire no earlier than `deadline`. The slack spares most tokens the cost of a new timer."""
     if (timeout.when() or 0) < deadline:
         timeout.reschedule(deadline + TIMEOUT_SLACK_SECONDS)
 

@@ -1,7 +1,7 @@
 """Sends replies to a client as server-sent events."""
 
+import asyncio
 from collections.abc import AsyncIterator, Sequence
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,8 +19,9 @@ from branchlight.replies.subscriptions import (
     subscribe_to_replies,
 )
 
-# A client that reads nothing for this long is disconnected. It can resume.
-SEND_TIMEOUT_SECONDS = 60
+# A client is disconnected if it has not read its replies this long after they ended. It can resume.
+# The library's `send_timeout` would start a timer for each event.
+DELIVERY_TIMEOUT_SECONDS = 60
 
 
 async def commit_and_stream(
@@ -61,13 +62,17 @@ def create_event_response(
         async for event in stream_events(subscriptions):
             yield _encode_event(event)
 
+    async def supervise_stream() -> None:
+        await poll_checkpoints(context, user_id=user_id, subscriptions=subscriptions)
+        for subscription in subscriptions:
+            await subscription.feed.wait_until_closed()
+        await asyncio.sleep(DELIVERY_TIMEOUT_SECONDS)
+        raise TimeoutError(f"The client did not read its replies in {DELIVERY_TIMEOUT_SECONDS} s.")
+
     return EventSourceResponse(
         encode_events(),
         # Runs beside the stream, and is cancelled with it.
-        data_sender_callable=partial(
-            poll_checkpoints, context, user_id=user_id, subscriptions=subscriptions
-        ),
-        send_timeout=SEND_TIMEOUT_SECONDS,
+        data_sender_callable=supervise_stream,
         shutdown_grace_period=context.settings.shutdown_grace_seconds,
     )
 

@@ -98,12 +98,16 @@ async def stream_events(subscriptions: Sequence[Subscription]) -> AsyncIterator[
     has_changed.set()
     for subscription in subscriptions:
         subscription.feed.listeners.add(has_changed)
-    while unfinished := [item for item in subscriptions if not item.is_finished]:
-        await has_changed.wait()
-        has_changed.clear()
-        for subscription in unfinished:
-            for event in subscription.read_events():
-                yield event
+    try:
+        while unfinished := [item for item in subscriptions if not item.is_finished]:
+            await has_changed.wait()
+            has_changed.clear()
+            for subscription in unfinished:
+                for event in subscription.read_events():
+                    yield event
+    finally:
+        for subscription in subscriptions:
+            subscription.feed.listeners.discard(has_changed)
 
 
 async def poll_checkpoints(

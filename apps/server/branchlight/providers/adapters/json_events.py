@@ -1,5 +1,6 @@
 """Reads a raw stream from an SDK. Building the SDK's event models would triple the CPU time."""
 
+import asyncio
 from collections.abc import AsyncIterator
 
 import httpx2
@@ -35,9 +36,10 @@ async def read_json_events(chunks: AsyncIterator[bytes]) -> AsyncIterator[JsonOb
 
 
 async def _read_on_ticks(chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    loop = asyncio.get_running_loop()
     chunk_count = 0
     async for chunk in chunks:
         yield chunk
         chunk_count += 1
         if chunk_count >= IMMEDIATE_CHUNK_COUNT and len(chunk) < BACKLOG_CHUNK_BYTES:
-            await wait_for_next_tick()
+            await wait_for_next_tick(loop)
