@@ -37,7 +37,9 @@ async def send_prompt(
         conversation = await tree.lock_conversation(
             session, user_id=user.id, conversation_id=request.conversation_id
         )
-        if repeated_messages := await _find_repeated_messages(session, request):
+        # While this list holds the parent, `plan_prompt` gets it from the session's identity map.
+        stored_messages = await _load_referenced_messages(session, request)
+        if repeated_messages := _find_repeated_messages(stored_messages, request):
             return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
 
     planned = await plan_prompt(
@@ -77,11 +79,18 @@ async def _create_requested_conversation(
     )
 
 
-async def _find_repeated_messages(
+async def _load_referenced_messages(
     session: AsyncSession, request: SendRequest
 ) -> Sequence[MessageRow]:
+    parameters = {"message_ids": [*request.message_ids, request.parent_id]}
+    return (await session.scalars(_SELECT_MESSAGES, parameters)).all()
+
+
+def _find_repeated_messages(
+    stored_messages: Sequence[MessageRow], request: SendRequest
+) -> list[MessageRow]:
     """Return the messages that an earlier copy of `request` stored, if there was one."""
-    messages = (await session.scalars(_SELECT_MESSAGES, {"message_ids": request.message_ids})).all()
+    messages = [message for message in stored_messages if message.id in request.message_ids]
     matching_count = sum(message.conversation_id == request.conversation_id for message in messages)
     if messages and matching_count < len(request.message_ids):
         raise ConflictError(ErrorCode.CONFLICT, "An id of prompt or replies is already in use.")

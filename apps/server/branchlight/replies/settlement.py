@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.models import UserRow
@@ -25,6 +25,13 @@ from branchlight.provider_keys.service import ActiveKey, set_key_status
 from branchlight.replies.models import AttemptKind, AttemptState, ReplyAttemptRow
 from branchlight.replies.outcomes import ReplyOutcome
 
+_SELECT_ATTEMPT = (
+    select(ReplyAttemptRow, MessageRow)
+    .outerjoin(MessageRow, MessageRow.id == ReplyAttemptRow.message_id)
+    .where(ReplyAttemptRow.id == bindparam("attempt_id"))
+    .execution_options(populate_existing=True)
+)
+
 
 async def settle_reply(
     session: AsyncSession,
@@ -44,7 +51,7 @@ async def settle_reply(
         )
     # The user's lock also serialises concurrent settlements of one attempt.
     user = await lock_user(session, user_id=attempt.user_id)
-    attempt = await session.get_one(ReplyAttemptRow, attempt.id, populate_existing=True)
+    attempt, message = (await session.execute(_SELECT_ATTEMPT, {"attempt_id": attempt.id})).one()
     if attempt.state is not AttemptState.RUNNING:
         return None
 
@@ -53,8 +60,8 @@ async def settle_reply(
     reply = None
     if attempt.kind is AttemptKind.DIFFERENCES:
         outcome = await finish_difference_report(session, report_id=attempt.id, outcome=outcome)
-    elif conversation is not None and attempt.message_id is not None:
-        reply = await _finish_message(session, conversation, attempt, outcome)
+    elif conversation is not None and message is not None:
+        reply = await _finish_message(session, conversation, message, attempt, outcome)
     if key is not None:
         await _update_key_status(session, key, outcome)
     _close_attempt(session, user, attempt, outcome)
@@ -64,10 +71,10 @@ async def settle_reply(
 async def _finish_message(
     session: AsyncSession,
     conversation: ConversationRow,
+    message: MessageRow,
     attempt: ReplyAttemptRow,
     outcome: ReplyOutcome,
 ) -> Message:
-    message = await session.get_one(MessageRow, attempt.message_id)
     message.revision = conversation.revision
     message.status = MessageStatus(outcome.state)
     message.content = outcome.text
