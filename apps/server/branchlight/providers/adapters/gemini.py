@@ -140,21 +140,20 @@ def _build_key_headers(key: str) -> dict[str, str]:
 
 def _build_config(model: Model, request: ChatRequest, key: str) -> types.GenerateContentConfigDict:
     """Return a dictionary, because the SDK makes a deep copy of a model, history included."""
-    thinking_config = types.ThinkingConfig(include_thoughts=True) if model.has_reasoning else None
-    return types.GenerateContentConfigDict(
-        system_instruction=request.system_text,
-        max_output_tokens=request.max_output_tokens,
-        thinking_config=thinking_config,
-        store=False,
+    return {
+        "system_instruction": request.system_text,
+        "max_output_tokens": request.max_output_tokens,
+        "thinking_config": {"include_thoughts": True} if model.has_reasoning else None,
+        "store": False,
         # A continuation is a further billed request, for which no credits are reserved.
-        automatic_continuation=False,
-        automatic_function_calling=types.AutomaticFunctionCallingConfig(disable=True),
-        http_options=types.HttpOptions(
-            headers=_build_key_headers(key),
+        "automatic_continuation": False,
+        "automatic_function_calling": {"disable": True},
+        "http_options": {
+            "headers": _build_key_headers(key),
             # Replaces `contents`, and skips the SDK's slow conversion of each turn.
-            extra_body={"contents": [_encode_turn(turn) for turn in request.turns]},
-        ),
-    )
+            "extra_body": {"contents": [_encode_turn(turn) for turn in request.turns]},
+        },
+    }
 
 
 def _encode_turn(turn: Turn) -> JsonObject:
