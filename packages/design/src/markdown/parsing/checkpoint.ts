@@ -40,6 +40,11 @@ export function advanceCheckpoint(
   remaining: { source: string; blocks: Block[]; lastNode: BlockTokenNode },
 ): Checkpoint {
   const { token, ordinal } = remaining.lastNode;
+  // A formula that stays unclosed, or that text follows on its line, joins the block before it.
+  if (token.type === 'pending_formula' || token.type === 'display_formula') {
+    return checkpoint;
+  }
+
   const [startLine] = token.map ?? [0];
   const lines = splitLines(remaining.source);
   const getSourceBefore = (lineIndex: number): string =>

@@ -128,7 +128,9 @@ export function tokenizeBlockFormula(
 
   const [tex = '', ...trailingTexts] = body.split(delimiter.close);
   const isClosed = trailingTexts.length === 1 && trailingTexts[0] === '';
-  const isPending = trailingTexts.length === 0 && nextLine === endLine && state.env.isStreaming;
+  // `endLine` can be the end of a quote, to which no more text will be appended.
+  const isAtSourceEnd = state.bMarks[nextLine] === state.src.length;
+  const isPending = trailingTexts.length === 0 && isAtSourceEnd && state.env.isStreaming;
   if (!isClosed && !isPending) {
     return false;
   }

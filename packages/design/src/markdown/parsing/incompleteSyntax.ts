@@ -23,7 +23,7 @@ const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
 
 /** Withholds the last line of streaming text until its block type is known. */
 export function removeAmbiguousLine(source: string): string {
-  const lineOffset = source.lastIndexOf('\n') + 1;
+  const lineOffset = Math.max(source.lastIndexOf('\n'), source.lastIndexOf('\r')) + 1;
   const lastLine = source.slice(lineOffset);
   const isAmbiguous = MARKERS_ONLY.test(lastLine) || FENCE_START.test(lastLine);
   return isAmbiguous ? source.slice(0, lineOffset) : source;

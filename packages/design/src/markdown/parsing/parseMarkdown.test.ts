@@ -175,6 +175,15 @@ describe('streaming', () => {
     expect(parseAsStream(source)).toEqual(parseMarkdown(source));
   });
 
+  test.each([
+    ['a formula that never closes', 'So:\n$$ x'],
+    ['a formula that text follows on its line', 'So:\n$$x$$ holds'],
+    ['a quote that ends inside a formula', '> $$ x\n\nNext'],
+    ['a carriage return as a line end', 'One\r***two***'],
+  ])('matches a single parse of %s', (_name, source) => {
+    expect(parseAsStream(source)).toEqual(parseMarkdown(source));
+  });
+
   test('reuses the children of a list item before its last one', () => {
     const parseBlocks = createIncrementalParser();
     const [item] = parseBlocks('- Top\n  - one\n  - tw', true);
