@@ -20,6 +20,13 @@ const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
 const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
+const CJK_CHARACTER = '[\u3001-\ud7af\uff00-\uffef]';
+const PUNCTUATION = String.raw`(?![*~\\])[\p{P}\p{S}]`;
+/** Emphasis markers between CJK text and punctuation, which only the CJK plugin lets pair. */
+const CJK_EMPHASIS_MARKERS = new RegExp(
+  `(?<=${CJK_CHARACTER})[*~]+(?=${PUNCTUATION})|(?<=${PUNCTUATION})[*~]+(?=${CJK_CHARACTER})`,
+  'gu',
+);
 
 /** Withholds the last line of streaming text until its block type is known. */
 export function removeAmbiguousLine(source: string): string {
@@ -47,10 +54,14 @@ function removeUnclosedSyntax(source: string): string {
 
 /** Closes open emphasis, code and links, and withholds syntax that has no partial rendering. */
 export function completeInlineSyntax(source: string): string {
-  return remend(removeUnclosedSyntax(source).trimEnd(), {
+  // NUL hides the adjacent punctuation from remend. The tokenizer has replaced any in `source`.
+  const paddedSource = removeUnclosedSyntax(source)
+    .trimEnd()
+    .replace(CJK_EMPHASIS_MARKERS, '\0$&\0');
+  return remend(paddedSource, {
     linkMode: 'text-only',
     pendingInlineMarkers: true,
     htmlTags: false,
     katex: false,
-  });
+  }).replaceAll('\0', '');
 }

@@ -199,6 +199,13 @@ describe('streaming', () => {
     }
   });
 
+  test.each([
+    ['这是**“重点”**内容', '这是“重点”内容'],
+    ['**注意。**这是**重点', '注意。这是重点'],
+  ])('shows no emphasis markers beside CJK punctuation in %s', (source, expectedText) => {
+    expect(getVisibleText(createIncrementalParser()(source, true))).toBe(expectedText);
+  });
+
   test('never withdraws text that it has shown', () => {
     const parseBlocks = createIncrementalParser();
     let previousText = '';
