@@ -10,7 +10,7 @@ export interface Checkpoint {
   blocks: Block[];
   /** The number of the next block, if it is an item of an ordered list. */
   nextOrdinal?: number;
-  /** Set when `source` ends inside a code block, a table or a list item. */
+  /** Set when `source` ends inside a code block, a table, a list item or a quote. */
   partial?: {
     block: Block;
     /** Is parsed before the remaining lines. */

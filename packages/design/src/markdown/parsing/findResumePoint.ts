@@ -1,5 +1,7 @@
 import { flattenLists, type BlockTokenNode } from './buildBlocks';
-import type { Block, ListItemNode } from './nodes';
+import type { Block } from './nodes';
+
+type ContainerBlock = Extract<Block, { children: Block[] }>;
 
 /** A line inside a block from which parsing can resume. */
 interface ResumePoint {
@@ -13,6 +15,8 @@ interface ResumePoint {
 const HEADER_LINE_COUNTS: Record<string, number> = { fence: 1, table_open: 2 };
 /** A block's last line may be incomplete or a closing fence. The line before it is neither. */
 const REPARSED_LINE_COUNT = 2;
+/** Other children can still join the block before them, as an unclosed formula does. */
+const RESUMABLE_CHILD_TYPES = ['list_item_open', 'paragraph_open'];
 /** Includes the spaces that set the indentation of the item's content. */
 const LIST_MARKER = /^ *([-+*]|\d+[.)]) {1,4}(?=\S)/;
 
@@ -43,15 +47,23 @@ function findLastLines(
   };
 }
 
-function findLastNestedItem(
+/** Returns lines that open `block` with one paragraph, after which any child can start. */
+function buildContainerHeader(block: ContainerBlock, firstLine = ''): string | undefined {
+  if (block.type === 'quote') {
+    return '> placeholder\n>\n';
+  }
+  const marker = LIST_MARKER.exec(firstLine)?.[0];
+  return marker && `${marker}placeholder\n\n`;
+}
+
+function findLastChild(
   { token, children }: BlockTokenNode,
-  item: ListItemNode,
+  block: ContainerBlock,
   lines: string[],
 ): ResumePoint | undefined {
-  const marker = lines[token.map?.[0] ?? 0]?.match(LIST_MARKER)?.[0];
+  const header = buildContainerHeader(block, lines[token.map?.[0] ?? 0]);
   const lastChild = flattenLists(children).slice(1).at(-1);
-  // Other children can still join the block before them, as an unclosed formula does.
-  if (!marker || lastChild?.token.type !== 'list_item_open' || !lastChild.token.map) {
+  if (!header || !lastChild?.token.map || !RESUMABLE_CHILD_TYPES.includes(lastChild.token.type)) {
     return undefined;
   }
   // A resumed list is numbered from its first item, so that item must state its true number.
@@ -60,18 +72,18 @@ function findLastNestedItem(
   }
   return {
     lineIndex: lastChild.token.map[0],
-    earlierPart: { ...item, children: item.children.slice(0, -1) },
-    header: `${marker}placeholder\n\n`,
+    earlierPart: { ...block, children: block.children.slice(0, -1) },
+    header,
   };
 }
 
-/** A code block or a table resumes at its last lines, and a list item at its last nested item. */
+/** A code block or table resumes at its last lines, and a list item or quote at its last child. */
 export function findResumePoint(
   node: BlockTokenNode,
   block: Block,
   lines: string[],
 ): ResumePoint | undefined {
-  return block.type === 'listItem'
-    ? findLastNestedItem(node, block, lines)
+  return 'children' in block
+    ? findLastChild(node, block, lines)
     : findLastLines(node, block, lines);
 }

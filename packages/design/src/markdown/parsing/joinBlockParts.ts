@@ -2,7 +2,7 @@ import type { Block } from './nodes';
 
 /**
  * Joins two consecutive parts of one block. Both parts of a table have its header row, and the
- * second part of a list item starts with a placeholder.
+ * second part of a list item or quote starts with a placeholder.
  */
 export function joinBlockParts(start: Block | undefined, end: Block): Block {
   if (start?.type === 'paragraph' && end.type === 'paragraph') {
@@ -14,7 +14,7 @@ export function joinBlockParts(start: Block | undefined, end: Block): Block {
   if (start?.type === 'table' && end.type === 'table') {
     return { ...start, rows: start.rows.concat(end.rows.slice(1)) };
   }
-  if (start?.type === 'listItem' && end.type === 'listItem') {
+  if (start?.type === end.type && 'children' in start && 'children' in end) {
     return { ...start, children: start.children.concat(end.children.slice(1)) };
   }
   return end;

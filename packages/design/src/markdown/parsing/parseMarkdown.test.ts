@@ -179,6 +179,7 @@ describe('streaming', () => {
     ['a formula that never closes', 'So:\n$$ x'],
     ['a formula that text follows on its line', 'So:\n$$x$$ holds'],
     ['a quote that ends inside a formula', '> $$ x\n\nNext'],
+    ['a quote with several children', '> One\n>\n> 1. a\n> 2. b\n>\n> Two\nlazy line\n\n> Next'],
     ['a carriage return as a line end', 'One\r***two***'],
   ])('matches a single parse of %s', (_name, source) => {
     expect(parseAsStream(source)).toEqual(parseMarkdown(source));
@@ -189,6 +190,16 @@ describe('streaming', () => {
     const [item] = parseBlocks('- Top\n  - one\n  - tw', true);
 
     expect(parseBlocks('- Top\n  - one\n  - two', true)[0].children[1]).toBe(item.children[1]);
+  });
+
+  test.each([
+    ['quote', '> One\n>\n> Two'],
+    ['list item', '- One\n\n  Two'],
+  ])('reuses the paragraphs of a %s before its last one', (_name, source) => {
+    const parseBlocks = createIncrementalParser();
+    const [block] = parseBlocks(source, true);
+
+    expect(parseBlocks(`${source} more`, true)[0].children[0]).toBe(block.children[0]);
   });
 
   test('never shows the syntax of half-written Markdown', () => {
