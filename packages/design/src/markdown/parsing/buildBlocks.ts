@@ -6,7 +6,7 @@ type SpanParser = (source: string) => Span[];
 /** A block-level token node. `ordinal` is set on the items of an ordered list. */
 export type BlockTokenNode = TokenNode & { ordinal?: number };
 
-const TASK_MARKER = /^\[([ xX])\]\s+/;
+export const TASK_MARKER = /^\[([ xX])\]\s+/;
 const CODE_SPAN_OR_LINE_BREAK_TAG = /(`+).*?\1|<br ?\/?>/gi;
 
 /** Replaces each list with its items. `firstOrdinal` continues a list that began before `nodes`. */

@@ -27,6 +27,8 @@ const CJK_EMPHASIS_MARKERS = new RegExp(
   `(?<=${CJK_CHARACTER})[*~]+(?=${PUNCTUATION})|(?<=${PUNCTUATION})[*~]+(?=${CJK_CHARACTER})`,
   'gu',
 );
+/** Needs both kinds of repair: its emphasis is closed, and its citation is withheld. */
+const PROBE_TEXT = 'a *b [^';
 
 /** Withholds the last line of streaming text until its block type is known. */
 export function removeAmbiguousLine(source: string): string {
@@ -64,4 +66,9 @@ export function completeInlineSyntax(source: string): string {
     htmlTags: false,
     katex: false,
   }).replaceAll('\0', '');
+}
+
+/** Returns whether `source` needs a repair, or changes how the text after it is repaired. */
+export function hasIncompleteSyntax(source: string): boolean {
+  return completeInlineSyntax(source + PROBE_TEXT) !== source + completeInlineSyntax(PROBE_TEXT);
 }

@@ -260,3 +260,56 @@ describe('streaming', () => {
     expect(paragraph).toMatchObject({ spans: [{ text: 'docs', url: 'https://example.com/' }] });
   });
 });
+
+describe('streaming a long paragraph', () => {
+  const WORDS = 'some more words '.repeat(15);
+
+  function expectPrefixesToMatchSingleParses(source: string) {
+    const parseBlocks = createIncrementalParser();
+    for (const prefix of getPrefixes(source)) {
+      expect(parseBlocks(prefix, true)).toEqual(createIncrementalParser()(prefix, true));
+    }
+  }
+
+  test.each([
+    ['words', `**First** ${WORDS}`],
+    ['CJK text', `**首先。**${'一个主库，就能处理订单。'.repeat(20)}`],
+    ['literal markers', `**First** $5, 2 * 3, snake_case, [1] and ${WORDS}`],
+  ])('reuses the first span of a paragraph of %s', (_name, source) => {
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(source, true);
+    const [paragraph] = parseBlocks(`${source}a`, true);
+
+    expect(parseBlocks(`${source}ab`, true)[0].spans[0]).toBe(paragraph.spans[0]);
+  });
+
+  test.each([
+    ['inline syntax', '**A b** and `c d`, [e f](https://example.com) or $x + y$.[^1] '.repeat(6)],
+    ['line breaks', `${WORDS}\n${WORDS} \n${WORDS}`],
+    ['a list item in a quote', `> 1. ${WORDS}\n>    ${WORDS}\n> 2. ${WORDS}`],
+    ['a task', `- [x] ${WORDS}`],
+    ['a footnote', `[^1]: ${WORDS}\n${WORDS}`],
+    ['a following paragraph', `${WORDS}\n\n${WORDS}`],
+  ])('matches a single parse at each character, with %s', (_name, source) => {
+    expectPrefixesToMatchSingleParses(source);
+  });
+
+  test.each([
+    ['bold', `A **${WORDS}end** b`],
+    ['code', `A \`${WORDS}end\` b`],
+    ['a link', `A [${WORDS}](https://example.com) b`],
+    ['a formula in brackets', `A \\(${WORDS}\\) b`],
+    ['a formula that starts like a price', `A $5 = ${WORDS}x$ b`],
+    ['a heading', `${WORDS}\n===\n`],
+    ['a table', `A | ${WORDS}\n-|-\nb | c`],
+  ])('matches a single parse when earlier text becomes %s', (_name, source) => {
+    expectPrefixesToMatchSingleParses(source);
+  });
+
+  test('starts again when the text is replaced', () => {
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(`Old ${WORDS}`, true);
+
+    expect(parseBlocks(`New ${WORDS}`, true)).toEqual(parseMarkdown(`New ${WORDS}`));
+  });
+});

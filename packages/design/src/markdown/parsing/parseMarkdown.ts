@@ -1,5 +1,3 @@
-import type { Env, Token } from 'markdown-it';
-
 import { buildBlock, flattenLists } from './buildBlocks';
 import {
   advanceCheckpoint,
@@ -7,26 +5,18 @@ import {
   getRemainingSource,
   INITIAL_CHECKPOINT,
 } from './checkpoint';
-import { completeInlineSyntax, removeAmbiguousLine } from './incompleteSyntax';
 import type { Block, Span } from './nodes';
+import { prependToLastParagraph } from './paragraphPrefix';
 import { parseSpans } from './parseSpans';
-import { buildTokenTree, tokenizeBlocks } from './tokenizer';
+import { createStreamTokenizer } from './streamTokenizer';
+import { buildTokenTree } from './tokenizer';
 
 /** With `isStreaming`, more text may follow, so half-written syntax is completed or withheld. */
 type IncrementalParser = (source: string, isStreaming: boolean) => Block[];
 
-function tokenizeIncompleteSource(source: string, env: Env): Token[] {
-  const tokens = tokenizeBlocks(removeAmbiguousLine(source), env);
-  // Text is complete once another block starts, even an empty one. Table cells have no `map`.
-  const lastLeaf = tokens.findLast((token) => token.content !== '' || token.map !== null);
-  if (lastLeaf?.type === 'inline') {
-    lastLeaf.content = completeInlineSyntax(lastLeaf.content);
-  }
-  return tokens;
-}
-
 /** Returns a parser that, when its source is appended to, parses only from the last block. */
 export function createIncrementalParser(): IncrementalParser {
+  const tokenizeStream = createStreamTokenizer();
   let checkpoint = INITIAL_CHECKPOINT;
   // Keeps the identity of unchanged text inside the last block, such as a nested list's items.
   let spansBySource = new Map<string, Span[]>();
@@ -41,10 +31,7 @@ export function createIncrementalParser(): IncrementalParser {
     }
 
     const source = getRemainingSource(checkpoint, fullSource);
-    const env: Env = { isStreaming };
-    const tokens = isStreaming
-      ? tokenizeIncompleteSource(source, env)
-      : tokenizeBlocks(source, env);
+    const { tokens, env, prefixSpans } = tokenizeStream(source, isStreaming);
     const nodes = flattenLists(buildTokenTree(tokens), checkpoint.nextOrdinal);
     hasLinkDefinitions ||= env.references !== undefined;
 
@@ -56,7 +43,10 @@ export function createIncrementalParser(): IncrementalParser {
       return spans;
     };
     const blocks = nodes.map((node) => buildBlock(node, getSpans));
-    const allBlocks = appendBlocks(checkpoint, blocks);
+    const allBlocks = appendBlocks(
+      checkpoint,
+      prefixSpans ? prependToLastParagraph(blocks, prefixSpans) : blocks,
+    );
 
     const lastNode = nodes.at(-1);
     if (lastNode && isStreaming) {
