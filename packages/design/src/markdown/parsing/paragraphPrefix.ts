@@ -25,10 +25,12 @@ export interface ParagraphSource {
 const WORD_START = /(?<=\S )\p{L}|(?<=[。，、])\p{Lo}/gu;
 /** Literal text that a later marker could pair with. Excludes `2 * 3`, `a_b`, `$5` and `a [1]`. */
 const POSSIBLE_OPENER = /[`\\]|~~|\]\(|\*(?! )|(?<![a-z\d])_|\$(?!\d)|\[(?![^[\]]*\][^(:])/i;
+/** Such a row turns the line before it, which may begin in the prefix, into a table header. */
 const TABLE_DELIMITER_ROW_START = /\n\s*[-:|]/;
-/** As in `$5` or `~5`. It has no effect until a `PAIRING_CHARACTER` follows. */
+/** As in `$5` or `~5`. It has no effect until a `POSSIBLE_CLOSER` follows. */
 const LONE_MARKER = /[$~]/;
-const PAIRING_CHARACTER = /[$~\\]/;
+/** Excludes another amount. remend repairs a backslash differently after an unpaired `$`. */
+const POSSIBLE_CLOSER = /\S[$~]|[$~]\D|\\/;
 
 function isPlainText(span: Span | undefined): span is TextSpan {
   return span?.type === 'text' && Object.keys(span).every((key) => ['type', 'text'].includes(key));
@@ -97,7 +99,7 @@ export function isPrefixValid(prefix: ParagraphPrefix, paragraph?: ParagraphSour
   return (
     paragraph?.startLine === prefix.startLine &&
     !TABLE_DELIMITER_ROW_START.test(paragraph.text) &&
-    !(prefix.hasLoneMarker && PAIRING_CHARACTER.test(paragraph.text))
+    !(prefix.hasLoneMarker && POSSIBLE_CLOSER.test(paragraph.text))
   );
 }
 

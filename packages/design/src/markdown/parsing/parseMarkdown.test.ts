@@ -274,6 +274,7 @@ describe('streaming a long paragraph', () => {
   test.each([
     ['words', `**First** ${WORDS}`],
     ['CJK text', `**首先。**${'一个主库，就能处理订单。'.repeat(20)}`],
+    ['several prices', `**First** $5 and ${WORDS}or $6, `],
     ['literal markers', `**First** $5, 2 * 3, snake_case, [1] and ${WORDS}`],
   ])('reuses the first span of a paragraph of %s', (_name, source) => {
     const parseBlocks = createIncrementalParser();
