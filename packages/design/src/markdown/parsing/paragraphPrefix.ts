@@ -25,6 +25,8 @@ export interface ParagraphSource {
 const WORD_START = /(?<=\S )\p{L}|(?<=[。，、])\p{Lo}/gu;
 /** Literal text that a later marker could pair with. Excludes `2 * 3`, `a_b`, `$5` and `a [1]`. */
 const POSSIBLE_OPENER = /[`\\]|~~|\]\(|\*(?! )|(?<![a-z\d])_|\$(?!\d)|\[(?![^[\]]*\][^(:])/i;
+/** TeX that remend reads as open emphasis or an open link, as in `a*b` and `[0, 1)`. */
+const OPENER_IN_TEX = /\*|\[[^\]]*$/;
 /** Such a row turns the line before it, which may begin in the prefix, into a table header. */
 const TABLE_DELIMITER_ROW_START = /\n\s*[-:|]/;
 /** As in `$5` or `~5`. It has no effect until a `POSSIBLE_CLOSER` follows. */
@@ -53,6 +55,7 @@ function parseClosedText(text: string): Span[] | undefined {
   const isClosed =
     isPlainText(spans.at(-1)) &&
     !hasLiteralText(spans, POSSIBLE_OPENER) &&
+    !spans.some((span) => span.type === 'formula' && OPENER_IN_TEX.test(span.tex)) &&
     !TASK_MARKER.test(text) &&
     !hasIncompleteSyntax(text);
   return isClosed ? spans : undefined;

@@ -288,6 +288,7 @@ describe('streaming a long paragraph', () => {
     ['inline syntax', '**A b** and `c d`, [e f](https://example.com) or $x + y$.[^1] '.repeat(6)],
     ['line breaks', `${WORDS}\n${WORDS} \n${WORDS}`],
     ['a list item in a quote', `> 1. ${WORDS}\n>    ${WORDS}\n> 2. ${WORDS}`],
+    ['an asterisk in a formula', `$a*b$ ${WORDS}数*据`],
     ['a task', `- [x] ${WORDS}`],
     ['a footnote', `[^1]: ${WORDS}\n${WORDS}`],
     ['a following paragraph', `${WORDS}\n\n${WORDS}`],
