@@ -20,13 +20,9 @@ const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
 const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
-const CJK_CHARACTER = '[\u3001-\ud7af\uff00-\uffef]';
-const PUNCTUATION = String.raw`(?![*~\\])[\p{P}\p{S}]`;
-/** Emphasis markers between CJK text and punctuation, which only the CJK plugin lets pair. */
-const CJK_EMPHASIS_MARKERS = new RegExp(
-  `(?<=${CJK_CHARACTER})[*~]+(?=${PUNCTUATION})|(?<=${PUNCTUATION})[*~]+(?=${CJK_CHARACTER})`,
-  'gu',
-);
+/** Markers beside a CJK character, which the CJK plugin pairs whatever punctuation is adjacent. */
+const CJK_EMPHASIS_MARKERS =
+  /(?<=[\u3001-\ud7af\uff00-\uffef])[*~]+(?=[^\s*~])|(?<=[^\s*~\\])[*~]+(?=[\u3001-\ud7af\uff00-\uffef])/g;
 /** Needs both kinds of repair: its emphasis is closed, and its citation is withheld. */
 const PROBE_TEXT = 'a *b [^';
 

@@ -212,6 +212,7 @@ describe('streaming', () => {
 
   test.each([
     ['这是**“重点”**内容', '这是“重点”内容'],
+    ['**注意。**Postgres', '注意。Postgres'],
     ['**注意。**这是**重点', '注意。这是重点'],
   ])('shows no emphasis markers beside CJK punctuation in %s', (source, expectedText) => {
     expect(getVisibleText(createIncrementalParser()(source, true))).toBe(expectedText);
