@@ -183,9 +183,10 @@ test('a tree whose download failed opens after Try again', async ({ page, accoun
   await openChat(page, 'Generated chat');
   await pressButton(page, 'Tree');
   await expect(page.getByText('Couldn’t open this chat')).toBeVisible();
-  await page.unrouteAll();
 
+  // Restored any earlier, the route would let a background download open the tree instead.
   await pressButton(page, 'Try again');
+  await page.unrouteAll();
 
   await expect(getNodes(page, 'Current message')).toBeVisible();
 });
