@@ -1,58 +1,88 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createContext, useContext } from 'react';
+import { Text, View } from 'react-native';
 
-import { CoveringScreenCountContext } from './CoveringScreenCountProvider';
 import { DeferredWhileCovered } from './DeferredWhileCovered';
 
-jest.useFakeTimers();
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const TextContext = createContext('');
 
-function createScreen(text: string, coveringScreenCount: number) {
+function TextScreen() {
   return (
-    <CoveringScreenCountContext value={coveringScreenCount}>
-      <DeferredWhileCovered>
-        <Text>{text}</Text>
-      </DeferredWhileCovered>
-    </CoveringScreenCountContext>
+    <DeferredWhileCovered>
+      <Text testID="text">{useContext(TextContext)}</Text>
+    </DeferredWhileCovered>
   );
 }
 
-function changeContent(coveringScreenCount: number) {
-  render(createScreen('Old', coveringScreenCount));
-  screen.rerender(createScreen('New', coveringScreenCount));
+function TabsScreen() {
+  return (
+    <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Tab" component={TextScreen} />
+    </Tab.Navigator>
+  );
 }
 
+function renderStack(firstScreen = TextScreen) {
+  const navigation = createNavigationContainerRef();
+  const createStack = (text: string) => (
+    <TextContext value={text}>
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator>
+          <Stack.Screen name="First" component={firstScreen} />
+          <Stack.Screen name="Cover">{() => <View />}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </TextContext>
+  );
+  render(createStack('Old'));
+  return { navigation, changeText: () => screen.rerender(createStack('New')) };
+}
+
+function changeCoveredText(firstScreen = TextScreen) {
+  const { navigation, changeText } = renderStack(firstScreen);
+  act(() => navigation.navigate('Cover'));
+  changeText();
+  return navigation;
+}
+
+function getText() {
+  return screen.getByTestId('text', { includeHiddenElements: true });
+}
+
+jest.useFakeTimers();
+
 test('the top screen renders a change at once', () => {
-  changeContent(0);
+  renderStack().changeText();
 
-  expect(screen.getByText('New')).toBeOnTheScreen();
+  expect(getText()).toHaveTextContent('New');
 });
 
-test('the screen below it does not render a change at once', () => {
-  changeContent(1);
+test('a covered screen does not render a change', () => {
+  changeCoveredText();
 
-  expect(screen.getByText('Old')).toBeOnTheScreen();
+  expect(getText()).toHaveTextContent('Old');
 });
 
-test('the screen below it renders a change when the thread is idle', () => {
-  changeContent(1);
+test('a covered screen is current as soon as it is the top screen', () => {
+  const navigation = changeCoveredText();
 
-  act(() => jest.runAllTimers());
+  act(() => navigation.goBack());
 
-  expect(screen.getByText('New')).toBeOnTheScreen();
+  expect(getText()).toHaveTextContent('New');
 });
 
-test('a deeper screen does not render a change when the thread is idle', () => {
-  changeContent(2);
+test.each([
+  ['screen', TextScreen],
+  ['tab', TabsScreen],
+])('a covered %s renders its changes when a back swipe starts to reveal it', (_, firstScreen) => {
+  changeCoveredText(firstScreen);
 
-  act(() => jest.runAllTimers());
+  fireEvent(getText(), 'willAppear');
 
-  expect(screen.getByText('Old')).toBeOnTheScreen();
-});
-
-test('a deeper screen is current as soon as it is the top screen', () => {
-  changeContent(2);
-
-  screen.rerender(createScreen('New', 0));
-
-  expect(screen.getByText('New')).toBeOnTheScreen();
+  expect(getText()).toHaveTextContent('New');
 });

@@ -1,26 +1,29 @@
-import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import { CoveringScreenCountContext } from './CoveringScreenCountProvider';
+import { useStackNavigation } from './routes';
 
 /**
- * Postpones new `children` of a covered screen. One that a back swipe can reveal renders them when
- * the thread is idle, and a deeper one not until it moves up. `useDeferredValue` is unsafe here,
- * because FlashList mutates its layouts during a render, which React may then discard.
+ * Postpones new `children` of a covered screen until it starts to appear. `useDeferredValue` is
+ * unsafe here, because FlashList mutates its layouts during a render, which React may then discard.
  */
 export function DeferredWhileCovered({ children }: { children: ReactNode }): ReactNode {
-  const coveringScreenCount = useContext(CoveringScreenCountContext);
+  const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const [renderedChildren, setRenderedChildren] = useState(children);
-  if (coveringScreenCount === 0 && renderedChildren !== children) {
+  if (isFocused && renderedChildren !== children) {
     setRenderedChildren(children);
   }
 
+  // A back swipe reveals a screen before it is focused. A tab's parent receives that event.
   useEffect(() => {
-    if (coveringScreenCount !== 1) {
-      return;
-    }
-    const handle = requestIdleCallback(() => setRenderedChildren(children));
-    return () => cancelIdleCallback(handle);
-  }, [coveringScreenCount, children]);
+    const stackNavigation = navigation.getParent<typeof navigation | undefined>() ?? navigation;
+    return stackNavigation.addListener('transitionStart', ({ data }) => {
+      if (!data.closing) {
+        setRenderedChildren(children);
+      }
+    });
+  }, [navigation, children]);
 
   return renderedChildren;
 }

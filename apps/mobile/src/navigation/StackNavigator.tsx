@@ -14,7 +14,6 @@ import { ImportScreen } from '../screens/ImportScreen';
 import { MergeTrayScreen } from '../screens/MergeTrayScreen';
 import { PersonaEditorScreen } from '../screens/PersonaEditorScreen';
 import { TreeScreen } from '../screens/TreeScreen';
-import { CoveringScreenCountProvider } from './CoveringScreenCountProvider';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,12 +21,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function StackNavigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => (
-        <CoveringScreenCountProvider routeKey={route.key}>{children}</CoveringScreenCountProvider>
-      )}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Attachment" component={AttachmentScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
