@@ -23,6 +23,15 @@ test('a stale page does not turn a finished reply back into a running one', () =
   expect(mergeMessages([finished], [running])).toEqual([finished]);
 });
 
+test('a newer revision replaces a message at its index, and a new message is appended', () => {
+  const [prompt, reply] = MAIN_MESSAGES;
+  const revisedPrompt = { ...prompt, revision: prompt.revision + 1 };
+
+  const merged = mergeMessages(MAIN_MESSAGES, [SIDE_REPLY, revisedPrompt]);
+
+  expect(merged).toEqual([revisedPrompt, reply, SIDE_REPLY]);
+});
+
 test('a page without changes keeps the identity of every record', () => {
   const snapshot = mergeMessagePage(undefined, FORKED_PAGE);
 

@@ -1,7 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Message, MessagePage } from '../api/schema';
-import { indexMessages } from './messageIndex';
 
 /** Everything that the device holds of one conversation. It is persisted, so it is plain JSON. */
 export type ConversationSnapshot = Pick<
@@ -53,14 +52,15 @@ export function selectActiveLeafId(
  * messages keep their identity, which lets their rows skip rendering.
  */
 export function mergeMessages(current: Message[], incoming: Message[]): Message[] {
-  const { messagesById } = indexMessages(current);
-  const changed = incoming.filter(
-    (message) => message.revision > (messagesById.get(message.id)?.revision ?? -1),
-  );
-  if (changed.length === 0) {
+  if (incoming.length === 0) {
     return current;
   }
-  const mergedById = new Map(messagesById);
-  changed.forEach((message) => mergedById.set(message.id, message));
-  return [...mergedById.values()];
+  const unmatchedById = new Map(incoming.map((message) => [message.id, message]));
+  const updated = current.map((message) => {
+    const replacement = unmatchedById.get(message.id);
+    unmatchedById.delete(message.id);
+    return replacement && replacement.revision > message.revision ? replacement : message;
+  });
+  const merged = [...updated, ...unmatchedById.values()];
+  return merged.every((message, index) => message === current[index]) ? current : merged;
 }
