@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import type { ColorName } from '../theme/themes';
 import { typography, type TextVariant } from '../theme/typography';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: keyof typeof alignmentStyles;
 };
 
 /** System text scaling stops here for titles, so that a long word still fits a phone's width. */
@@ -21,7 +21,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const { fontSize } = typography[variant];
   const isTitle = fontSize >= typography.sectionTitle.fontSize;
 
@@ -29,7 +29,17 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SIZE / fontSize : undefined}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], colorStyles[color], align && alignmentStyles[align], style]}
     />
   );
 }
+
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -14,13 +14,11 @@ type BatchProps<Item> = BatchedListProps<Item> & { startIndex: number; previousI
 const BATCH_SIZE = 16;
 
 function Batch<Item>({ items, renderItem, startIndex, previousItem }: BatchProps<Item>): ReactNode {
-  return (
-    <View>
-      {items.map((item, index) =>
-        renderItem(item, startIndex + index, items[index - 1] ?? previousItem),
-      )}
-    </View>
+  const elements = items.map((item, index) =>
+    renderItem(item, startIndex + index, items[index - 1] ?? previousItem),
   );
+  // A view lets layout skip an unchanged batch. Most lists have one batch, and need none.
+  return startIndex === 0 ? elements : <View>{elements}</View>;
 }
 
 const MemoizedBatch = memo(

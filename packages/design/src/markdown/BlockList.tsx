@@ -1,5 +1,5 @@
 import { memo, useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Divider } from '../layout/Divider';
 import { Skeleton } from '../status/Skeleton';
@@ -19,65 +19,80 @@ interface Nesting {
   color: ColorName;
 }
 type BlockListProps = Nesting & { blocks: Block[] };
-type BlockContentProps = Nesting & { block: Block };
+type BlockViewProps = Nesting & { block: Block; style: ViewStyle | undefined };
 
-function getTopMargin(block: Block, previousBlock: Block | undefined): number {
-  if (!previousBlock) {
-    return 0;
-  }
+function getMarginStyle(block: Block, previousBlock: Block): ViewStyle {
   if (block.type === 'heading') {
-    return spacing.lg + spacing.xs;
+    return marginStyles.section;
   }
   if (block.type === 'listItem') {
-    return previousBlock.type === 'listItem' ? spacing.xs : spacing.sm;
+    return previousBlock.type === 'listItem' ? marginStyles.listItem : marginStyles.narrow;
   }
-  return previousBlock.type === 'heading' ? spacing.sm : spacing.md;
+  return previousBlock.type === 'heading' ? marginStyles.narrow : marginStyles.paragraph;
 }
 
-function BlockContent({ block, listDepth, color }: BlockContentProps): ReactNode {
+const BlockView = memo(function BlockView({
+  block,
+  listDepth,
+  color,
+  style,
+}: BlockViewProps): ReactNode {
   const styles = useStyles();
 
   switch (block.type) {
     case 'paragraph':
-      return <RichText spans={block.spans} color={color} />;
+      return <RichText spans={block.spans} color={color} style={style} />;
     case 'heading': {
       const variant = (['headline', 'sectionTitle'] as const)[block.level - 1] ?? 'bodyStrong';
-      return <RichText role="heading" spans={block.spans} variant={variant} color={color} />;
+      return (
+        <RichText
+          role="heading"
+          spans={block.spans}
+          variant={variant}
+          color={color}
+          style={style}
+        />
+      );
     }
     case 'listItem':
       return (
-        <ListItem item={block} listDepth={listDepth}>
+        <ListItem item={block} listDepth={listDepth} style={style}>
           <BlockList blocks={block.children} listDepth={listDepth + 1} color={color} />
         </ListItem>
       );
     case 'quote':
       return (
-        <View style={styles.quote}>
+        <View style={[styles.quote, style]}>
           <BlockList blocks={block.children} listDepth={listDepth} color="textSecondary" />
         </View>
       );
     case 'code':
-      return <FencedCode code={block.code} language={block.language} />;
+      return (
+        <View style={style}>
+          <FencedCode code={block.code} language={block.language} />
+        </View>
+      );
     case 'table':
-      return <Table table={block} />;
+      return (
+        <View style={style}>
+          <Table table={block} />
+        </View>
+      );
     case 'formula':
-      return <DisplayFormula tex={block.tex} />;
+      return (
+        <View style={style}>
+          <DisplayFormula tex={block.tex} />
+        </View>
+      );
     case 'pendingFormula':
-      return <Skeleton width="50%" height={spacing.xxl} style={styles.pendingFormula} />;
+      return <Skeleton width="50%" height={spacing.xxl} style={[styles.pendingFormula, style]} />;
     case 'divider':
-      return <Divider style={styles.divider} />;
+      return (
+        <View style={style}>
+          <Divider style={styles.divider} />
+        </View>
+      );
   }
-}
-
-const BlockView = memo(function BlockView({
-  marginTop,
-  ...contentProps
-}: BlockContentProps & { marginTop: number }): ReactNode {
-  return (
-    <View style={{ marginTop }}>
-      <BlockContent {...contentProps} />
-    </View>
-  );
 });
 
 export function BlockList({ blocks, listDepth, color }: BlockListProps): ReactNode {
@@ -86,15 +101,22 @@ export function BlockList({ blocks, listDepth, color }: BlockListProps): ReactNo
       <BlockView
         key={index}
         block={block}
-        marginTop={getTopMargin(block, previousBlock)}
         listDepth={listDepth}
         color={color}
+        style={previousBlock && getMarginStyle(block, previousBlock)}
       />
     ),
     [listDepth, color],
   );
   return <BatchedList items={blocks} renderItem={renderBlock} />;
 }
+
+const marginStyles = StyleSheet.create({
+  listItem: { marginTop: spacing.xs },
+  narrow: { marginTop: spacing.sm },
+  paragraph: { marginTop: spacing.md },
+  section: { marginTop: spacing.lg + spacing.xs },
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.borderStrong },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -35,13 +35,14 @@ function ListMarker({ item: { ordinal, isChecked }, listDepth }: ListMarkerProps
 export function ListItem({
   item,
   listDepth,
+  style,
   children,
-}: ListMarkerProps & { children: ReactNode }): ReactNode {
+}: ListMarkerProps & Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const [firstBlock] = item.children;
   const isReversed = firstBlock?.type === 'paragraph' && isRightToLeft(firstBlock.spans);
 
   return (
-    <View style={[styles.item, isReversed && styles.reversed]}>
+    <View style={[styles.item, isReversed && styles.reversed, style]}>
       <ListMarker item={item} listDepth={listDepth} />
       <View style={styles.content}>{children}</View>
     </View>

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { Text as NativeText, type TextStyle } from 'react-native';
+import { Text as NativeText, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -15,6 +15,7 @@ export interface SpanTextProps {
   color?: ColorName;
   alignment?: ColumnAlignment;
   role?: 'heading';
+  style?: StyleProp<ViewStyle>;
   renderFormula?: (span: FormulaSpan) => ReactNode;
 }
 
@@ -45,17 +46,23 @@ export function SpanText({
   color,
   alignment = 'left',
   role,
+  style,
   renderFormula,
 }: SpanTextProps): ReactNode {
   const styles = useStyles();
   const { onLinkPress, renderCitation } = useMarkdownHandlers();
+  const directionStyle = isRightToLeft(spans) && styles.rightToLeft;
 
-  function renderSpan(span: Span): ReactNode {
+  function renderSpan(span: Span, index: number): ReactNode {
     if (span.type === 'formula') {
-      return renderFormula?.(span) ?? span.tex;
+      return <Fragment key={index}>{renderFormula?.(span) ?? span.tex}</Fragment>;
     }
     if (span.type === 'citation') {
-      return renderCitation ? renderCitation(span.citationNumber) : `[${span.citationNumber}]`;
+      return renderCitation ? (
+        <Fragment key={index}>{renderCitation(span.citationNumber)}</Fragment>
+      ) : (
+        `[${span.citationNumber}]`
+      );
     }
 
     const { text, isStrikethrough, isCode, url } = span;
@@ -67,6 +74,7 @@ export function SpanText({
     const openLink = url && onLinkPress ? () => onLinkPress(url) : undefined;
     return (
       <NativeText
+        key={index}
         role={openLink && 'link'}
         onPress={openLink}
         style={[
@@ -86,11 +94,10 @@ export function SpanText({
       role={role}
       variant={variant}
       color={color}
-      style={isRightToLeft(spans) ? styles.rightToLeft : { textAlign: alignment }}
+      align={alignment}
+      style={[directionStyle, style]}
     >
-      {spans.map((span, index) => (
-        <Fragment key={index}>{renderSpan(span)}</Fragment>
-      ))}
+      {spans.map(renderSpan)}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /**
  * PostScript names. Select a weight or italics through these: with `fontWeight` or `fontStyle`,
@@ -14,7 +14,7 @@ export const fonts = {
   mono: 'JetBrainsMono-Regular',
 } as const;
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 42, letterSpacing: -0.9 },
   pageTitle: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.7 },
   headline: { fontFamily: fonts.semiBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
@@ -33,7 +33,7 @@ export const typography = {
     lineHeight: 20,
     fontVariant: ['no-contextual', 'no-common-ligatures'],
   },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof typography;
 

@@ -34,7 +34,7 @@ function splitAtFormulas(
 }
 
 /** A view inside text can neither wrap nor scroll, so a large formula moves to its own line. */
-export function TextWithFormulas({ spans, ...textProps }: SpanTextProps): ReactNode {
+export function TextWithFormulas({ spans, style, ...textProps }: SpanTextProps): ReactNode {
   const typeset = useTypesetter();
   const pointsPerEx = usePointsPerEx(textProps.variant);
 
@@ -63,7 +63,7 @@ export function TextWithFormulas({ spans, ...textProps }: SpanTextProps): ReactN
   }
 
   return (
-    <View>
+    <View style={style}>
       {splitAtFormulas(spans, needsOwnLine).map((part, index) =>
         Array.isArray(part) ? (
           <SpanText key={index} spans={part} renderFormula={renderFormula} {...textProps} />
