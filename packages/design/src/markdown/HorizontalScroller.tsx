@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -19,6 +19,7 @@ interface HorizontalScrollerProps {
 }
 
 const THUMB_INSET = spacing.sm;
+const ZERO_WIDTHS = { viewportWidth: 0, contentWidth: 0 };
 
 /**
  * Scrolls only when its content overflows, and otherwise leaves horizontal swipes to an enclosing
@@ -27,11 +28,19 @@ const THUMB_INSET = spacing.sm;
 export function HorizontalScroller({ contentStyle, children }: HorizontalScrollerProps): ReactNode {
   const styles = useStyles();
   const { onScrollerPress } = useMarkdownHandlers();
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const measuredWidthsRef = useRef(ZERO_WIDTHS);
+  // This stays `ZERO_WIDTHS` while the content fits, so that measuring it causes no render.
+  const [{ viewportWidth, contentWidth }, setOverflowWidths] = useState(ZERO_WIDTHS);
   const [thumbOffset] = useState(() => new Animated.Value(0));
-  const hasOverflow = viewportWidth > 0 && contentWidth > viewportWidth + 1;
-  const thumbScale = (viewportWidth - 2 * THUMB_INSET) / contentWidth;
+  const hasOverflow = contentWidth > viewportWidth;
+  const thumbScale = hasOverflow ? (viewportWidth - 2 * THUMB_INSET) / contentWidth : 0;
+
+  function updateWidths(changes: Partial<typeof ZERO_WIDTHS>): void {
+    const widths = { ...measuredWidthsRef.current, ...changes };
+    measuredWidthsRef.current = widths;
+    const overflows = widths.viewportWidth > 0 && widths.contentWidth > widths.viewportWidth + 1;
+    setOverflowWidths(overflows ? widths : ZERO_WIDTHS);
+  }
 
   return (
     <View>
@@ -43,8 +52,8 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={(event) => thumbOffset.setValue(event.nativeEvent.contentOffset.x * thumbScale)}
-        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={(width) => setContentWidth(width)}
+        onLayout={(event) => updateWidths({ viewportWidth: event.nativeEvent.layout.width })}
+        onContentSizeChange={(width) => updateWidths({ contentWidth: width })}
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
