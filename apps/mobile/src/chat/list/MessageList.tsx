@@ -1,7 +1,7 @@
 import { spacing, Text } from '@branchlight/design';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
@@ -16,6 +16,7 @@ import { MessageRow } from './MessageRow';
 import { PathFooter } from './PathFooter';
 import { getRowDetails } from './rowDetails';
 import { useAutoScroll } from './useAutoScroll';
+import { useDrawDistance } from './useDrawDistance';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
 
 interface MessageListProps {
@@ -39,7 +40,7 @@ export function MessageList({
   focusedMessageId,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<Message>>(null);
-  const windowHeight = useWindowDimensions().height;
+  const drawDistance = useDrawDistance(tree.branchesById.get(lastMessage.branchId)?.id);
   const path = useMemo(
     () => getPath(indexMessages(tree.messages), lastMessage.id),
     [tree.messages, lastMessage.id],
@@ -71,6 +72,23 @@ export function MessageList({
     [stopFollowing, openBranch],
   );
 
+  // FlashList measures every row when it renders, which it skips only if all props are stable.
+  const renderRow = useCallback<ListRenderItem<Message>>(
+    ({ item }) => (
+      <MessageRow
+        {...getRowDetails(tree, item)}
+        message={item}
+        isHighlighted={item.id === highlightedId}
+        onSelectSibling={selectSibling}
+      />
+    ),
+    [tree, highlightedId, selectSibling],
+  );
+  const footer = useMemo(
+    () => (isForking ? null : <PathFooter tree={tree} leaf={lastMessage} />),
+    [isForking, tree, lastMessage],
+  );
+
   return (
     <View style={styles.container}>
       <FlashList
@@ -80,23 +98,14 @@ export function MessageList({
         data={path}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...getRowDetails(tree, item)}
-            message={item}
-            isHighlighted={item.id === highlightedId}
-            onSelectSibling={selectSibling}
-          />
-        )}
+        renderItem={renderRow}
         initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
         initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
-        drawDistance={windowHeight / 2}
+        drawDistance={drawDistance}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
-        ListFooterComponent={
-          isForking || isSending ? null : <PathFooter tree={tree} leaf={lastMessage} />
-        }
+        ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
       />

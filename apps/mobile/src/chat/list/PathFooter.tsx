@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../api/schema';
 import { getUndecidedGroups } from '../../compare/comparisonSelectors';
 import type { ConversationTree } from '../../messages/conversationTree';
+import { useIsSending } from '../../messages/sending/pendingMessages';
 import { getChildren } from '../../messages/treeTraversal';
 import { useSwitchBranch } from '../../messages/useSwitchBranch';
 import { useMessageCommands } from '../actions/messageCommands';
@@ -18,8 +19,12 @@ interface PathFooterProps {
 export function PathFooter({ tree, leaf }: PathFooterProps): ReactNode {
   const switchBranch = useSwitchBranch(leaf.conversationId);
   const { openDialog } = useMessageCommands();
+  const isSending = useIsSending(leaf.conversationId);
   const children = getChildren(tree, leaf.id);
 
+  if (isSending) {
+    return null;
+  }
   if (getUndecidedGroups(tree, leaf.id).length > 0) {
     return (
       <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
