@@ -6,16 +6,23 @@ import { MissingMessageView } from '../messages/MissingMessageView';
 import { useConversationTree } from '../messages/useConversationTree';
 import type { StackScreenProps } from '../navigation/routes';
 
+interface ExistingPromptSetupProps {
+  conversationId: string;
+  promptMessageId: string;
+}
+
 export function CompareSetupScreen({
   route: { params },
 }: StackScreenProps<'CompareSetup'>): ReactElement {
-  const treeResult = useConversationTree(params.conversationId);
-  const { tree } = treeResult;
-  if ('parentId' in params) {
-    return <NewPromptForm {...params} />;
-  }
+  return 'parentId' in params ? <NewPromptForm {...params} /> : <ExistingPromptSetup {...params} />;
+}
 
-  const prompt = tree?.messagesById.get(params.promptMessageId);
+function ExistingPromptSetup({
+  conversationId,
+  promptMessageId,
+}: ExistingPromptSetupProps): ReactElement {
+  const treeResult = useConversationTree(conversationId);
+  const prompt = treeResult.tree?.messagesById.get(promptMessageId);
   return prompt ? (
     <ExistingPromptForm prompt={prompt} />
   ) : (

@@ -7,7 +7,7 @@ import {
   SectionHeader,
   spacing,
 } from '@branchlight/design';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ModelInfo } from '../../api/schema';
@@ -26,7 +26,11 @@ function describeModel({ providerLabel, keptCount, comparedCount }: ModelInfo): 
     : providerLabel;
 }
 
-export function ComparedModelList({ modelIds, onChange }: ComparedModelListProps): ReactElement {
+/** Memoised, because its parent renders on every keystroke. */
+export const ComparedModelList = memo(function ComparedModelList({
+  modelIds,
+  onChange,
+}: ComparedModelListProps): ReactElement {
   const { data: allModels = [] } = useModels();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const models = modelIds.flatMap((modelId) => allModels.filter(({ id }) => id === modelId));
@@ -74,7 +78,7 @@ export function ComparedModelList({ modelIds, onChange }: ComparedModelListProps
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginBottom: -spacing.xs },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { z } from 'zod';
 
 import { resolveComparedModelIds } from '../../models/modelSelection';
@@ -29,14 +29,22 @@ export function useComparisonOptions(): ComparisonOptions {
   const stored = useAccountStore(comparisonOptionsStore, (options) => options);
   const { data: models = [] } = useModels();
   const [isEdited, setIsEdited] = useState(false);
-
-  return {
-    modelIds: isEdited ? stored.modelIds : resolveComparedModelIds(models, stored.modelIds),
-    isBlind: stored.isBlind,
-    setModelIds(modelIds) {
-      store.setState({ modelIds });
+  const modelIds = useMemo(
+    () => (isEdited ? stored.modelIds : resolveComparedModelIds(models, stored.modelIds)),
+    [isEdited, models, stored.modelIds],
+  );
+  const setModelIds = useCallback(
+    (nextModelIds: string[]) => {
+      store.setState({ modelIds: nextModelIds });
       setIsEdited(true);
     },
+    [store],
+  );
+
+  return {
+    modelIds,
+    isBlind: stored.isBlind,
+    setModelIds,
     setIsBlind: (isBlind) => store.setState({ isBlind }),
   };
 }
