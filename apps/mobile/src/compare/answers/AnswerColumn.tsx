@@ -1,6 +1,6 @@
 import { Badge, Card, GestureScrollView, spacing, Text, useIsTablet } from '@branchlight/design';
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { CompareGroup, Message } from '../../api/schema';
 import { formatReplyCost } from '../../messages/reply/formatReplyCost';
@@ -11,6 +11,7 @@ import { ReplyLabel } from '../../messages/reply/ReplyLabel';
 import { TrimmedContextNote } from '../../messages/reply/TrimmedContextNote';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
+import { useIsEndOutOfView } from './useIsEndOutOfView';
 
 interface AnswerColumnProps extends Answer {
   group: CompareGroup;
@@ -18,7 +19,9 @@ interface AnswerColumnProps extends Answer {
 }
 
 /** In characters. A commit cannot be interrupted, so a column catches up in small steps. */
-const MAX_STEP_LENGTH = 120;
+const STEP_LENGTH = 120;
+/** About how many characters fill a column on a phone. */
+const FIRST_SCREEN_LENGTH = 800;
 
 function formatMetrics(reply: Message, isBlind: boolean): string {
   const { durationMs, status } = reply;
@@ -35,9 +38,7 @@ export const AnswerColumn = memo(function AnswerColumn({
   isOffscreen,
 }: AnswerColumnProps): ReactElement {
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
-  const windowHeight = useWindowDimensions().height;
-  // A swipe reveals one screen of a column, so an offscreen one renders no further than that.
-  const [fillsWindow, setFillsWindow] = useState(false);
+  const { isEndOutOfView, scrollProps } = useIsEndOutOfView();
 
   return (
     <Card role="region" aria-label={name} style={styles.card}>
@@ -49,13 +50,19 @@ export const AnswerColumn = memo(function AnswerColumn({
         </Text>
       </View>
       <GestureScrollView
-        onContentSizeChange={(_width, height) => setFillsWindow(height > windowHeight)}
+        {...scrollProps}
         style={styles.viewport}
         contentContainerStyle={styles.body}
       >
         {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={group.isBlind} />}
         <TrimmedContextNote reply={reply} />
-        <ReplyBody reply={reply} maxStepLength={isOffscreen && fillsWindow ? 0 : MAX_STEP_LENGTH} />
+        <ReplyBody
+          reply={reply}
+          maxInitialLength={isOffscreen ? STEP_LENGTH : FIRST_SCREEN_LENGTH}
+          minStepLength={isEndOutOfView ? STEP_LENGTH : 0}
+          // A swipe reveals one screen of a column, so an offscreen one renders no further.
+          maxStepLength={isOffscreen && isEndOutOfView ? 0 : STEP_LENGTH}
+        />
         <ReplyFinishNotice reply={reply} />
       </GestureScrollView>
       <AnswerActions reply={reply} group={group} />

@@ -7,26 +7,20 @@ import { useNativeServices } from '../../native/NativeServicesProvider';
 import { useOpenUrl } from '../../native/useOpenUrl';
 import { isReplyRunning } from '../replyStatus';
 import { StreamingIndicator } from './StreamingIndicator';
-import { useReplyText } from './useReplyText';
+import { useReplyText, type TextStepLimits } from './useReplyText';
 
-interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'> {
+interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, TextStepLimits {
   reply: Message;
-  /** The most characters that one render adds. With 0, no further text is rendered. */
-  maxStepLength?: number;
 }
 
 /**
  * A reply's text, live while it runs. This is the only component that a token renders. It holds
  * the state of one reply, so a recycled row must key it by `reply.id`.
  */
-export function ReplyBody({
-  reply,
-  maxStepLength = Infinity,
-  renderCitation,
-}: ReplyBodyProps): ReactElement {
+export function ReplyBody({ reply, renderCitation, ...stepLimits }: ReplyBodyProps): ReactElement {
   const { clipboard } = useNativeServices();
   const openUrl = useOpenUrl();
-  const text = useReplyText(reply, maxStepLength);
+  const text = useReplyText(reply, stepLimits);
   const isRunning = isReplyRunning(reply);
 
   return (

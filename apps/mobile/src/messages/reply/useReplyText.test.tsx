@@ -12,8 +12,8 @@ async function renderReplyText(initialProps = {}) {
   const store = app.stores.getStore(liveReplyStore);
   const renderedTexts: string[] = [];
 
-  function TextRecorder({ reply = RUNNING_REPLY, maxStepLength = Infinity }) {
-    renderedTexts.push(useReplyText(reply, maxStepLength));
+  function TextRecorder({ reply = RUNNING_REPLY, ...stepLimits }) {
+    renderedTexts.push(useReplyText(reply, stepLimits));
     return null;
   }
 
@@ -41,6 +41,32 @@ test('a token causes no render while maxStepLength is 0', async () => {
   emitToken('abc');
 
   expect(renderedTexts).toEqual(['']);
+});
+
+test('the first render has at most maxInitialLength characters', async () => {
+  const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
+
+  const { renderedTexts } = await renderReplyText({ reply, maxInitialLength: 3 });
+
+  expect(renderedTexts).toEqual(['abc', 'abcdefg']);
+});
+
+test('tokens render together once they add minStepLength characters', async () => {
+  const { renderedTexts, emitToken } = await renderReplyText({ minStepLength: 3 });
+
+  emitToken('ab');
+  emitToken('cd');
+
+  expect(renderedTexts).toEqual(['', 'abcd']);
+});
+
+test('the end of a finished reply renders although it is shorter than minStepLength', async () => {
+  const { renderedTexts, emitToken, setProps } = await renderReplyText({ minStepLength: 3 });
+  emitToken('ab');
+
+  setProps({ reply: { ...RUNNING_REPLY, status: 'complete', content: 'ab' }, minStepLength: 3 });
+
+  expect(renderedTexts.at(-1)).toBe('ab');
 });
 
 test('keeps released live text until the finished reply arrives', async () => {
