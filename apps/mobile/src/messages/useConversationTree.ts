@@ -41,7 +41,11 @@ export function useConversationTree(conversationId: string): ConversationTreeRes
       (edit) => edit.type === 'deleteConversation' && edit.conversationId === conversationId,
     );
 
-  const result = { error, refetch: () => void query.refetch() };
+  // A query that has data keeps its last error while it fetches again.
+  const result = {
+    error: error && !query.isFetching ? error : null,
+    refetch: () => void query.refetch(),
+  };
   if (tree && !isDeleted) {
     return { ...result, status: 'ready', tree };
   }
