@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Sequence
+from contextlib import aclosing
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,7 +20,7 @@ from branchlight.replies.subscriptions import (
     subscribe_to_replies,
 )
 
-# A client is disconnected if it has not read its replies this long after they ended. It can resume.
+# A response that is still unsent this long after its replies ended is aborted. It can be resumed.
 # The library's `send_timeout` would start a timer for each event.
 DELIVERY_TIMEOUT_SECONDS = 60
 
@@ -59,8 +60,9 @@ def create_event_response(
     async def encode_events() -> AsyncIterator[ServerSentEvent]:
         # iOS reports a response only after the first byte of its body.
         yield _encode_event(start_event) if start_event else ServerSentEvent(comment="connected")
-        async for event in stream_events(subscriptions):
-            yield _encode_event(event)
+        async with aclosing(stream_events(subscriptions)) as events:
+            async for event in events:
+                yield _encode_event(event)
 
     async def supervise_stream() -> None:
         await poll_checkpoints(context, user_id=user_id, subscriptions=subscriptions)

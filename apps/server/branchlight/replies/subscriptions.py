@@ -1,7 +1,7 @@
 """Follows replies for one client: from memory if this process runs them, else from checkpoints."""
 
 import asyncio
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncGenerator, Sequence
 from contextlib import suppress
 from uuid import UUID
 
@@ -92,7 +92,7 @@ async def subscribe_to_replies(
     return subscriptions
 
 
-async def stream_events(subscriptions: Sequence[Subscription]) -> AsyncIterator[ReplyEvent]:
+async def stream_events(subscriptions: Sequence[Subscription]) -> AsyncGenerator[ReplyEvent, None]:
     """Yield the events of all `subscriptions` as they occur, until each one has ended."""
     has_changed = asyncio.Event()
     has_changed.set()

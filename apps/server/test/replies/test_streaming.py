@@ -5,7 +5,13 @@ import pytest
 from branchlight.conversations.schemas import Message
 from branchlight.replies import streaming
 from branchlight.replies.feed import ReplyFeed
-from branchlight.replies.subscriptions import Subscription, stream_events
+from branchlight.replies.subscriptions import Subscription
+
+SCOPE = {"type": "http", "method": "GET"}
+
+
+async def block_forever(*_arguments):
+    await asyncio.Event().wait()
 
 
 @pytest.fixture
@@ -16,24 +22,21 @@ async def subscription(chat):
 
 
 @pytest.fixture
-async def unread_response(context, user_id, subscription, monkeypatch):
-    """The task that sends `subscription` to a client that reads nothing."""
+def response(context, user_id, subscription):
+    return streaming.create_event_response(context, user_id=user_id, subscriptions=[subscription])
 
-    async def block_forever(*_arguments):
-        await asyncio.Event().wait()
 
+@pytest.fixture
+async def unread_response(response, monkeypatch):
+    """The task that sends `response` to a client that reads nothing."""
     monkeypatch.setattr(streaming, "DELIVERY_TIMEOUT_SECONDS", 0)
-    response = streaming.create_event_response(
-        context, user_id=user_id, subscriptions=[subscription]
-    )
-    scope = {"type": "http", "method": "GET"}
-    task = asyncio.create_task(response(scope, block_forever, block_forever))
+    task = asyncio.create_task(response(SCOPE, block_forever, block_forever))
     yield task
     task.cancel()
     await asyncio.wait([task])
 
 
-async def test_client_that_does_not_read_a_finished_reply_is_disconnected(
+async def test_response_is_aborted_if_the_client_does_not_read_a_finished_reply(
     subscription, unread_response
 ):
     subscription.feed.close(subscription.reply)
@@ -48,11 +51,16 @@ async def test_delivery_timeout_does_not_start_while_the_reply_runs(unread_respo
     assert not unread_response.done()
 
 
-async def test_closed_stream_no_longer_listens_to_its_feed(subscription):
-    subscription.feed.append_text("a")
-    events = stream_events([subscription])
-    await anext(events)
+async def test_response_that_ends_during_a_send_no_longer_listens_to_its_feed(
+    subscription, response
+):
+    async def fail_on_token(message):
+        if b"event: token" in message.get("body", b""):
+            raise ConnectionResetError
 
-    await events.aclose()
+    subscription.feed.append_text("a")
+
+    with pytest.raises(ConnectionResetError):
+        await response(SCOPE, block_forever, fail_on_token)
 
     assert subscription.feed.listeners == set()
