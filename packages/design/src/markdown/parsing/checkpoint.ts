@@ -40,8 +40,9 @@ export function advanceCheckpoint(
   remaining: { source: string; blocks: Block[]; lastNode: BlockTokenNode },
 ): Checkpoint {
   const { token, ordinal } = remaining.lastNode;
-  // A formula that stays unclosed, or that text follows on its line, joins the block before it.
-  if (token.type === 'pending_formula' || token.type === 'display_formula') {
+  // A formula that stays unclosed, or that text follows on its line, joins any text before it.
+  const isFormula = token.type === 'pending_formula' || token.type === 'display_formula';
+  if (isFormula && remaining.blocks.at(-2)?.type !== 'formula') {
     return checkpoint;
   }
 

@@ -202,6 +202,13 @@ describe('streaming', () => {
     expect(parseBlocks(`${source} more`, true)[0].children[0]).toBe(block.children[0]);
   });
 
+  test('reuses a formula that only another formula follows', () => {
+    const parseBlocks = createIncrementalParser();
+    const [formula] = parseBlocks('$$ x $$\n\n$$ y', true);
+
+    expect(parseBlocks('$$ x $$\n\n$$ y + z', true)[0]).toBe(formula);
+  });
+
   test('never shows the syntax of half-written Markdown', () => {
     const parseBlocks = createIncrementalParser();
 
