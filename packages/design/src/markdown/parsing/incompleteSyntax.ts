@@ -12,7 +12,9 @@ const PARTIAL_TABLE = /(^|\n)\|[^\n]*$/;
 const PARTIAL_CITATION = /\[\^?\d*$/;
 /** The bracket that ends a link's label, while the address has not begun. */
 const LINK_LABEL_END = /(?<!\[\^\d+)\]$/;
-const OPENING_MARKERS = /(^|\s)[*_~`]+$/;
+const CJK_CHARACTER = /[\u3001-\ud7af\uff00-\uffef]/.source;
+/** CJK text has no space before a marker. If the marker was a closing one, remend restores it. */
+const OPENING_MARKERS = new RegExp(`(?<=^|\\s|${CJK_CHARACTER})[*_~\`]+$`);
 const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$/;
 const UNCLOSED_ENVIRONMENT = new RegExp(`${ENVIRONMENT_START.source}(?![^]*\\\\end\\{\\1\\})`);
 const PARTIAL_TEX_COMMAND = /\\[a-z]*(\{[a-zA-Z*]*)?$/;
@@ -20,9 +22,16 @@ const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
 const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
-/** Markers beside a CJK character, which the CJK plugin pairs whatever punctuation is adjacent. */
-const CJK_EMPHASIS_MARKERS =
-  /(?<=[\u3001-\ud7af\uff00-\uffef])[*~]+(?=[^\s*~])|(?<=[^\s*~\\])[*~]+(?=[\u3001-\ud7af\uff00-\uffef])/g;
+const MARKERS_AFTER_CJK = `(?<=${CJK_CHARACTER})[*~]+(?=[^\\s*~])`;
+const MARKERS_BEFORE_CJK = `(?<=[^\\s*~\\\\])[*~]+(?=${CJK_CHARACTER})`;
+/**
+ * Markers that the CJK plugin pairs whatever punctuation is adjacent. The lookahead spares Hermes
+ * two lookbehinds at each character that is not a marker.
+ */
+const CJK_EMPHASIS_MARKERS = new RegExp(
+  `(?=[*~])(${MARKERS_AFTER_CJK}|${MARKERS_BEFORE_CJK})`,
+  'g',
+);
 /** Needs both kinds of repair: its emphasis is closed, and its citation is withheld. */
 const PROBE_TEXT = 'a *b [^';
 

@@ -225,6 +225,10 @@ describe('streaming', () => {
     expect(getVisibleText(createIncrementalParser()(source, true))).toBe(expectedText);
   });
 
+  test.each(['*', '**', '~~', '`'])('withholds an opening %s after CJK text', (marker) => {
+    expect(getVisibleText(createIncrementalParser()(`这是${marker}`, true))).toBe('这是');
+  });
+
   test('never withdraws text that it has shown', () => {
     const parseBlocks = createIncrementalParser();
     let previousText = '';
