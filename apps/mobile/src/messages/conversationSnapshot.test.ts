@@ -41,6 +41,10 @@ test('a page without changes keeps the identity of every record', () => {
   expect(merged.branches).toBe(snapshot.branches);
 });
 
+test('a snapshot’s JSON starts with its messages', () => {
+  expect(JSON.stringify(createSnapshotOnSideBranch())).toMatch(/^\{"messages":/);
+});
+
 test('messages of a branch that is no longer listed are dropped', () => {
   const merged = mergeMessagePage(
     createSnapshotOnSideBranch(),

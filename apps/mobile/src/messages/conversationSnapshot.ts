@@ -25,11 +25,12 @@ export function mergeMessagePage(
   const messages = surviving.length === merged.length ? merged : surviving;
 
   return {
+    // As the first key, `messages` keeps its offset in the JSON, so unchanged chunks stay stored.
+    messages,
     conversation: replaceEqualDeep(snapshot?.conversation, page.conversation),
     branches: replaceEqualDeep(snapshot?.branches, page.branches),
     compareGroups: replaceEqualDeep(snapshot?.compareGroups, page.compareGroups),
     mergeJobs: replaceEqualDeep(snapshot?.mergeJobs, page.mergeJobs),
-    messages,
     activeLeafId: selectActiveLeafId(snapshot, page.activeLeafId, messages),
     revision: snapshot?.revision ?? null,
   };

@@ -49,6 +49,39 @@ test('a shorter value leaves no chunk of the previous one', async () => {
   expect(await readAllValues(keyValueStorage)).toEqual(['1', 'short']);
 });
 
+test('a change at the end of a long value writes only the count and the last chunk', async () => {
+  const { keyValueStorage, storage } = createStorage();
+  await storage.setItem('chat', LARGE_TEXT);
+  const setMany = jest.spyOn(keyValueStorage, 'setMany');
+
+  await storage.setItem('chat', `${LARGE_TEXT} and more`);
+
+  expect(Object.keys(setMany.mock.lastCall[0])).toHaveLength(2);
+  expect(await storage.getItem('chat')).toBe(`${LARGE_TEXT} and more`);
+});
+
+test.each([
+  ['removed', (storage) => storage.removeItem('chat')],
+  ['replaced by a short one', (storage) => storage.setItem('chat', 'short')],
+])('a long value that was %s is written whole again', async (_, changeValue) => {
+  const { storage } = createStorage();
+  await storage.setItem('chat', LARGE_TEXT);
+  await changeValue(storage);
+
+  await storage.setItem('chat', LARGE_TEXT);
+
+  expect(await storage.getItem('chat')).toBe(LARGE_TEXT);
+});
+
+test('a long value is written whole although another name has the same text', async () => {
+  const { storage } = createStorage();
+  await storage.setItem('chat', LARGE_TEXT);
+
+  await storage.setItem('copy', LARGE_TEXT);
+
+  expect(await storage.getItem('copy')).toBe(LARGE_TEXT);
+});
+
 test('another account cannot read a value', async () => {
   const { keyValueStorage, storage } = createStorage();
 

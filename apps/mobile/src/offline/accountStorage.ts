@@ -28,6 +28,30 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
   const keyPrefix = getKeyPrefix(userId);
   const mutex = new Mutex();
   let isClosed = false;
+  // The last value that needed several chunks. It is usually the open chat, which changes again.
+  let lastLongValue: { name: string; chunks: string[] } | undefined;
+
+  /** Discards the record, so that a failed write or a removal cannot leave it outdated. */
+  function takeStoredChunks(name: string): string[] {
+    if (lastLongValue?.name !== name) {
+      return [];
+    }
+    const { chunks } = lastLongValue;
+    lastLongValue = undefined;
+    return chunks;
+  }
+
+  async function writeValue(name: string, text: string): Promise<void> {
+    const chunks = await writeChunkedValue(storage, keyPrefix + name, text, takeStoredChunks(name));
+    if (chunks.length > 1) {
+      lastLongValue = { name, chunks };
+    }
+  }
+
+  function removeValue(name: string): Promise<void> {
+    takeStoredChunks(name);
+    return removeChunkedValue(storage, keyPrefix + name);
+  }
 
   return {
     async listNames() {
@@ -39,10 +63,10 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
     getItem: (name) => mutex.runExclusive(() => readChunkedValue(storage, keyPrefix + name)),
     async setItem(name, text) {
       if (!isClosed) {
-        await mutex.runExclusive(() => writeChunkedValue(storage, keyPrefix + name, text));
+        await mutex.runExclusive(() => writeValue(name, text));
       }
     },
-    removeItem: (name) => mutex.runExclusive(() => removeChunkedValue(storage, keyPrefix + name)),
+    removeItem: (name) => mutex.runExclusive(() => removeValue(name)),
     close() {
       isClosed = true;
       return mutex.waitForUnlock();

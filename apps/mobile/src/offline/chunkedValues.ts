@@ -44,21 +44,26 @@ export async function readChunkedValue(
   return chunkKeys.map((chunkKey) => chunks[chunkKey]).join('');
 }
 
-/** Stores the count and all chunks in one transaction, so a reader never sees a partial value. */
+/**
+ * Stores the count and the chunks in one transaction, so a reader never sees a partial value. Skips
+ * the chunks that equal `storedChunks`, which must be the result of the last write to `key`.
+ */
 export async function writeChunkedValue(
   storage: KeyValueStorage,
   key: string,
   text: string,
-): Promise<void> {
+  storedChunks: string[] = [],
+): Promise<string[]> {
   const chunks = splitIntoChunks(text);
   const obsoleteKeys = (await readChunkKeys(storage, key)).slice(chunks.length);
-  await storage.setMany({
-    [key]: String(chunks.length),
-    ...Object.fromEntries(chunks.map((chunk, index) => [getChunkKey(key, index), chunk])),
-  });
+  const changedEntries = chunks
+    .map((chunk, index) => [getChunkKey(key, index), chunk] as const)
+    .filter(([, chunk], index) => chunk !== storedChunks[index]);
+  await storage.setMany({ [key]: String(chunks.length), ...Object.fromEntries(changedEntries) });
   if (obsoleteKeys.length > 0) {
     await storage.removeMany(obsoleteKeys);
   }
+  return chunks;
 }
 
 export async function removeChunkedValue(storage: KeyValueStorage, key: string): Promise<void> {
