@@ -88,3 +88,15 @@ test('a retry replaces the text of the failed attempt', async () => {
 
   expect(renderedTexts.at(-1)).toBe('Second');
 });
+
+test.each([
+  ['a surrogate pair', '😀'],
+  ['a flag', '🇧🇷'],
+  ['a joined emoji', '🤷🏽‍♀️'],
+])('no render ends inside %s', async (_, emoji) => {
+  const reply = createReply('reply', 'prompt', { content: `a${emoji}b${emoji}c` });
+
+  const { renderedTexts } = await renderReplyText({ reply, maxInitialLength: 2, maxStepLength: 2 });
+
+  expect(renderedTexts).toEqual([`a${emoji}`, `a${emoji}b${emoji}`, reply.content]);
+});

@@ -14,6 +14,15 @@ export interface TextStepLimits {
   maxStepLength?: number;
 }
 
+/** A run of the code units that emoji consist of: surrogates, symbols, joiner and selector. */
+const LEADING_EMOJI_UNITS = /^(?:[\ud800-\udfff]|[\u2600-\u27bf]|\u200d|\ufe0f)*/;
+
+/** Returns the first `length` characters of `text`, extended so that no emoji is split. */
+function getPrefix(text: string, length: number): string {
+  const emojiUnits = LEADING_EMOJI_UNITS.exec(text.slice(length))?.[0] ?? '';
+  return text.slice(0, length + emojiUnits.length);
+}
+
 /** Returns undefined for a running reply whose live text has not started or has been released. */
 function findText(liveReplies: LiveReplies, reply: Message): string | undefined {
   const liveReply = liveReplies[reply.id];
@@ -30,13 +39,13 @@ export function useReplyText(
 ): string {
   const store = useAccountStoreApi(liveReplyStore);
   const [text, setText] = useState(() =>
-    (findText(store.getState(), reply) ?? reply.content).slice(0, maxInitialLength),
+    getPrefix(findText(store.getState(), reply) ?? reply.content, maxInitialLength),
   );
 
   useEffect(() => {
     function renderNextStep(): void {
-      const nextText =
-        findText(store.getState(), reply)?.slice(0, text.length + maxStepLength) ?? text;
+      const fullText = findText(store.getState(), reply) ?? text;
+      const nextText = getPrefix(fullText, text.length + maxStepLength);
       const stepLength = nextText.length - text.length;
       const isStepTooShort = isReplyRunning(reply) && stepLength > 0 && stepLength < minStepLength;
       if (nextText !== text && !isStepTooShort) {
