@@ -100,3 +100,11 @@ test.each([
 
   expect(renderedTexts).toEqual([`a${emoji}`, `a${emoji}b${emoji}`, reply.content]);
 });
+
+test('a reply that takes 100 steps renders in full without an error', async () => {
+  const reply = createReply('reply', 'prompt', { content: 'a'.repeat(100) });
+
+  const { renderedTexts } = await renderReplyText({ reply, maxInitialLength: 1, maxStepLength: 1 });
+
+  expect(renderedTexts.at(-1)).toBe(reply.content);
+});

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 
 import type { Message } from '../../api/schema';
 import { useAccountStoreApi } from '../../offline/accountStores';
@@ -42,7 +42,8 @@ export function useReplyText(
     getPrefix(findText(store.getState(), reply) ?? reply.content, maxInitialLength),
   );
 
-  useEffect(() => {
+  // React reports over 50 consecutive updates from `useEffect` as an infinite loop.
+  useLayoutEffect(() => {
     function renderNextStep(): void {
       const fullText = findText(store.getState(), reply) ?? text;
       const nextText = getPrefix(fullText, text.length + maxStepLength);
