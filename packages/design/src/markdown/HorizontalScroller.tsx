@@ -35,8 +35,12 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
   const hasOverflow = contentWidth > viewportWidth;
   const thumbScale = hasOverflow ? (viewportWidth - 2 * THUMB_INSET) / contentWidth : 0;
 
-  function updateWidths(changes: Partial<typeof ZERO_WIDTHS>): void {
-    const widths = { ...measuredWidthsRef.current, ...changes };
+  function updateWidth(name: keyof typeof ZERO_WIDTHS, width: number): void {
+    // Each streamed line changes only the height.
+    if (width === measuredWidthsRef.current[name]) {
+      return;
+    }
+    const widths = { ...measuredWidthsRef.current, [name]: width };
     measuredWidthsRef.current = widths;
     const overflows = widths.viewportWidth > 0 && widths.contentWidth > widths.viewportWidth + 1;
     setOverflowWidths(overflows ? widths : ZERO_WIDTHS);
@@ -52,8 +56,8 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={(event) => thumbOffset.setValue(event.nativeEvent.contentOffset.x * thumbScale)}
-        onLayout={(event) => updateWidths({ viewportWidth: event.nativeEvent.layout.width })}
-        onContentSizeChange={(width) => updateWidths({ contentWidth: width })}
+        onLayout={(event) => updateWidth('viewportWidth', event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => updateWidth('contentWidth', width)}
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
