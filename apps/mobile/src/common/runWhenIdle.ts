@@ -1,7 +1,10 @@
 const IDLE_TIMEOUT_MS = 300;
 
-/** Runs `callback` after pending input and rendering, or after a timeout if the thread stays busy. */
-export function runWhenIdle(callback: () => void): void {
+/**
+ * Runs `callback` after pending input and rendering, or after a timeout if the thread stays busy.
+ * Returns a function that cancels it.
+ */
+export function runWhenIdle(callback: () => void): () => void {
   const idleHandle = requestIdleCallback(() => {
     clearTimeout(timer);
     callback();
@@ -11,4 +14,9 @@ export function runWhenIdle(callback: () => void): void {
     cancelIdleCallback(idleHandle);
     callback();
   }, IDLE_TIMEOUT_MS);
+
+  return () => {
+    cancelIdleCallback(idleHandle);
+    clearTimeout(timer);
+  };
 }

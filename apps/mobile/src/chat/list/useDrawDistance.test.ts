@@ -25,3 +25,15 @@ test('the rows around them render when the thread is idle', () => {
 test('sending a message keeps the rows around the viewport', () => {
   expect(changeBranch(undefined).current).toBeGreaterThan(0);
 });
+
+test('a switch that is undone before the thread is idle causes no later render', () => {
+  const useTrackedDrawDistance = jest.fn(useDrawDistance);
+  const { rerender } = renderHook(useTrackedDrawDistance, { initialProps: 'main' });
+  rerender('side');
+  rerender('main');
+  useTrackedDrawDistance.mockClear();
+
+  act(() => jest.runAllTimers());
+
+  expect(useTrackedDrawDistance).not.toHaveBeenCalled();
+});

@@ -14,9 +14,10 @@ export function useDrawDistance(branchId: string | undefined): number {
   const isSwitching = branchId !== undefined && branchId !== drawnBranchId;
 
   useEffect(() => {
-    if (isSwitching) {
-      runWhenIdle(() => setDrawnBranchId(branchId));
+    if (!isSwitching) {
+      return undefined;
     }
+    return runWhenIdle(() => setDrawnBranchId(branchId));
   }, [isSwitching, branchId]);
 
   return isSwitching ? 0 : windowHeight / 2;
