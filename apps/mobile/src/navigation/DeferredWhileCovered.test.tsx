@@ -23,6 +23,7 @@ function TabsScreen() {
   return (
     <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Tab" component={TextScreen} />
+      <Tab.Screen name="OtherTab">{() => <View />}</Tab.Screen>
     </Tab.Navigator>
   );
 }
@@ -83,6 +84,27 @@ test.each([
   changeCoveredText(firstScreen);
 
   fireEvent(getText(), 'willAppear');
+
+  expect(getText()).toHaveTextContent('New');
+});
+
+test('a second back swipe renders a change that followed a cancelled one', () => {
+  const { navigation, changeText } = renderStack();
+  act(() => navigation.navigate('Cover'));
+  fireEvent(getText(), 'willAppear');
+  changeText();
+
+  fireEvent(getText(), 'willAppear');
+
+  expect(getText()).toHaveTextContent('New');
+});
+
+test('a tab is current as soon as it is selected again', () => {
+  const { navigation, changeText } = renderStack(TabsScreen);
+  act(() => navigation.navigate('OtherTab'));
+  changeText();
+
+  act(() => navigation.navigate('Tab'));
 
   expect(getText()).toHaveTextContent('New');
 });
