@@ -1,4 +1,12 @@
-import { Badge, Card, GestureScrollView, spacing, Text, useIsTablet } from '@branchlight/design';
+import {
+  Badge,
+  Card,
+  GestureScrollView,
+  spacing,
+  Text,
+  typography,
+  useIsTablet,
+} from '@branchlight/design';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -83,8 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   metrics: { marginLeft: 'auto' },
-  // Answers that are side by side start at the same height, whatever the length of their names.
-  metricsRow: { width: '100%' },
+  // Answers that are side by side start at the same height, whatever their names and states.
+  metricsRow: { width: '100%', minHeight: typography.caption.lineHeight },
   viewport: { flex: 1 },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
