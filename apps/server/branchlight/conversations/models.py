@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 from types import MappingProxyType
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
@@ -12,10 +12,12 @@ from sqlalchemy import (
     String,
     Text,
     UniqueConstraint,
+    exists,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.ext.asyncio import AsyncAttrs
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from branchlight.database import Base, create_foreign_key, get_current_time
 from branchlight.edits import EditableRow
@@ -52,7 +54,7 @@ class FinishReason(StrEnum):
     CREDIT_LIMIT = auto()
 
 
-class ConversationRow(EditableRow):
+class ConversationRow(AsyncAttrs, EditableRow):
     __tablename__ = "conversations"
     __mapper_args__ = MappingProxyType({"eager_defaults": False})
     __table_args__ = (
@@ -78,6 +80,11 @@ class ConversationRow(EditableRow):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deleted_at: Mapped[datetime | None]
+
+    root_branch: Mapped["BranchRow"] = relationship(
+        primaryjoin=lambda: (BranchRow.conversation_id == ConversationRow.id) & BranchRow.is_root,
+        viewonly=True,
+    )
 
 
 class BranchRow(EditableRow):
@@ -170,3 +177,17 @@ class MessageRow(Base):
         create_foreign_key("compare_groups.id", ondelete="SET NULL", use_alter=True)
     )
     kept: Mapped[bool] = mapped_column(default=False)
+
+    if TYPE_CHECKING:
+        is_branch_end: Mapped[bool]
+
+
+# Not stored: it is read with each message, and the tree operations update the loaded rows. It is
+# declared outside the class, because it refers to the class's own table.
+_child = MessageRow.__table__.alias()
+MessageRow.is_branch_end = column_property(
+    ~exists()
+    .where(_child.c.parent_id == MessageRow.id, _child.c.branch_id == MessageRow.branch_id)
+    .correlate_except(_child),
+    expire_on_flush=False,
+)

@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
@@ -42,11 +42,14 @@ async def create_conversation(
     }
     conversation = await session.scalar(_INSERT_CONVERSATION, values)
     if conversation is not None:
-        session.add(
-            BranchRow(
-                conversation_id=conversation_id, name=ROOT_BRANCH_NAME, is_root=True, color_index=0
-            )
+        conversation.root_branch = BranchRow(
+            id=uuid4(),
+            conversation_id=conversation_id,
+            name=ROOT_BRANCH_NAME,
+            is_root=True,
+            color_index=0,
         )
+        session.add(conversation.root_branch)
     return conversation
 
 

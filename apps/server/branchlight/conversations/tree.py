@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, exists, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.conversations.models import BranchOrigin, BranchRow, ConversationRow, MessageRow
@@ -19,12 +19,6 @@ _SELECT_BRANCHES = (
     select(BranchRow)
     .where(BranchRow.conversation_id == bindparam("conversation_id"))
     .order_by(BranchRow.color_index)
-)
-_SELECT_HAS_CHILD_IN_BRANCH = select(
-    exists().where(
-        MessageRow.parent_id == bindparam("parent_id"),
-        MessageRow.branch_id == bindparam("branch_id"),
-    )
 )
 _LOCK_CONVERSATION = (
     update(ConversationRow)
@@ -100,7 +94,7 @@ async def append_message(
 
     Return the branch that `message` starts, if it starts one.
     """
-    if parent is not None and await _is_branch_end(session, parent):
+    if parent is not None and parent.is_branch_end:
         continue_branch(session, conversation=conversation, parent=parent, message=message)
         return None
     return await start_branch(
@@ -112,6 +106,7 @@ def continue_branch(
     session: AsyncSession, *, conversation: ConversationRow, parent: MessageRow, message: MessageRow
 ) -> None:
     """Add `message` under `parent`, which must be the last message of its branch."""
+    parent.is_branch_end = False
     _add_message(session, conversation, message, parent=parent, branch_id=parent.branch_id)
 
 
@@ -128,10 +123,10 @@ async def start_branch(
 
     `branch_name` can be any text: it is shortened and made unique.
     """
-    branches = await list_branches(session, conversation_id=conversation.id)
     if conversation.active_leaf_id is None:
-        branch = branches[0]
+        branch: BranchRow = await conversation.awaitable_attrs.root_branch
     else:
+        branches = await list_branches(session, conversation_id=conversation.id)
         branch = BranchRow(
             id=uuid4(),
             conversation_id=conversation.id,
@@ -152,7 +147,7 @@ async def join_parent_branch(
     if message.parent_id is None:
         return
     parent = await session.get_one(MessageRow, message.parent_id)
-    if not await _is_branch_end(session, parent):
+    if not parent.is_branch_end:
         return
     emptied_branch_id = message.branch_id
     await session.execute(
@@ -181,6 +176,7 @@ def _add_message(
     message.parent_id = parent.id if parent else None
     message.depth = parent.depth + 1 if parent else 0
     message.starts_branch = parent is None or parent.branch_id != branch_id
+    message.is_branch_end = True
     message.revision = conversation.revision
     message.created_at = get_current_time()
     session.add(message)
@@ -189,11 +185,6 @@ def _add_message(
     conversation.updated_at = message.created_at
     if conversation.title == DEFAULT_TITLE and "title" not in conversation.field_edit_times:
         conversation.title = create_title(message.content or "")
-
-
-async def _is_branch_end(session: AsyncSession, message: MessageRow) -> bool:
-    parameters = {"parent_id": message.id, "branch_id": message.branch_id}
-    return not await session.scalar(_SELECT_HAS_CHILD_IN_BRANCH, parameters)
 
 
 async def _lock_conversation_of(

@@ -15,7 +15,7 @@ from branchlight.conversations.service import create_conversation
 from branchlight.errors import ConflictError, ErrorCode
 from branchlight.replies.events import StartEvent
 from branchlight.replies.exchange_storage import store_exchange
-from branchlight.replies.jobs import ReplyJob
+from branchlight.replies.jobs import ReplyJob, ReplyPlan
 from branchlight.replies.models import AttemptKind
 from branchlight.replies.pipeline import plan_prompt
 from branchlight.replies.reply_rows import create_reply
@@ -42,21 +42,18 @@ async def send_prompt(
         if repeated_messages := _find_repeated_messages(stored_messages, request):
             return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
 
-    planned = await plan_prompt(
-        session,
-        context,
-        user=user,
-        conversation=conversation,
-        request=request,
-        model_ids=[reply.model_id for reply in request.replies],
-    )
-    kind = AttemptKind.COMPARE if len(request.replies) > 1 else AttemptKind.CHAT
-    # A reply's first attempt has the reply's id.
-    attempts = [
-        NewAttempt(id=reply.id, message_id=reply.id, kind=kind, plan=plan)
-        for reply, plan in zip(request.replies, planned.plans, strict=True)
-    ]
-    jobs = await reserve_credits(session, context, conversation=conversation, attempts=attempts)
+    # Neither step reads a pending row, so one flush in `store_exchange` writes everything.
+    with session.no_autoflush:
+        planned = await plan_prompt(
+            session,
+            context,
+            user=user,
+            conversation=conversation,
+            request=request,
+            model_ids=[reply.model_id for reply in request.replies],
+        )
+        attempts = _create_attempts(request, planned.plans)
+        jobs = await reserve_credits(session, context, conversation=conversation, attempts=attempts)
     replies = [create_reply(message_id=attempt.id, plan=attempt.plan) for attempt in attempts]
     start_event = await store_exchange(
         session, conversation=conversation, request=request, planned=planned, replies=replies
@@ -95,3 +92,12 @@ def _find_repeated_messages(
     if messages and matching_count < len(request.message_ids):
         raise ConflictError(ErrorCode.CONFLICT, "An id of prompt or replies is already in use.")
     return messages
+
+
+def _create_attempts(request: SendRequest, plans: Sequence[ReplyPlan]) -> list[NewAttempt]:
+    kind = AttemptKind.COMPARE if len(request.replies) > 1 else AttemptKind.CHAT
+    # A reply's first attempt has the reply's id.
+    return [
+        NewAttempt(id=reply.id, message_id=reply.id, kind=kind, plan=plan)
+        for reply, plan in zip(request.replies, plans, strict=True)
+    ]

@@ -23,7 +23,7 @@ class ConversationBuilder:
         async with self._session_factory.begin() as session:
             await create_conversation(session, **self._ids)
             conversation = await tree.lock_conversation(session, **self._ids)
-            parent_row = self.messages.get(parent)
+            parent_row = parent and await session.get_one(MessageRow, self.messages[parent].id)
             for content in contents:
                 is_reply = parent_row is not None and parent_row.role is MessageRole.USER
                 role = MessageRole.ASSISTANT if is_reply else MessageRole.USER
