@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 from structlog.contextvars import bind_contextvars
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.auth.sessions import authenticate_session
 from branchlight.context import ServerContext
 
@@ -33,7 +33,7 @@ DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function"
 BearerToken = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def get_current_user(context: Context, token: BearerToken) -> User:
+async def get_current_user(context: Context, token: BearerToken) -> SessionUser:
     async with context.autocommit_engine.connect() as connection:
         user = await authenticate_session(connection, session_token=token.credentials)
     bind_contextvars(user_id=str(user.id))
@@ -42,4 +42,4 @@ async def get_current_user(context: Context, token: BearerToken) -> User:
 
 
 # A snapshot from the start of the request. Lock the user's row to act on the credit balance.
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentUser = Annotated[SessionUser, Depends(get_current_user)]

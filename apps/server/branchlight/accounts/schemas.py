@@ -18,5 +18,12 @@ class User(Schema):
     created_at: datetime
 
 
+class SessionUser(User):
+    """The signed-in user. The flags spare a reply the queries that would find nothing."""
+
+    has_memory_items: bool
+    has_provider_keys: bool
+
+
 class UserEdit(Edit):
     memory_enabled: bool | None = None

@@ -5,21 +5,28 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from branchlight.accounts.models import UserRow
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser, User
 from branchlight.auth.models import UserSessionRow
 from branchlight.database import get_current_time
 from branchlight.errors import ErrorCode, UnauthorizedError
+from branchlight.memories.models import MemoryItemRow
+from branchlight.provider_keys.models import ProviderKeyRow
 
 SESSION_LIFETIME = timedelta(days=60)
 RENEWAL_INTERVAL = timedelta(days=1)
 
 # Built once, because every request runs it.
 _SELECT_SESSION_USER = (
-    select(UserSessionRow.expires_at, *(getattr(UserRow, name) for name in User.model_fields))
+    select(
+        UserSessionRow.expires_at,
+        *(getattr(UserRow, name) for name in User.model_fields),
+        exists().where(MemoryItemRow.user_id == UserRow.id).label("has_memory_items"),
+        exists().where(ProviderKeyRow.user_id == UserRow.id).label("has_provider_keys"),
+    )
     .join_from(UserSessionRow, UserRow)
     .where(
         UserSessionRow.token_hash == bindparam("token_hash"),
@@ -41,7 +48,7 @@ def issue_session_token(session: AsyncSession, *, user_id: UUID) -> str:
     return session_token
 
 
-async def authenticate_session(connection: AsyncConnection, *, session_token: str) -> User:
+async def authenticate_session(connection: AsyncConnection, *, session_token: str) -> SessionUser:
     """Return the session's user, and extend the session at most once a `RENEWAL_INTERVAL`."""
     token_hash = _hash_token(session_token)
     row = (await connection.execute(_SELECT_SESSION_USER, {"token_hash": token_hash})).first()
@@ -54,7 +61,7 @@ async def authenticate_session(connection: AsyncConnection, *, session_token: st
             .where(UserSessionRow.token_hash == token_hash)
             .values(expires_at=renewed_expiry)
         )
-    return User.model_validate(row)
+    return SessionUser.model_validate(row._asdict())
 
 
 async def revoke_session(session: AsyncSession, *, session_token: str) -> None:

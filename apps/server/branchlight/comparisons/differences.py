@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from branchlight.accounts.schemas import SessionUser
 from branchlight.comparisons.difference_analysis import format_differences_prompt
 from branchlight.comparisons.models import CompareGroupRow, DifferenceReportRow
 from branchlight.comparisons.schemas import DifferencesRequest
@@ -27,19 +28,19 @@ async def start_report(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user_id: UUID,
+    user: SessionUser,
     group_id: UUID,
     request: DifferencesRequest,
 ) -> tuple[DifferenceReportRow, ReplyJob | None]:
     """Replace the group's report. There is no job if the request is a repeat or one is running."""
-    conversation, group = await lock_group(session, user_id=user_id, group_id=group_id)
+    conversation, group = await lock_group(session, user_id=user.id, group_id=group_id)
     if previous_report := await find_report(session, group=group):
         if previous_report.id == request.id or previous_report.state is JobState.RUNNING:
             return previous_report, None
         await session.delete(previous_report)
 
     answers, plan = await plan_report(
-        session, context, user_id=user_id, group=group, model_id=request.model_id
+        session, context, user=user, group=group, model_id=request.model_id
     )
     attempt = NewAttempt(id=request.id, message_id=None, kind=AttemptKind.DIFFERENCES, plan=plan)
     [job] = await reserve_credits(session, context, conversation=conversation, attempts=[attempt])
@@ -59,7 +60,7 @@ async def plan_report(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user_id: UUID,
+    user: SessionUser,
     group: CompareGroupRow,
     model_id: str | None,
 ) -> tuple[list[MessageRow], ReplyPlan]:
@@ -81,7 +82,7 @@ async def plan_report(
     [plan] = await plan_replies(
         session,
         context,
-        user_id=user_id,
+        user=user,
         sources=ContextSources(prompt=SourceMessage("user", prompt, routing_text=question.content)),
         model_ids=[model_id],
         output_kind=OutputKind.TEXT,

@@ -53,7 +53,7 @@ async def create_difference_report(
 ) -> DifferenceReport:
     """Start a report and return it at once. Poll the GET route until it is done or failed."""
     report, job = await differences.start_report(
-        session, context, user_id=user.id, group_id=group_id, request=body
+        session, context, user=user, group_id=group_id, request=body
     )
     await session.commit()
     if job is not None:
@@ -81,6 +81,6 @@ async def estimate_differences_cost(
 ) -> CostEstimate:
     group = await service.get_group(session, user_id=user.id, group_id=group_id)
     _, plan = await differences.plan_report(
-        session, context, user_id=user.id, group=group, model_id=body.model_id
+        session, context, user=user, group=group, model_id=body.model_id
     )
     return estimate_cost([plan], credit_balance=user.credit_balance)

@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.context import ServerContext
 from branchlight.conversations import tree
 from branchlight.conversations.models import BranchOrigin, ConversationRow, MessageRow
@@ -30,7 +30,7 @@ DEFAULT_BRANCH_NAME = "Merged"
 
 
 async def start_merge(
-    session: AsyncSession, context: ServerContext, *, user: User, request: MergeRequest
+    session: AsyncSession, context: ServerContext, *, user: SessionUser, request: MergeRequest
 ) -> tuple[MergeJobRow, ReplyJob | None]:
     """Store the merge and its empty result. There is no reply job if the request is a repeat."""
     conversation = await tree.lock_conversation(
@@ -67,7 +67,11 @@ async def start_merge(
 
 
 async def estimate_merge_cost(
-    session: AsyncSession, context: ServerContext, *, user: User, request: MergeEstimateRequest
+    session: AsyncSession,
+    context: ServerContext,
+    *,
+    user: SessionUser,
+    request: MergeEstimateRequest,
 ) -> CostEstimate:
     conversation = await tree.find_conversation(
         session, user_id=user.id, conversation_id=request.conversation_id
@@ -82,7 +86,7 @@ async def plan_merge(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user: User,
+    user: SessionUser,
     conversation: ConversationRow,
     ancestor: MessageRow | None,
     excerpts: Sequence[str],
@@ -98,7 +102,7 @@ async def plan_merge(
     [plan] = await plan_replies(
         session,
         context,
-        user_id=user.id,
+        user=user,
         sources=replace(sources, prompt=replace(sources.prompt, routing_text=routing_text)),
         model_ids=[model_id],
         output_kind=OutputKind.TEXT,
@@ -109,7 +113,7 @@ async def plan_merge(
 async def _plan_request(
     session: AsyncSession,
     context: ServerContext,
-    user: User,
+    user: SessionUser,
     conversation: ConversationRow,
     request: MergeEstimateRequest,
 ) -> tuple[list[MergeExcerpt], MessageRow | None, ReplyPlan]:

@@ -15,11 +15,10 @@ This module joins the first two steps. A cost estimate and "What the model sees"
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow, MessageRow
 from branchlight.conversations.tree import get_message
@@ -42,7 +41,7 @@ async def plan_prompt(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user: User,
+    user: SessionUser,
     conversation: ConversationRow,
     request: PromptRequest,
     model_ids: Sequence[str | None],
@@ -58,7 +57,7 @@ async def plan_prompt(
     plans = await plan_replies(
         session,
         context,
-        user_id=user.id,
+        user=user,
         sources=sources,
         model_ids=model_ids,
         output_kind=OutputKind.IMAGE if request.generates_image else OutputKind.ANY,
@@ -70,13 +69,15 @@ async def plan_replies(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user_id: UUID,
+    user: SessionUser,
     sources: ContextSources,
     model_ids: Sequence[str | None],
     output_kind: OutputKind,
 ) -> list[ReplyPlan]:
     """Select a model and build its context for each of `model_ids`. None is Auto."""
-    keys = await load_active_keys(session, user_id=user_id, cipher=context.key_cipher)
+    keys = {}
+    if user.has_provider_keys:
+        keys = await load_active_keys(session, user_id=user.id, cipher=context.key_cipher)
     plans = []
     for model_id in model_ids:
         selection = select_model(

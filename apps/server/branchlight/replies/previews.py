@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
@@ -44,14 +44,18 @@ def estimate_cost(plans: Sequence[ReplyPlan], *, credit_balance: int) -> CostEst
 
 
 async def estimate_prompt_cost(
-    session: AsyncSession, context: ServerContext, *, user: User, request: EstimateRequest
+    session: AsyncSession, context: ServerContext, *, user: SessionUser, request: EstimateRequest
 ) -> CostEstimate:
     planned = await _plan_draft(session, context, user, request, request.model_ids)
     return estimate_cost(planned.plans, credit_balance=user.credit_balance)
 
 
 async def preview_context(
-    session: AsyncSession, context: ServerContext, *, user: User, request: ContextPreviewRequest
+    session: AsyncSession,
+    context: ServerContext,
+    *,
+    user: SessionUser,
+    request: ContextPreviewRequest,
 ) -> ContextPreview:
     planned = await _plan_draft(session, context, user, request, [request.model_id])
     [plan] = planned.plans
@@ -75,7 +79,7 @@ async def preview_context(
 async def _plan_draft(
     session: AsyncSession,
     context: ServerContext,
-    user: User,
+    user: SessionUser,
     request: PromptRequest,
     model_ids: Sequence[str | None],
 ) -> PlannedPrompt:

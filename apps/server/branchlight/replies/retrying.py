@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.catalog.catalog import Capability
 from branchlight.comparisons.service import replace_compared_model
 from branchlight.context import ServerContext
@@ -33,7 +33,7 @@ async def retry_reply(
     session: AsyncSession,
     context: ServerContext,
     *,
-    user: User,
+    user: SessionUser,
     message_id: UUID,
     request: RetryRequest,
 ) -> tuple[StartEvent, list[ReplyJob]]:
@@ -78,7 +78,7 @@ async def retry_reply(
 async def _plan_retry(
     session: AsyncSession,
     context: ServerContext,
-    user: User,
+    user: SessionUser,
     conversation: ConversationRow,
     reply: MessageRow,
     merge_job: MergeJobRow | None,
@@ -104,7 +104,7 @@ async def _plan_retry(
     [plan] = await plan_replies(
         session,
         context,
-        user_id=user.id,
+        user=user,
         sources=sources,
         model_ids=[model_id],
         output_kind=OutputKind.IMAGE if was_image and model_id is None else OutputKind.ANY,

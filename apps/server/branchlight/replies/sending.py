@@ -7,7 +7,7 @@ from sqlalchemy import Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.context import ServerContext
 from branchlight.conversations import tree
 from branchlight.conversations.models import ConversationRow, MessageRow
@@ -29,7 +29,7 @@ _SELECT_MESSAGES = select(MessageRow).where(
 
 
 async def send_prompt(
-    session: AsyncSession, context: ServerContext, *, user: User, request: SendRequest
+    session: AsyncSession, context: ServerContext, *, user: SessionUser, request: SendRequest
 ) -> tuple[StartEvent, list[ReplyJob]]:
     """Return what was stored, and the jobs to start. A repeated request has no jobs."""
     conversation = await _create_requested_conversation(session, user.id, request)

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.schemas import User
+from branchlight.accounts.schemas import SessionUser
 from branchlight.attachments.models import AttachmentRow
 from branchlight.attachments.service import get_owned_attachments
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow, MessageStatus
@@ -78,7 +78,7 @@ _SELECT_MEMORY_ITEMS = (
 async def load_sources(
     session: AsyncSession,
     *,
-    user: User,
+    user: SessionUser,
     conversation: ConversationRow,
     parent: MessageRow | None,
     prompt: DraftPrompt | None,
@@ -94,12 +94,12 @@ async def load_sources(
             session, user_id=user.id, attachment_ids=prompt.attachment_ids
         )
         messages.append(SourceMessage("user", prompt.content, attachments))
-    is_memory_enabled = user.memory_enabled and conversation.memory_enabled
+    uses_memory = user.has_memory_items and user.memory_enabled and conversation.memory_enabled
     return ContextSources(
         prompt=messages[-1],
         history=messages[:-1],
         persona=await _load_persona(session, user.id, conversation.persona_id),
-        memory_items=await _load_memory_items(session, user.id) if is_memory_enabled else (),
+        memory_items=await _load_memory_items(session, user.id) if uses_memory else (),
     )
 
 
