@@ -103,7 +103,7 @@ async def plan_merge(
         session,
         context,
         user=user,
-        sources=replace(sources, prompt=replace(sources.prompt, routing_text=routing_text)),
+        sources=replace(sources, prompt=sources.prompt._replace(routing_text=routing_text)),
         model_ids=[model_id],
         output_kind=OutputKind.TEXT,
     )

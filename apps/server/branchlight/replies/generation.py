@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from contextlib import aclosing
 from io import BytesIO
 from itertools import groupby
+from operator import attrgetter
 
 import structlog
 
@@ -142,10 +143,11 @@ async def _commit_image_row(context: ServerContext, row: AttachmentRow) -> None:
 async def _load_turns(storage: AttachmentStorage, entries: Sequence[ContextEntry]) -> list[Turn]:
     """Read the files, and join consecutive entries of one role so that the roles alternate."""
     turns = []
-    for role, role_entries in groupby(entries, key=lambda entry: entry.message.role):
+    for role, role_entries in groupby(entries, key=attrgetter("message.role")):
         parts: list[Part] = []
         for entry in role_entries:
-            parts += [await load_part(storage, file) for file in entry.files]
+            if entry.files:
+                parts += [await load_part(storage, file) for file in entry.files]
             if entry.message.text.strip():
                 parts.append(TextPart(entry.message.text))
         turns.append(Turn(role, parts))

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from branchlight.attachments.model_input import AttachmentPlan, plan_attachments
@@ -14,8 +15,7 @@ from branchlight.replies.sources import ContextSources, SourceMessage
 MEMORY_HEADING = "The user saved these notes, newest first. Apply them where they are relevant."
 
 
-@dataclass(frozen=True, slots=True)
-class ContextEntry:
+class ContextEntry(NamedTuple):
     """A message, with those of its attachments that the model can read."""
 
     message: SourceMessage
@@ -83,9 +83,13 @@ def _build_image_context(prompt: SourceMessage) -> ModelContext:
 
 
 def _create_entry(message: SourceMessage, plans: Mapping[UUID, AttachmentPlan]) -> ContextEntry:
-    message_plans = [plans[attachment.id] for attachment in message.attachments]
-    files = [plan for plan in message_plans if plan.refusal_reason is None]
-    token_count = estimate_text_tokens(message.text) + sum(file.token_count for file in files)
+    files = []
+    token_count = estimate_text_tokens(message.text)
+    for attachment in message.attachments:
+        plan = plans[attachment.id]
+        if plan.refusal_reason is None:
+            files.append(plan)
+            token_count += plan.token_count
     return ContextEntry(message, files, token_count)
 
 

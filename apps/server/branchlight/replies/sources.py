@@ -26,8 +26,7 @@ MAX_MEMORY_ITEMS = 20
 GENERATED_IMAGE_TEXT = "I generated the requested image."
 
 
-@dataclass(frozen=True, slots=True)
-class SourceMessage:
+class SourceMessage(NamedTuple):
     role: Literal["user", "assistant"]
     text: str
     attachments: Sequence[AttachmentRow] = ()
@@ -105,7 +104,7 @@ async def load_sources(
 
 async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
     result = await session.execute(_SELECT_PATH, {"leaf_id": leaf_id})
-    rows = [_PathRow(*row) for row in result.all()]
+    rows = list(map(_PathRow._make, result.all()))
     attachments_by_message_id = defaultdict(list)
     if message_ids := [row.id for row in rows if row.has_attachments]:
         for attachment in await session.scalars(
@@ -114,9 +113,11 @@ async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMess
             .order_by(AttachmentRow.position)
         ):
             attachments_by_message_id[attachment.message_id].append(attachment)
-    return [
-        message for row in rows for message in _convert_row(row, attachments_by_message_id[row.id])
-    ]
+    messages = []
+    for row in rows:
+        attachments = attachments_by_message_id[row.id] if row.has_attachments else ()
+        messages += _convert_row(row, attachments)
+    return messages
 
 
 def _convert_row(row: _PathRow, attachments: Sequence[AttachmentRow]) -> list[SourceMessage]:
