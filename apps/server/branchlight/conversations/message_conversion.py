@@ -1,10 +1,10 @@
 """Converts message rows and their attachments to the API's `Message`."""
 
-from collections.abc import Iterable
-from typing import Any
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy import Uuid, any_, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,7 +13,7 @@ from branchlight.attachments.schemas import Attachment
 from branchlight.conversations.models import MessageRow
 from branchlight.conversations.schemas import Message
 
-MessageValues = dict[str, Any]
+HAS_ATTACHMENTS = exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments")
 
 _SELECT_ATTACHMENTS = (
     select(AttachmentRow)
@@ -28,12 +28,19 @@ def convert_message_row(row: MessageRow, attachments: Iterable[AttachmentRow] = 
     return message
 
 
-async def convert_message_rows(
-    session: AsyncSession, rows: Iterable[MessageValues | MessageRow]
-) -> list[Message]:
+async def convert_message_rows(session: AsyncSession, rows: Sequence[MessageRow]) -> list[Message]:
     """Return the messages with their attachments, oldest first."""
-    messages = sorted(map(Message.model_validate, rows), key=lambda message: message.created_at)
-    messages_by_id: dict[UUID | None, Message] = {message.id: message for message in messages}
-    for row in await session.scalars(_SELECT_ATTACHMENTS, {"message_ids": list(messages_by_id)}):
-        messages_by_id[row.message_id].attachments.append(Attachment.model_validate(row))
-    return messages
+    attachments = await load_attachments(session, message_ids=[row.id for row in rows])
+    messages = [convert_message_row(row, attachments[row.id]) for row in rows]
+    return sorted(messages, key=lambda message: message.created_at)
+
+
+async def load_attachments(
+    session: AsyncSession, *, message_ids: list[UUID]
+) -> defaultdict[UUID | None, list[AttachmentRow]]:
+    """Return the attachments by message id. An empty `message_ids` needs no statement."""
+    attachments = defaultdict(list)
+    if message_ids:
+        for row in await session.scalars(_SELECT_ATTACHMENTS, {"message_ids": message_ids}):
+            attachments[row.message_id].append(row)
+    return attachments

@@ -10,12 +10,12 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field
 from sqlalchemy import Select, bindparam, select, true, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import get_conversation
-from branchlight.conversations.message_conversion import MessageValues, convert_message_rows
+from branchlight.conversations.message_conversion import HAS_ATTACHMENTS, load_attachments
 from branchlight.conversations.models import BranchRow, MessageRow
 from branchlight.conversations.paths import select_path_segments
 from branchlight.conversations.schemas import Branch, Conversation, Message
@@ -71,8 +71,10 @@ _IS_IN_TAIL = MessageRow.id.in_(
     .limit(TAIL_LENGTH)
 )
 
-_SELECT_CHANGED_MESSAGES = _select_fields(MessageRow, Message).where(
-    MessageRow.revision > bindparam("since_revision")
+_SELECT_CHANGED_MESSAGES = (
+    _select_fields(MessageRow, Message)
+    .add_columns(HAS_ATTACHMENTS)
+    .where(MessageRow.revision > bindparam("since_revision"))
 )
 _SELECT_TAIL = _SELECT_CHANGED_MESSAGES.where(_IS_IN_TAIL)
 _SELECT_BY_DEPTH, _SELECT_BY_REVISION = (
@@ -101,28 +103,28 @@ async def read_message_page(
     cursor: str | None,
 ) -> MessagePage:
     """Read one page from one snapshot. `session` must not have begun a transaction."""
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     conversation = await get_conversation(session, user_id=user_id, conversation_id=conversation_id)
-    rows, next_cursor = await _fetch_message_rows(session, conversation, since_revision, cursor)
+    rows, next_cursor = await _fetch_message_rows(connection, conversation, since_revision, cursor)
     parameters = {"conversation_id": conversation_id}
     return MessagePage(
-        items=await convert_message_rows(session, rows),
+        items=await _convert_rows(session, rows),
         next_cursor=next_cursor,
         conversation=conversation,
-        branches=list_dicts(await session.execute(_SELECT_BRANCHES, parameters)),
-        compare_groups=list_dicts(await session.execute(_SELECT_COMPARE_GROUPS, parameters)),
-        merge_jobs=list_dicts(await session.execute(_SELECT_MERGE_JOBS, parameters)),
+        branches=list_dicts(await connection.execute(_SELECT_BRANCHES, parameters)),
+        compare_groups=list_dicts(await connection.execute(_SELECT_COMPARE_GROUPS, parameters)),
+        merge_jobs=list_dicts(await connection.execute(_SELECT_MERGE_JOBS, parameters)),
         active_leaf_id=conversation.active_leaf_id,
         revision=conversation.revision,
     )
 
 
 async def _fetch_message_rows(
-    session: AsyncSession,
+    connection: AsyncConnection,
     conversation: Conversation,
     since_revision: int | None,
     cursor: str | None,
-) -> tuple[list[MessageValues], str | None]:
+) -> tuple[list[dict[str, Any]], str | None]:
     first_position = _MessageCursor(leaf_id=conversation.active_leaf_id)
     position = _MessageCursor.decode(cursor) if cursor else first_position
     parameters = {
@@ -130,11 +132,20 @@ async def _fetch_message_rows(
         "since_revision": since_revision or -1,
         **position.model_dump(),
     }
-    tail = [] if cursor else list_dicts(await session.execute(_SELECT_TAIL, parameters))
+    tail = [] if cursor else list_dicts(await connection.execute(_SELECT_TAIL, parameters))
     limit = LATER_PAGE_SIZE if cursor else FIRST_PAGE_SIZE - len(tail)
     statement = _SELECT_BY_REVISION if since_revision else _SELECT_BY_DEPTH
-    rows = list_dicts(await session.execute(statement, {**parameters, "limit": limit + 1}))
+    rows = list_dicts(await connection.execute(statement, {**parameters, "limit": limit + 1}))
     if len(rows) <= limit:
         return tail + rows, None
     position.sort_key, position.id = rows[limit - 1]["sort_key"], rows[limit - 1]["id"]
     return tail + rows[:limit], position.encode()
+
+
+async def _convert_rows(session: AsyncSession, rows: list[dict[str, Any]]) -> list[Message]:
+    """Return the messages with their attachments, oldest first."""
+    attachments = await load_attachments(
+        session, message_ids=[row["id"] for row in rows if row["has_attachments"]]
+    )
+    messages = [Message(**row, attachments=attachments[row["id"]]) for row in rows]
+    return sorted(messages, key=lambda message: message.created_at)

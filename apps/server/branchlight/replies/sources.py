@@ -1,17 +1,17 @@
 """Loads everything that a model could receive with a prompt. `build_context` selects from it."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.schemas import SessionUser
 from branchlight.attachments.models import AttachmentRow
 from branchlight.attachments.service import get_owned_attachments
+from branchlight.conversations.message_conversion import HAS_ATTACHMENTS, load_attachments
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow, MessageStatus
 from branchlight.conversations.paths import select_path
 from branchlight.errors import ErrorCode, InvalidRequestError, NotFoundError
@@ -59,7 +59,7 @@ _SELECT_PATH = select_path(
         MessageRow.id,
         MessageRow.role,
         MessageRow.content,
-        exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments"),
+        HAS_ATTACHMENTS,
         select(MergeJobRow.instructions)
         .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
         .label("merge_instructions"),
@@ -103,20 +103,16 @@ async def load_sources(
 
 
 async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
-    result = await session.execute(_SELECT_PATH, {"leaf_id": leaf_id})
+    # Unlike the session, its connection does not pass each row through the ORM.
+    connection = await session.connection()
+    result = await connection.execute(_SELECT_PATH, {"leaf_id": leaf_id})
     rows = list(map(_PathRow._make, result.all()))
-    attachments_by_message_id = defaultdict(list)
-    if message_ids := [row.id for row in rows if row.has_attachments]:
-        for attachment in await session.scalars(
-            select(AttachmentRow)
-            .where(AttachmentRow.message_id.in_(message_ids))
-            .order_by(AttachmentRow.position)
-        ):
-            attachments_by_message_id[attachment.message_id].append(attachment)
+    attachments = await load_attachments(
+        session, message_ids=[row.id for row in rows if row.has_attachments]
+    )
     messages = []
     for row in rows:
-        attachments = attachments_by_message_id[row.id] if row.has_attachments else ()
-        messages += _convert_row(row, attachments)
+        messages += _convert_row(row, attachments[row.id] if row.has_attachments else ())
     return messages
 
 
