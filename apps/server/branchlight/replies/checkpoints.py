@@ -1,10 +1,10 @@
 """Shares a running reply with other processes through PostgreSQL."""
 
-import json
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import and_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -68,11 +68,11 @@ async def write_checkpoints(
     Those are the attempts that were cancelled, or that another process settled or deleted.
     """
     progress = [
-        {"id": str(attempt_id), "text": feed.text, "is_reasoning": feed.is_reasoning}
+        {"id": attempt_id, "text": feed.text, "is_reasoning": feed.is_reasoning}
         for attempt_id, feed in feeds_by_attempt_id.items()
     ]
     # JSON, because psycopg escapes the items of a text array in Python, which blocks the loop.
-    parameters = {"ids": list(feeds_by_attempt_id), "progress": json.dumps(progress)}
+    parameters = {"ids": list(feeds_by_attempt_id), "progress": to_json(progress).decode()}
     active_ids = await connection.scalars(_WRITE_CHECKPOINTS, parameters)
     return set(feeds_by_attempt_id) - set(active_ids)
 
