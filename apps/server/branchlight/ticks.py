@@ -4,6 +4,7 @@ Serving every stream in one burst costs much less CPU time than waking for each 
 """
 
 import asyncio
+from collections.abc import Callable
 from functools import lru_cache
 
 TICK_INTERVAL_MS = 40
@@ -15,13 +16,13 @@ def get_next_tick_time(loop: asyncio.AbstractEventLoop) -> float:
     return (current_ms - current_ms % TICK_INTERVAL_MS + TICK_INTERVAL_MS) / 1000
 
 
-async def wait_for_next_tick(loop: asyncio.AbstractEventLoop) -> None:
-    await _schedule_tick(loop, get_next_tick_time(loop)).wait()
+def call_on_next_tick(loop: asyncio.AbstractEventLoop, callback: Callable[[], None]) -> None:
+    _schedule_tick(loop, get_next_tick_time(loop)).add_done_callback(lambda _tick: callback())
 
 
 # Cached, so that all streams share one timer.
 @lru_cache(maxsize=1)
-def _schedule_tick(loop: asyncio.AbstractEventLoop, tick_time: float) -> asyncio.Event:
-    tick = asyncio.Event()
-    loop.call_at(tick_time, tick.set)
+def _schedule_tick(loop: asyncio.AbstractEventLoop, tick_time: float) -> asyncio.Future[None]:
+    tick = loop.create_future()
+    loop.call_at(tick_time, tick.set_result, None)
     return tick

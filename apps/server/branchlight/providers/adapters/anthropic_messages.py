@@ -4,10 +4,10 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 
 import anthropic
+import httpx2
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
-    HTTP_CLIENT_OPTIONS,
     UNSET_KEY,
     Adapter,
     JsonObject,
@@ -16,6 +16,7 @@ from branchlight.providers.adapters.base import (
     encode_messages,
 )
 from branchlight.providers.adapters.json_events import read_json_events
+from branchlight.providers.adapters.transport import ProviderTransport
 from branchlight.providers.gateway import (
     AudioPart,
     ChatRequest,
@@ -72,7 +73,7 @@ class MessagesAdapter(Adapter):
     sdk_error_class = anthropic.APIError
 
     def __init__(self, *, base_url: str) -> None:
-        http_client = anthropic.DefaultAioHttpClient(**HTTP_CLIENT_OPTIONS)
+        http_client = httpx2.AsyncClient(transport=ProviderTransport(base_url))
         self._client = anthropic.AsyncAnthropic(
             api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
         )
@@ -96,7 +97,7 @@ class MessagesAdapter(Adapter):
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": encode_messages(request, _encode_part)},
         ) as response:
-            yield read_json_events(response.http_response.aiter_bytes())
+            yield read_json_events(response.http_response)
 
     async def check_key(self, key: str) -> None:
         await self._client.models.list(limit=1, extra_headers=_build_key_headers(key))

@@ -6,8 +6,6 @@ from collections.abc import AsyncIterator, Callable, Iterator, Mapping
 from contextlib import AbstractAsyncContextManager
 from typing import Any, ClassVar
 
-import httpx2
-
 from branchlight.catalog.catalog import Model
 from branchlight.providers.gateway import (
     ChatRequest,
@@ -25,13 +23,6 @@ JsonObject = dict[str, Any]
 # SDK clients are created with this key, so that none reads one from the environment. Every call
 # replaces it.
 UNSET_KEY = "unset"
-
-# One pool serves all keys of a provider. Its transport is aiohttp, for less CPU a token.
-HTTP_CLIENT_OPTIONS: dict[str, Any] = {
-    "timeout": httpx2.Timeout(None, connect=10),
-    "limits": httpx2.Limits(max_connections=5_000, keepalive_expiry=30),
-    "follow_redirects": False,
-}
 
 
 class StreamDecoder(ABC):

@@ -78,7 +78,7 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
             # Replaces `messages`, and skips the SDK's slow type-driven transform.
             extra_body={"messages": messages},
         ) as response:
-            yield read_json_events(response.http_response.aiter_bytes())
+            yield read_json_events(response.http_response)
 
 
 def _encode_part(part: Part) -> ChatCompletionContentPartParam:

@@ -12,7 +12,6 @@ from google.genai import errors, types
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
-    HTTP_CLIENT_OPTIONS,
     UNSET_KEY,
     Adapter,
     JsonObject,
@@ -22,6 +21,7 @@ from branchlight.providers.adapters.base import (
 )
 from branchlight.providers.adapters.gemini_http_client import GeminiHttpClient, open_raw_stream
 from branchlight.providers.adapters.json_events import read_json_events
+from branchlight.providers.adapters.transport import ProviderTransport
 from branchlight.providers.failures import classify_failure
 from branchlight.providers.gateway import (
     ChatRequest,
@@ -73,7 +73,7 @@ class GeminiAdapter(Adapter):
     sdk_error_class = Exception
 
     def __init__(self, *, base_url: str) -> None:
-        self._http_client = GeminiHttpClient(**HTTP_CLIENT_OPTIONS)
+        self._http_client = GeminiHttpClient(transport=ProviderTransport(base_url))
         self._client = genai.Client(
             vertexai=False,
             api_key=UNSET_KEY,
@@ -93,8 +93,8 @@ class GeminiAdapter(Adapter):
             model=model.id, contents="", config=_build_config(model, request, key)
         )
         with _classify_api_errors():
-            async with open_raw_stream(sdk_stream) as chunks:
-                yield read_json_events(chunks)
+            async with open_raw_stream(sdk_stream) as response:
+                yield read_json_events(response)
 
     async def check_key(self, key: str) -> None:
         http_options = types.HttpOptions(headers=_build_key_headers(key))

@@ -6,7 +6,6 @@ from contextvars import ContextVar
 from typing import Any
 
 import httpx2
-from httpx_aiohttp.httpx2 import Httpx2AiohttpClient
 from pydantic_core import from_json
 
 from branchlight.providers.failures import classify_stream_failure
@@ -15,14 +14,12 @@ from branchlight.providers.failures import classify_stream_failure
 _streaming_response: ContextVar[httpx2.Response] = ContextVar("streaming_response")
 
 
-class GeminiHttpClient(Httpx2AiohttpClient):
+class GeminiHttpClient(httpx2.AsyncClient):
     """Keeps each successful stream for `open_raw_stream`, and gives the SDK an empty one."""
 
     async def send(
         self, request: httpx2.Request, *, stream: bool = False, **options: Any
     ) -> httpx2.Response:
-        # The SDK turns every timeout off in each request.
-        request.extensions["timeout"] = self.timeout.as_dict()
         response = await super().send(request, stream=stream, **options)
         if not (stream and response.is_success):
             return response
@@ -31,12 +28,14 @@ class GeminiHttpClient(Httpx2AiohttpClient):
 
 
 @asynccontextmanager
-async def open_raw_stream(sdk_stream: AsyncIterator[object]) -> AsyncIterator[AsyncIterator[bytes]]:
-    """Provide the response body of `sdk_stream`, whose SDK must use a `GeminiHttpClient`."""
+async def open_raw_stream(sdk_stream: AsyncIterator[object]) -> AsyncIterator[httpx2.Response]:
+    """Provide the response of `sdk_stream`, whose SDK must use a `GeminiHttpClient`."""
     # On this read, the SDK sends its request and raises its error for a failure status.
     await anext(sdk_stream, None)
     async with aclosing(_streaming_response.get()) as response:
-        yield _read_body(response)
+        yield httpx2.Response(
+            httpx2.codes.OK, content=_read_body(response), request=response.request
+        )
 
 
 async def _read_body(response: httpx2.Response) -> AsyncIterator[bytes]:

@@ -95,7 +95,7 @@ class ResponsesAdapter(OpenAiSdkAdapter):
                 if error.param != "reasoning.summary":
                     raise
                 response = await stack.enter_async_context(create_response(reasoning=openai.omit))
-            yield read_json_events(response.http_response.aiter_bytes())
+            yield read_json_events(response.http_response)
 
 
 def _encode_part(part: Part) -> ResponseInputContentParam:

@@ -2,10 +2,12 @@
 
 from base64 import b64decode
 
+import httpx2
 import openai
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import HTTP_CLIENT_OPTIONS, UNSET_KEY, Adapter
+from branchlight.providers.adapters.base import UNSET_KEY, Adapter
+from branchlight.providers.adapters.transport import ProviderTransport
 from branchlight.providers.gateway import FailureKind, GatewayError
 
 
@@ -13,7 +15,7 @@ class OpenAiSdkAdapter(Adapter):
     sdk_error_class = openai.APIError
 
     def __init__(self, *, base_url: str) -> None:
-        http_client = openai.DefaultAioHttpClient(**HTTP_CLIENT_OPTIONS)
+        http_client = httpx2.AsyncClient(transport=ProviderTransport(base_url))
         self._client = openai.AsyncOpenAI(
             api_key=UNSET_KEY, base_url=base_url, http_client=http_client, max_retries=0
         )
