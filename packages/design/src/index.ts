@@ -48,6 +48,8 @@ export { Sheet } from './overlays/Sheet';
 export { TextInputDialog } from './overlays/TextInputDialog';
 export { showToast, ToastHost } from './overlays/ToastHost';
 
+export { useKeyedState } from './recycling/useKeyedState';
+
 export { Banner } from './status/Banner';
 export { EmptyState } from './status/EmptyState';
 export { ErrorState } from './status/ErrorState';

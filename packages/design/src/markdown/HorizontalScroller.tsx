@@ -1,14 +1,16 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
   StyleSheet,
   View,
+  type ScrollView,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { GestureScrollView } from '../controls/GestureScrollView';
+import { RecyclingKeyContext } from '../recycling/RecyclingKeyContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
 import { useMarkdownHandlers } from './MarkdownHandlers';
@@ -28,12 +30,26 @@ const ZERO_WIDTHS = { viewportWidth: 0, contentWidth: 0 };
 export function HorizontalScroller({ contentStyle, children }: HorizontalScrollerProps): ReactNode {
   const styles = useStyles();
   const { onScrollerPress } = useMarkdownHandlers();
+  const recyclingKey = useContext(RecyclingKeyContext);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
   const measuredWidthsRef = useRef(ZERO_WIDTHS);
   // This stays `ZERO_WIDTHS` while the content fits, so that measuring it causes no render.
   const [{ viewportWidth, contentWidth }, setOverflowWidths] = useState(ZERO_WIDTHS);
   const [thumbOffset] = useState(() => new Animated.Value(0));
   const hasOverflow = contentWidth > viewportWidth;
   const thumbScale = hasOverflow ? (viewportWidth - 2 * THUMB_INSET) / contentWidth : 0;
+
+  useLayoutEffect(() => {
+    if (offsetRef.current !== 0) {
+      scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    }
+  }, [recyclingKey]);
+
+  function updateOffset(offset: number): void {
+    offsetRef.current = offset;
+    thumbOffset.setValue(offset * thumbScale);
+  }
 
   function updateWidth(name: keyof typeof ZERO_WIDTHS, width: number): void {
     // Each streamed line changes only the height.
@@ -49,13 +65,14 @@ export function HorizontalScroller({ contentStyle, children }: HorizontalScrolle
   return (
     <View>
       <GestureScrollView
+        ref={scrollViewRef}
         horizontal
         scrollEnabled={hasOverflow}
         tabIndex={hasOverflow ? 0 : -1}
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={(event) => thumbOffset.setValue(event.nativeEvent.contentOffset.x * thumbScale)}
+        onScroll={(event) => updateOffset(event.nativeEvent.contentOffset.x)}
         onLayout={(event) => updateWidth('viewportWidth', event.nativeEvent.layout.width)}
         onContentSizeChange={(width) => updateWidth('contentWidth', width)}
         contentContainerStyle={[styles.content, contentStyle]}

@@ -1,5 +1,5 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { ScrollView, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Markdown, type MarkdownProps } from './Markdown';
@@ -70,4 +70,38 @@ test('renders only the last block when a token arrives', () => {
   screen.rerender(<Markdown text={`${text} text`} isStreaming renderCitation={renderCitation} />);
 
   expect(renderCitation.mock.calls).toEqual([[3]]);
+});
+
+describe('a new recyclingKey', () => {
+  const CODE = '```sql\nSELECT 1;\n```';
+
+  test('clears the confirmation of a copy', async () => {
+    const props = { text: CODE, onCopyCode: jest.fn() };
+    renderMarkdown({ ...props, recyclingKey: 'first' });
+    await userEvent.press(screen.getByRole('button', { name: 'Copy code' }));
+
+    screen.rerender(<Markdown {...props} recyclingKey="second" />);
+
+    expect(screen.getByRole('button', { name: 'Copy code' })).toBeOnTheScreen();
+  });
+
+  test('scrolls a code block back to its start', () => {
+    renderMarkdown({ text: CODE, recyclingKey: 'first' });
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { x: 80 } } });
+
+    screen.rerender(<Markdown text={CODE} recyclingKey="second" />);
+
+    expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ x: 0, animated: false });
+  });
+
+  test('resolves a repeated paragraph with the link definitions of the new text', () => {
+    const props = { text: 'Read [the docs].', onLinkPress: jest.fn() };
+    renderMarkdown({ ...props, recyclingKey: 'first' });
+    const text = `${props.text}\n\n[the docs]: https://example.com/docs`;
+
+    screen.rerender(<Markdown {...props} text={text} recyclingKey="second" />);
+
+    expect(screen.getByRole('link', { name: 'the docs' })).toBeOnTheScreen();
+  });
 });

@@ -74,6 +74,19 @@ test('the pager switches branch while offline', async () => {
   expect(screen.queryByText('Text of side-reply')).toBeNull();
 });
 
+test('a long prompt starts collapsed although its sibling was expanded', async () => {
+  const content = 'Long text. '.repeat(100);
+  await renderConversation([
+    createPrompt('first', null, { content }),
+    createPrompt('second', null, { content, branchId: 'side' }),
+  ]);
+  await pressButton('Show all');
+
+  await pressButton('Previous branch');
+
+  expect(await screen.findByRole('button', { name: 'Show all' })).toBeVisible();
+});
+
 test('the branch switcher opens the end of the selected branch', async () => {
   await renderConversation(FORKED_MESSAGES);
 

@@ -1,5 +1,13 @@
-import { Button, createThemedStyles, opacity, radius, spacing, Text } from '@branchlight/design';
-import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  createThemedStyles,
+  opacity,
+  radius,
+  spacing,
+  Text,
+  useKeyedState,
+} from '@branchlight/design';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
@@ -17,7 +25,7 @@ const MAX_UNCOLLAPSED_LENGTH = 800;
 export function PromptBubble({ prompt }: PromptBubbleProps): ReactElement {
   const styles = useStyles();
   const { openActions, handleLongPress } = useOpenMessageActions(prompt);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useKeyedState(prompt.id, () => false);
   const { content } = prompt;
   const isLong =
     content.length > MAX_UNCOLLAPSED_LENGTH ||

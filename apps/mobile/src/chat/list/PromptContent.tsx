@@ -25,7 +25,7 @@ export function PromptContent({
   return (
     <>
       {startsBranch && <BranchDivider branch={branch} />}
-      <PromptBubble key={prompt.id} prompt={prompt} />
+      <PromptBubble prompt={prompt} />
       {pager}
       {tree &&
         getUndecidedGroups(tree, prompt.id).map((group) => (

@@ -48,7 +48,7 @@ export function ReplyContent({ reply, details, pager }: ReplyContentProps): Reac
             {mergeJob && tree ? (
               <MergedReplyBody key={reply.id} reply={reply} job={mergeJob} tree={tree} />
             ) : (
-              <ReplyBody key={reply.id} reply={reply} />
+              <ReplyBody reply={reply} />
             )}
           </LongPressArea>
         )}

@@ -13,10 +13,7 @@ interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, TextStep
   reply: Message;
 }
 
-/**
- * A reply's text, live while it runs. This is the only component that a token renders. It holds
- * the state of one reply, so a recycled row must key it by `reply.id`.
- */
+/** A reply's text, live while it runs. This is the only component that a token renders. */
 export function ReplyBody({ reply, renderCitation, ...stepLimits }: ReplyBodyProps): ReactElement {
   const { clipboard } = useNativeServices();
   const openUrl = useOpenUrl();
@@ -28,6 +25,7 @@ export function ReplyBody({ reply, renderCitation, ...stepLimits }: ReplyBodyPro
       <Markdown
         text={text}
         isStreaming={isRunning || text !== reply.content}
+        recyclingKey={reply.id}
         onLinkPress={openUrl}
         onCopyCode={clipboard.copyText}
         renderCitation={renderCitation}

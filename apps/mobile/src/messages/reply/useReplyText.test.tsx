@@ -89,6 +89,15 @@ test('a retry replaces the text of the failed attempt', async () => {
   expect(renderedTexts.at(-1)).toBe('Second');
 });
 
+test('a recycled row ignores the tokens of its previous reply', async () => {
+  const { renderedTexts, emitToken, setProps } = await renderReplyText();
+  setProps({ reply: createReply('sibling', 'prompt', { content: 'Sibling' }) });
+
+  emitToken('abc');
+
+  expect(renderedTexts.at(-1)).toBe('Sibling');
+});
+
 test.each([
   ['a surrogate pair', '😀'],
   ['a flag', '🇧🇷'],

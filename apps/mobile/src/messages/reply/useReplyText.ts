@@ -1,4 +1,5 @@
-import { startTransition, useLayoutEffect, useState } from 'react';
+import { useKeyedState } from '@branchlight/design';
+import { startTransition, useLayoutEffect } from 'react';
 
 import type { Message } from '../../api/schema';
 import { useAccountStoreApi } from '../../offline/accountStores';
@@ -38,7 +39,7 @@ export function useReplyText(
   { maxInitialLength = Infinity, minStepLength = 0, maxStepLength = Infinity }: TextStepLimits,
 ): string {
   const store = useAccountStoreApi(liveReplyStore);
-  const [text, setText] = useState(() =>
+  const [text, setText] = useKeyedState(reply.id, () =>
     getPrefix(findText(store.getState(), reply) ?? reply.content, maxInitialLength),
   );
 
@@ -55,7 +56,7 @@ export function useReplyText(
     }
     renderNextStep();
     return isReplyRunning(reply) ? store.subscribe(renderNextStep) : undefined;
-  }, [store, reply, text, minStepLength, maxStepLength]);
+  }, [store, reply, text, setText, minStepLength, maxStepLength]);
 
   return text;
 }

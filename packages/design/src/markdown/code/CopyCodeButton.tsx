@@ -1,15 +1,18 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../content/Icon';
 import { Text } from '../../content/Text';
 import { Touchable } from '../../controls/Touchable';
+import { RecyclingKeyContext } from '../../recycling/RecyclingKeyContext';
+import { useKeyedState } from '../../recycling/useKeyedState';
 import { spacing } from '../../theme/tokens';
 
 const CONFIRMATION_DURATION_MS = 2000;
 
 export function CopyCodeButton({ onPress }: { onPress: () => void }): ReactNode {
-  const [isCopied, setIsCopied] = useState(false);
+  const recyclingKey = useContext(RecyclingKeyContext);
+  const [isCopied, setIsCopied] = useKeyedState(recyclingKey, () => false);
   const color = isCopied ? 'accent' : 'textSecondary';
 
   useEffect(() => {
@@ -18,7 +21,7 @@ export function CopyCodeButton({ onPress }: { onPress: () => void }): ReactNode 
     }
     const timer = setTimeout(() => setIsCopied(false), CONFIRMATION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isCopied]);
+  }, [isCopied, setIsCopied]);
 
   return (
     <Touchable

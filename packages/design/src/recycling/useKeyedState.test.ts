@@ -1,0 +1,43 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useKeyedState } from './useKeyedState';
+
+function renderKeyedState() {
+  const { result, rerender } = renderHook(
+    (key: string) => useKeyedState(key, () => `initial ${key}`),
+    { initialProps: 'first' },
+  );
+  const [, setValue] = result.current;
+  return {
+    getValue: () => result.current[0],
+    setFirstValue: (value: string) => act(() => setValue(value)),
+    setKey: rerender,
+  };
+}
+
+test('keeps the value while the key is unchanged', () => {
+  const { getValue, setFirstValue, setKey } = renderKeyedState();
+  setFirstValue('changed');
+
+  setKey('first');
+
+  expect(getValue()).toBe('changed');
+});
+
+test('resets the value when the key changes', () => {
+  const { getValue, setFirstValue, setKey } = renderKeyedState();
+  setFirstValue('changed');
+
+  setKey('second');
+
+  expect(getValue()).toBe('initial second');
+});
+
+test('does not return a value that was set for a previous key', () => {
+  const { getValue, setFirstValue, setKey } = renderKeyedState();
+  setKey('second');
+
+  setFirstValue('changed');
+
+  expect(getValue()).toBe('initial second');
+});

@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+
+/**
+ * State that is reset when `key` changes, for a component that a list recycles. Unlike an element's
+ * `key`, it keeps the native views. Unlike FlashList's `useRecyclingState`, it is safe to set in a
+ * transition.
+ */
+export function useKeyedState<Value>(
+  key: string | undefined,
+  createInitialValue: () => Value,
+): [Value, (value: Value) => void] {
+  const [state, setState] = useState(() => ({ key, value: createInitialValue() }));
+  if (state.key !== key) {
+    setState({ key, value: createInitialValue() });
+  }
+  const setValue = useCallback((value: Value) => setState({ key, value }), [key]);
+
+  return [state.value, setValue];
+}
