@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon, type IconName } from '../content/Icon';
 import { useTheme } from '../theme/ThemeProvider';
@@ -18,7 +19,13 @@ type IconButtonProps = Omit<TouchableProps, 'children'> & {
   isChecked?: boolean;
 };
 
-export function IconButton({
+/** A new `onPress` alone does not render the button again, so callers need not memoise it. */
+export function IconButton({ onPress, ...props }: IconButtonProps): ReactElement {
+  const handlePress = useLatestCallback((event: GestureResponderEvent) => onPress?.(event));
+  return <MemoizedIconButton {...props} onPress={handlePress} />;
+}
+
+const MemoizedIconButton = memo(function MemoizedIconButton({
   icon,
   label,
   variant = 'plain',
@@ -53,7 +60,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
