@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { memoizeWhileClosed } from '../common/memoizeWhileClosed';
 import { ContextSettingsSheet } from '../modelContext/ContextSettingsSheet';
 import { useSetComposerOptions } from './composer/composerStore';
 import { useComposerModel } from './composer/useComposerModel';
@@ -13,7 +14,7 @@ interface ConversationContextSheetProps {
 }
 
 /** Connects the persona and memory settings to the request that the composer would send. */
-export function ConversationContextSheet({
+export const ConversationContextSheet = memoizeWhileClosed(function ConversationContextSheet({
   conversationId,
   position: { parentId, draftKey },
   ...sheetProps
@@ -28,4 +29,4 @@ export function ConversationContextSheet({
       onUsePersonaModel={() => setComposerOptions({ textModelId: undefined })}
     />
   );
-}
+});

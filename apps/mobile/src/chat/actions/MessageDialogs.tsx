@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
+import { memoizeWhileClosed } from '../../common/memoizeWhileClosed';
 import { ReportSheet } from '../../feedback/ReportSheet';
 import { SaveToMemorySheet } from '../../memory/SaveToMemorySheet';
 import { getUncitedContent } from '../../merge/getUncitedContent';
@@ -19,7 +20,7 @@ interface MessageDialogsProps {
 }
 
 /** Shows the sheet that a row asked for. */
-export function MessageDialogs({
+export const MessageDialogs = memoizeWhileClosed(function MessageDialogs({
   tree,
   message,
   type,
@@ -51,4 +52,4 @@ export function MessageDialogs({
     case 'report':
       return <ReportSheet replyId={isOpen ? message.id : null} onClose={onClose} />;
   }
-}
+});

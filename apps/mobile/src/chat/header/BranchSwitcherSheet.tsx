@@ -2,6 +2,7 @@ import { Button, getBranchTone, IconTile, ListRow, Sheet, formatCount } from '@b
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Branch } from '../../api/schema';
+import { memoizeWhileClosed } from '../../common/memoizeWhileClosed';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { getMessagePreview } from '../../messages/messageText';
 import { getBranchLeaves } from '../../messages/treeTraversal';
@@ -28,7 +29,7 @@ const ORIGIN_ICONS = {
   merge: 'call-merge',
 } as const;
 
-export function BranchSwitcherSheet({
+export const BranchSwitcherSheet = memoizeWhileClosed(function BranchSwitcherSheet({
   isOpen,
   ...rowsProps
 }: BranchSwitcherSheetProps): ReactElement {
@@ -52,7 +53,7 @@ export function BranchSwitcherSheet({
       <BranchRows {...rowsProps} />
     </Sheet>
   );
-}
+});
 
 function BranchRows({ conversationId, tree, activeBranch, onClose }: BranchRowsProps): ReactNode {
   const navigation = useStackNavigation();

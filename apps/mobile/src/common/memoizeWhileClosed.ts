@@ -1,0 +1,8 @@
+import { memo, type ComponentType, type FunctionComponent } from 'react';
+
+/** Returns `Sheet` as a component that ignores changes to its props while `isOpen` stays false. */
+export function memoizeWhileClosed<Props extends { isOpen: boolean }>(
+  Sheet: FunctionComponent<Props>,
+): ComponentType<Props> {
+  return memo(Sheet, (previous, next) => !previous.isOpen && !next.isOpen);
+}
