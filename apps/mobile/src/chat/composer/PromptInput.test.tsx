@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
-import { createMessageChain } from '../../../test/conversationFixtures';
-import { renderConversation, submitPrompt } from '../../../test/renderConversation';
+import { createMessageChain, createReply } from '../../../test/conversationFixtures';
+import { pressButton, renderConversation, submitPrompt } from '../../../test/renderConversation';
 
 const MESSAGES = createMessageChain(2);
 
@@ -43,6 +43,17 @@ test('a prompt is sent under the active leaf, to Auto', async () => {
     replies: [{ modelId: null }],
     startsBranch: false,
   });
+});
+
+test('after a branch switch, a prompt is sent under the new leaf', async () => {
+  const sibling = createReply('sibling', 'message-1', { branchId: 'side' });
+  const { streams } = await renderConversation([...MESSAGES, sibling]);
+  await pressButton('Previous branch');
+  await screen.findByText('Text of message-2');
+
+  await submitPrompt('And the cost?');
+
+  expect((await streams.takeRequest()).body).toMatchObject({ parentId: 'message-2' });
 });
 
 test('an accepted prompt is shown once', async () => {

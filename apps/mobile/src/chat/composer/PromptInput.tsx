@@ -1,7 +1,9 @@
 import { createThemedStyles, radius, sizes, spacing, TextInput } from '@branchlight/design';
-import { memo, type ReactElement, type RefObject } from 'react';
+import { memo, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import type { Message } from '../../api/schema';
 import { DraftAttachmentList } from '../../attachments/DraftAttachmentList';
 import { useRequireConsent } from '../../consent/useRequireConsent';
 import { isReplyRunning } from '../../messages/replyStatus';
@@ -26,6 +28,13 @@ interface PromptInputProps {
   inputRef: RefObject<NativeTextInput | null>;
 }
 
+interface PromptEditorProps extends Omit<PromptInputProps, 'position'> {
+  draftKey: string;
+  banner: ReactNode;
+  runningReply: Message | undefined;
+  getPosition: () => PromptPosition;
+}
+
 /** The input grows to this share of the window, which leaves room for the keyboard. */
 const MAX_INPUT_HEIGHT_RATIO = 0.22;
 
@@ -34,28 +43,54 @@ export const PromptInput = memo(function PromptInput({
   position,
   inputRef,
 }: PromptInputProps): ReactElement {
+  const { type, lastMessage, draftKey } = position;
+  const getPosition = useLatestCallback(() => position);
+
+  return (
+    <PromptEditor
+      conversationId={conversationId}
+      inputRef={inputRef}
+      draftKey={draftKey}
+      banner={
+        type !== 'continue' && lastMessage && <PositionBanner type={type} message={lastMessage} />
+      }
+      runningReply={lastMessage && isReplyRunning(lastMessage) ? lastMessage : undefined}
+      getPosition={getPosition}
+    />
+  );
+});
+
+/** Reads the position only when it sends, so that a branch switch does not render it. */
+const PromptEditor = memo(function PromptEditor({
+  conversationId,
+  inputRef,
+  draftKey,
+  banner,
+  runningReply,
+  getPosition,
+}: PromptEditorProps): ReactElement {
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_RATIO;
   const isOffline = useConnectionStatus() !== 'online';
   const isSending = useIsSending(conversationId);
-  const { type, lastMessage, draftKey } = position;
   const { text, setText } = usePromptDraft(draftKey);
   const isTooLong = isPromptTooLong(text);
   const dictation = useDictation({ text, onChangeText: setText });
   const model = useComposerModel(conversationId);
-  const { isDraftReady, submitPrompt } = useSubmitPrompt(conversationId, position, model);
+  const { isDraftReady, submitPrompt } = useSubmitPrompt(conversationId, draftKey, model);
   const placeholder = model.generatesImage ? 'Describe the image' : 'Message';
   const requireConsent = useRequireConsent();
   useBlurOnKeyboardHide(inputRef);
 
   function handleSend(): void {
+    const position = getPosition();
     dictation.cancel();
-    requireConsent(() => void submitPrompt());
+    requireConsent(() => void submitPrompt(position));
   }
 
   return (
     <View style={styles.frame}>
-      {type !== 'continue' && lastMessage && <PositionBanner type={type} message={lastMessage} />}
+      {banner}
       <DraftAttachmentList draftKey={draftKey} />
       <DictationStatus dictation={dictation} />
       {isTooLong && <PromptLengthError />}
@@ -75,7 +110,7 @@ export const PromptInput = memo(function PromptInput({
         <View style={styles.spacer} />
         <DictationButton dictation={dictation} isDisabled={isOffline} />
         <SendButton
-          runningReply={lastMessage && isReplyRunning(lastMessage) ? lastMessage : undefined}
+          runningReply={runningReply}
           isDraftReady={isDraftReady && !isTooLong}
           disabled={isOffline || isSending}
           onSend={handleSend}

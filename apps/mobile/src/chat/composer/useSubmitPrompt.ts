@@ -9,13 +9,13 @@ import type { PromptPosition } from './usePromptPosition';
 
 interface PromptSubmitter {
   isDraftReady: boolean;
-  submitPrompt: () => Promise<void>;
+  submitPrompt: (position: PromptPosition) => Promise<void>;
 }
 
 /** Empties the composer at once, and refills it if the prompt is refused or cannot be sent. */
 export function useSubmitPrompt(
   conversationId: string,
-  { type, parentId, lastMessage, draftKey }: PromptPosition,
+  draftKey: string,
   { modelId, generatesImage }: ComposerModel,
 ): PromptSubmitter {
   const draft = usePromptDraft(draftKey);
@@ -23,7 +23,7 @@ export function useSubmitPrompt(
   const setOptions = useSetComposerOptions(conversationId);
   const { mutateAsync: sendPrompt } = useSendPrompt(conversationId);
 
-  async function submitPrompt(): Promise<void> {
+  async function submitPrompt({ type, parentId, lastMessage }: PromptPosition): Promise<void> {
     const attachments = draftAttachments.storedAttachments;
     Keyboard.dismiss();
     draftAttachments.clear();
