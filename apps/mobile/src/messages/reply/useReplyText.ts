@@ -16,11 +16,12 @@ export interface TextStepLimits {
 }
 
 /** A run of the code units that emoji consist of: surrogates, symbols, joiner and selector. */
-const LEADING_EMOJI_UNITS = /^(?:[\ud800-\udfff]|[\u2600-\u27bf]|\u200d|\ufe0f)*/;
+const EMOJI_UNITS = /(?:[\ud800-\udfff]|[\u2600-\u27bf]|\u200d|\ufe0f)*/y;
 
 /** Returns the first `length` characters of `text`, extended so that no emoji is split. */
 function getPrefix(text: string, length: number): string {
-  const emojiUnits = LEADING_EMOJI_UNITS.exec(text.slice(length))?.[0] ?? '';
+  EMOJI_UNITS.lastIndex = length;
+  const emojiUnits = EMOJI_UNITS.exec(text)?.[0] ?? '';
   return text.slice(0, length + emojiUnits.length);
 }
 
@@ -36,7 +37,7 @@ function findText(liveReplies: LiveReplies, reply: Message): string | undefined 
  */
 export function useReplyText(
   reply: Message,
-  { maxInitialLength = Infinity, minStepLength = 0, maxStepLength = Infinity }: TextStepLimits,
+  { maxInitialLength = Infinity, minStepLength = 1, maxStepLength = Infinity }: TextStepLimits,
 ): string {
   const store = useAccountStoreApi(liveReplyStore);
   const [text, setText] = useKeyedState(reply.id, () =>
@@ -47,10 +48,14 @@ export function useReplyText(
   useLayoutEffect(() => {
     function renderNextStep(): void {
       const fullText = findText(store.getState(), reply) ?? text;
+      const remainingLength = fullText.length - text.length;
+      const isStepTooShort = Math.min(remainingLength, maxStepLength) < minStepLength;
+      // This runs for each token of every reply, so it returns before it copies any text.
+      if (isReplyRunning(reply) && remainingLength > 0 && isStepTooShort) {
+        return;
+      }
       const nextText = getPrefix(fullText, text.length + maxStepLength);
-      const stepLength = nextText.length - text.length;
-      const isStepTooShort = isReplyRunning(reply) && stepLength > 0 && stepLength < minStepLength;
-      if (nextText !== text && !isStepTooShort) {
+      if (nextText !== text) {
         startTransition(() => setText(nextText));
       }
     }
