@@ -208,6 +208,26 @@ test('an existing prompt can be compared', async ({ page, account, openApp }) =>
   await expect(getLatestReply(page)).toContainText(`Sample reply from ${thirdModel.label}`);
 });
 
+test('a long answer can be scrolled to its end', async ({ page, account, openApp }) => {
+  await createComparison(account.apiClient);
+  await overrideReplyContent(page, `${'A paragraph.\n\n'.repeat(300)}The last paragraph.`);
+  await openApp();
+  await openComparison(page);
+  const column = getColumn(page, firstModel.label);
+
+  await column.hover();
+
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 2000);
+        return column.getByText('The last paragraph.').isVisible();
+      },
+      { intervals: [100], timeout: 60_000 },
+    )
+    .toBe(true);
+});
+
 test.describe('a horizontal swipe', () => {
   test.use({ hasTouch: true });
 

@@ -65,7 +65,7 @@ function getColumn(name: string) {
 describe('answers that are taller than the window', () => {
   const LONG_TOKEN = ' and more'.repeat(20);
 
-  async function streamIntoFullColumns(token = LONG_TOKEN) {
+  async function streamIntoFullColumns(token = LONG_TOKEN, contentHeight = 3000) {
     const names = ['Alpha', 'Beta', 'Gamma'];
     const app = await renderComparison(
       names.map((name) => createAnswer(name, RUNNING)),
@@ -74,7 +74,7 @@ describe('answers that are taller than the window', () => {
     const stream = await app.streams.takeRequest();
     for (const name of names) {
       await stream.emitToken(name.toLowerCase(), 'Start');
-      fireEvent(getColumn(name).getByText('Start'), 'contentSizeChange', 300, 5000);
+      fireEvent(getColumn(name).getByText('Start'), 'contentSizeChange', 300, contentHeight);
       await stream.emitToken(name.toLowerCase(), token);
     }
   }
@@ -95,10 +95,26 @@ describe('answers that are taller than the window', () => {
     await streamIntoFullColumns(' and end');
 
     fireEvent.scroll(getColumn('Alpha').getByText('Start'), {
-      nativeEvent: { contentOffset: { y: 4500 }, contentSize: { height: 5000 } },
+      nativeEvent: { contentOffset: { y: 2500 }, contentSize: { height: 3000 } },
     });
 
     expect(getColumn('Alpha').getByText('Start and end')).toBeOnTheScreen();
+  });
+
+  test('render no further text many screens below the reader', async () => {
+    await streamIntoFullColumns(LONG_TOKEN, 10_000);
+
+    expect(getColumn('Alpha').getByText('Start')).toBeOnTheScreen();
+  });
+
+  test('render further text as the reader approaches their end', async () => {
+    await streamIntoFullColumns(LONG_TOKEN, 10_000);
+
+    fireEvent.scroll(getColumn('Alpha').getByText('Start'), {
+      nativeEvent: { contentOffset: { y: 7000 }, contentSize: { height: 10_000 } },
+    });
+
+    expect(getColumn('Alpha').getByText(/^Start and more/)).toBeOnTheScreen();
   });
 
   test('render no further text offscreen', async () => {
@@ -114,7 +130,7 @@ describe('answers that are taller than the window', () => {
     ]);
     const stream = await app.streams.takeRequest();
     await stream.emitToken('alpha', 'Start');
-    fireEvent(getColumn('Alpha').getByText('Start'), 'contentSizeChange', 300, 5000);
+    fireEvent(getColumn('Alpha').getByText('Start'), 'contentSizeChange', 300, 3000);
 
     await stream.emitToken('alpha', LONG_TOKEN);
 

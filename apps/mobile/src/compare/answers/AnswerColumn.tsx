@@ -19,7 +19,7 @@ import { ReplyLabel } from '../../messages/reply/ReplyLabel';
 import { TrimmedContextNote } from '../../messages/reply/TrimmedContextNote';
 import type { Answer } from '../comparisonSelectors';
 import { AnswerActions } from './AnswerActions';
-import { useIsEndOutOfView } from './useIsEndOutOfView';
+import { useRemainingScreenCount } from './useRemainingScreenCount';
 
 interface AnswerColumnProps extends Answer {
   group: CompareGroup;
@@ -30,6 +30,8 @@ interface AnswerColumnProps extends Answer {
 const STEP_LENGTH = 120;
 /** About how many characters fill a column on a phone. */
 const FIRST_SCREEN_LENGTH = 800;
+/** How many screens a column renders ahead. A fling passes several, and a swipe reveals one. */
+const MAX_SCREEN_COUNTS = { visible: 4, offscreen: 1 };
 
 function formatMetrics(reply: Message, isBlind: boolean): string {
   const { durationMs, status } = reply;
@@ -46,7 +48,8 @@ export const AnswerColumn = memo(function AnswerColumn({
   isOffscreen,
 }: AnswerColumnProps): ReactElement {
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
-  const { isEndOutOfView, scrollProps } = useIsEndOutOfView();
+  const { remainingScreenCount, scrollProps } = useRemainingScreenCount();
+  const maxScreenCount = MAX_SCREEN_COUNTS[isOffscreen ? 'offscreen' : 'visible'];
 
   return (
     <Card role="region" aria-label={name} style={styles.card}>
@@ -67,9 +70,8 @@ export const AnswerColumn = memo(function AnswerColumn({
         <ReplyBody
           reply={reply}
           maxInitialLength={isOffscreen ? STEP_LENGTH : FIRST_SCREEN_LENGTH}
-          minStepLength={isEndOutOfView ? STEP_LENGTH : 0}
-          // A swipe reveals one screen of a column, so an offscreen one renders no further.
-          maxStepLength={isOffscreen && isEndOutOfView ? 0 : STEP_LENGTH}
+          minStepLength={remainingScreenCount > 0 ? STEP_LENGTH : 1}
+          maxStepLength={remainingScreenCount < maxScreenCount ? STEP_LENGTH : 0}
         />
         <ReplyFinishNotice reply={reply} />
       </GestureScrollView>
