@@ -68,7 +68,10 @@ class ReplyFeed:
         if self._loop.time() >= self._next_publish_time:
             self._loop.call_soon(self.flush_text)
         else:
-            self._loop.call_at(self._next_publish_time + PUBLISH_DELAY_SECONDS, self.flush_text)
+            # Reading many streams outlasts the delay. `call_soon` queues the flush behind the
+            # readers, whose tokens would otherwise be one tick late from then on.
+            publish_time = self._next_publish_time + PUBLISH_DELAY_SECONDS
+            self._loop.call_at(publish_time, self._loop.call_soon, self.flush_text)
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:

@@ -1,5 +1,10 @@
+import asyncio
+import time
+from unittest.mock import patch
+
 from branchlight.errors import ErrorCode
-from branchlight.replies.feed import ReplyFeed
+from branchlight.replies.feed import PUBLISH_DELAY_SECONDS, ReplyFeed
+from branchlight.ticks import get_next_tick_time
 from test.support.waiting import wait_until
 
 
@@ -26,6 +31,24 @@ async def test_token_after_a_chunk_is_published_without_a_further_token():
     await wait_until(lambda: len(feed.chunks) > 1)
 
     assert feed.chunks == ["a", "b"]
+
+
+async def test_chunk_includes_a_token_whose_read_outlasts_the_publish_delay():
+    def read_slowly():
+        time.sleep(PUBLISH_DELAY_SECONDS * 2)
+        # One iteration of the loop receives the data, and the next one runs its reader.
+        loop.call_soon(loop.call_soon, feed.append_text, "c")
+
+    loop = asyncio.get_running_loop()
+    with patch.object(loop, "time", return_value=loop.time()):
+        feed = create_feed("a")
+        await asyncio.sleep(0)
+        feed.append_text("b")
+        loop.call_at(get_next_tick_time(loop), read_slowly)
+
+    await wait_until(lambda: feed.text == "abc")
+
+    assert feed.chunks == ["a", "bc"]
 
 
 async def test_close_publishes_the_pending_tokens():
