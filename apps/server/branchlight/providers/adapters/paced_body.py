@@ -1,7 +1,7 @@
 """Reads a streaming response once a tick, so that a token does not wake the event loop.
 
 Between ticks, the socket's low-water mark keeps the data in the kernel. `pause_reading` is no
-substitute: uvloop discards the data of a paused TLS connection that the peer closes.
+substitute: uvloop discards the data of a paused TLS connection that the peer resets.
 """
 
 import asyncio
@@ -23,7 +23,8 @@ BACKLOG_BYTES = 8 * 1024
 class PacedBody(httpx2.AsyncByteStream):
     def __init__(self, response: aiohttp.ClientResponse) -> None:
         self._response = response
-        # Linux reports the waiting data when the mark is lowered, which POSIX does not require.
+        # Without a socket, every chunk is read as it arrives. Pacing relies on Linux, which reports
+        # the waiting data when the mark is lowered.
         self._socket = _duplicate_socket(response) if sys.platform == "linux" else None
 
     async def __aiter__(self) -> AsyncIterator[bytes]:
@@ -49,7 +50,13 @@ class PacedBody(httpx2.AsyncByteStream):
 
 
 def _duplicate_socket(response: aiohttp.ClientResponse) -> socket | None:
-    """Return None if the response has ended. uvloop's own socket wrapper is slow to call."""
+    """Return a plain socket, because each call of uvloop's socket wrapper is slow.
+
+    Return None if the response has ended, or if the process has no free descriptor.
+    """
     transport = response.connection.transport if response.connection else None
     wrapper = transport.get_extra_info("socket") if transport else None
-    return wrapper.dup() if wrapper else None
+    try:
+        return wrapper.dup() if wrapper else None
+    except OSError:
+        return None

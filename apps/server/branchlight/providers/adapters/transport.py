@@ -3,10 +3,12 @@
 The SDKs' own aiohttp transport hides the connection, which `PacedBody` needs.
 """
 
-from urllib.request import getproxies, proxy_bypass
+from urllib.parse import urlsplit
+from urllib.request import proxy_bypass
 
 import aiohttp
 import httpx2
+from requests.utils import get_environ_proxies, select_proxy
 
 from branchlight.providers.adapters.paced_body import PacedBody
 
@@ -16,12 +18,13 @@ MAX_CONNECTION_COUNT = 5_000
 
 
 class ProviderTransport(httpx2.AsyncBaseTransport):
-    """One connection pool to `base_url`, for all keys of its provider."""
+    """One connection pool to `base_url`, for all keys of its provider.
+
+    It raises aiohttp's exceptions, and ignores the SDKs' timeouts: only connecting has one.
+    """
 
     def __init__(self, base_url: str) -> None:
-        url = httpx2.URL(base_url)
-        # aiohttp's `trust_env` would read the environment in a thread for each request.
-        self._proxy_url = None if proxy_bypass(url.host) else getproxies().get(url.scheme)
+        self._proxy_url = _find_proxy_url(base_url)
         self._ssl_context = httpx2.create_ssl_context()
         # Created at the first request, because it needs a running event loop.
         self._session: aiohttp.ClientSession | None = None
@@ -56,3 +59,12 @@ class ProviderTransport(httpx2.AsyncBaseTransport):
             cookie_jar=aiohttp.DummyCookieJar(),
             auto_decompress=False,
         )
+
+
+def _find_proxy_url(url: str) -> str | None:
+    """Read the environment's proxy, which aiohttp would do in a thread for each request."""
+    proxy_url = select_proxy(url, get_environ_proxies(url))
+    # Of the two libraries, only urllib matches an IP address with a port in NO_PROXY.
+    if proxy_url is None or proxy_bypass(urlsplit(url).netloc):
+        return None
+    return proxy_url if "://" in proxy_url else f"http://{proxy_url}"
