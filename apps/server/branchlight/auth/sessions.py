@@ -19,12 +19,19 @@ from branchlight.provider_keys.models import ProviderKeyRow
 SESSION_LIFETIME = timedelta(days=60)
 RENEWAL_INTERVAL = timedelta(days=1)
 
+# EXISTS would let PostgreSQL scan the whole table if it expects many items for each user.
+_LATEST_MEMORY_TIME = (
+    select(func.max(MemoryItemRow.created_at))
+    .where(MemoryItemRow.user_id == UserRow.id)
+    .scalar_subquery()
+)
+
 # Built once, because every request runs it.
 _SELECT_SESSION_USER = (
     select(
         UserSessionRow.expires_at,
         *(getattr(UserRow, name) for name in User.model_fields),
-        exists().where(MemoryItemRow.user_id == UserRow.id).label("has_memory_items"),
+        _LATEST_MEMORY_TIME.is_not(None).label("has_memory_items"),
         exists().where(ProviderKeyRow.user_id == UserRow.id).label("has_provider_keys"),
     )
     .join_from(UserSessionRow, UserRow)

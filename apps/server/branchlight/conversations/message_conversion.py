@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, exists, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,7 +13,10 @@ from branchlight.attachments.schemas import Attachment
 from branchlight.conversations.models import MessageRow
 from branchlight.conversations.schemas import Message
 
-HAS_ATTACHMENTS = exists().where(AttachmentRow.message_id == MessageRow.id).label("has_attachments")
+# EXISTS would let PostgreSQL hash the whole table instead of using the index for each message.
+ATTACHMENT_COUNT = (
+    select(func.count()).where(AttachmentRow.message_id == MessageRow.id).label("attachment_count")
+)
 
 _SELECT_ATTACHMENTS = (
     select(AttachmentRow)

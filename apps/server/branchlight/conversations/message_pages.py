@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from branchlight.comparisons.models import CompareGroupRow
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import get_conversation
-from branchlight.conversations.message_conversion import HAS_ATTACHMENTS, load_attachments
+from branchlight.conversations.message_conversion import ATTACHMENT_COUNT, load_attachments
 from branchlight.conversations.models import BranchRow, MessageRow
 from branchlight.conversations.paths import select_path_segments
 from branchlight.conversations.schemas import Branch, Conversation, Message
@@ -73,7 +73,7 @@ _IS_IN_TAIL = MessageRow.id.in_(
 
 _SELECT_CHANGED_MESSAGES = (
     _select_fields(MessageRow, Message)
-    .add_columns(HAS_ATTACHMENTS)
+    .add_columns(ATTACHMENT_COUNT)
     .where(MessageRow.revision > bindparam("since_revision"))
 )
 _SELECT_TAIL = _SELECT_CHANGED_MESSAGES.where(_IS_IN_TAIL)
@@ -145,7 +145,7 @@ async def _fetch_message_rows(
 async def _convert_rows(session: AsyncSession, rows: list[dict[str, Any]]) -> list[Message]:
     """Return the messages with their attachments, oldest first."""
     attachments = await load_attachments(
-        session, message_ids=[row["id"] for row in rows if row["has_attachments"]]
+        session, message_ids=[row["id"] for row in rows if row["attachment_count"]]
     )
     messages = [Message(**row, attachments=attachments[row["id"]]) for row in rows]
     return sorted(messages, key=lambda message: message.created_at)

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from branchlight.accounts.schemas import SessionUser
 from branchlight.attachments.models import AttachmentRow
 from branchlight.attachments.service import get_owned_attachments
-from branchlight.conversations.message_conversion import HAS_ATTACHMENTS, load_attachments
+from branchlight.conversations.message_conversion import ATTACHMENT_COUNT, load_attachments
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow, MessageStatus
 from branchlight.conversations.paths import select_path
 from branchlight.errors import ErrorCode, InvalidRequestError, NotFoundError
@@ -49,7 +49,7 @@ class _PathRow(NamedTuple):
     id: UUID
     role: MessageRole
     content: str
-    has_attachments: bool
+    attachment_count: bool
     merge_instructions: str | None
 
 
@@ -59,7 +59,7 @@ _SELECT_PATH = select_path(
         MessageRow.id,
         MessageRow.role,
         MessageRow.content,
-        HAS_ATTACHMENTS,
+        ATTACHMENT_COUNT,
         select(MergeJobRow.instructions)
         .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
         .label("merge_instructions"),
@@ -103,16 +103,16 @@ async def load_sources(
 
 
 async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
-    # Unlike the session, its connection does not pass each row through the ORM.
+    # Unlike the session, its connection neither flushes nor passes each row through the ORM.
     connection = await session.connection()
     result = await connection.execute(_SELECT_PATH, {"leaf_id": leaf_id})
     rows = list(map(_PathRow._make, result.all()))
     attachments = await load_attachments(
-        session, message_ids=[row.id for row in rows if row.has_attachments]
+        session, message_ids=[row.id for row in rows if row.attachment_count]
     )
     messages = []
     for row in rows:
-        messages += _convert_row(row, attachments[row.id] if row.has_attachments else ())
+        messages += _convert_row(row, attachments[row.id] if row.attachment_count else ())
     return messages
 
 

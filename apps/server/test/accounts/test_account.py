@@ -22,6 +22,12 @@ async def test_name_from_the_first_apple_sign_in_is_kept(session):
     assert user.display_name == "Ada Lovelace"
 
 
+async def test_account_has_no_field_of_the_session(api_client):
+    account = await get_json(api_client, "/me")
+
+    assert account.keys().isdisjoint({"hasMemoryItems", "hasProviderKeys"})
+
+
 async def test_new_user_has_not_consented(api_client):
     assert (await get_json(api_client, "/me"))["consentedAt"] is None
 
