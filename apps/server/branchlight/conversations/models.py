@@ -81,6 +81,7 @@ class ConversationRow(AsyncAttrs, EditableRow):
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deleted_at: Mapped[datetime | None]
 
+    # Read through `awaitable_attrs`. `create_conversation` sets it, which saves that query.
     root_branch: Mapped["BranchRow"] = relationship(
         primaryjoin=lambda: (BranchRow.conversation_id == ConversationRow.id) & BranchRow.is_root,
         viewonly=True,

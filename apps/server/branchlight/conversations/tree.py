@@ -149,6 +149,7 @@ async def join_parent_branch(
     parent = await session.get_one(MessageRow, message.parent_id)
     if not parent.is_branch_end:
         return
+    parent.is_branch_end = False
     emptied_branch_id = message.branch_id
     await session.execute(
         update(MessageRow)

@@ -42,7 +42,7 @@ async def send_prompt(
         if repeated_messages := _find_repeated_messages(stored_messages, request):
             return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
 
-    # Neither step reads a pending row, so one flush in `store_exchange` writes everything.
+    # Neither step reads a pending row, so the first flush can wait for `store_exchange`.
     with session.no_autoflush:
         planned = await plan_prompt(
             session,
