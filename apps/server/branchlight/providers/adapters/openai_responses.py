@@ -71,12 +71,17 @@ class ResponsesDecoder(StreamDecoder):
 class ResponsesAdapter(OpenAiSdkAdapter):
     decoder_class = ResponsesDecoder
 
+    def __init__(self, *, base_url: str) -> None:
+        super().__init__(base_url=base_url)
+        # The first access imports modules, which would block the first reply's event loop.
+        self._responses = self._client.responses
+
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
         create_response = partial(
-            self._client.responses.with_streaming_response.create,
+            self._responses.with_streaming_response.create,
             model=model.id,
             instructions=request.system_text or openai.omit,
             max_output_tokens=request.max_output_tokens,
