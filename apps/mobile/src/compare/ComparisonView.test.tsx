@@ -148,6 +148,34 @@ describe('answers that are taller than the window', () => {
   });
 });
 
+describe('a finished answer that ends many screens below the reader', () => {
+  async function finishLongAnswer(changes: Partial<Message>) {
+    const answer = createAnswer('Alpha', RUNNING);
+    const app = await renderComparison([answer, createAnswer('Beta')]);
+    const stream = await app.streams.takeRequest();
+    await stream.emitToken('alpha', 'Start');
+    fireEvent(getColumn('Alpha').getByText('Start'), 'contentSizeChange', 300, 10_000);
+    await app.finishReply(stream, answer, changes);
+    await getColumn('Alpha').findByRole('button', { name: 'Keep' });
+  }
+
+  test('shows no cut-off notice below partly rendered text', async () => {
+    await finishLongAnswer({ content: 'Start and end', finishReason: 'length' });
+
+    expect(getColumn('Alpha').queryByText('Reply cut off')).not.toBeOnTheScreen();
+  });
+
+  test('shows its cut-off notice once its end is rendered', async () => {
+    await finishLongAnswer({ content: 'Start and end', finishReason: 'length' });
+
+    fireEvent.scroll(getColumn('Alpha').getByText('Start'), {
+      nativeEvent: { contentOffset: { y: 9000 }, contentSize: { height: 10_000 } },
+    });
+
+    expect(getColumn('Alpha').getByText('Reply cut off')).toBeOnTheScreen();
+  });
+});
+
 describe('answers', () => {
   test('keeps interleaved tokens in their own columns', async () => {
     const app = await renderComparison([

@@ -72,8 +72,8 @@ export const AnswerColumn = memo(function AnswerColumn({
           maxInitialLength={isOffscreen ? STEP_LENGTH : FIRST_SCREEN_LENGTH}
           minStepLength={remainingScreenCount > 0 ? STEP_LENGTH : 1}
           maxStepLength={remainingScreenCount < maxScreenCount ? STEP_LENGTH : 0}
+          footer={<ReplyFinishNotice reply={reply} />}
         />
-        <ReplyFinishNotice reply={reply} />
       </GestureScrollView>
       <AnswerActions reply={reply} group={group} />
     </Card>

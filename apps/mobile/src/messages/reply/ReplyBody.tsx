@@ -1,5 +1,5 @@
 import { Markdown, type MarkdownProps } from '@branchlight/design/markdown';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Message } from '../../api/schema';
@@ -11,26 +11,37 @@ import { useReplyText, type TextStepLimits } from './useReplyText';
 
 interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, TextStepLimits {
   reply: Message;
+  /** Follows the text of a finished reply, once all of that text is rendered. */
+  footer?: ReactNode;
 }
 
 /** A reply's text, live while it runs. This is the only component that a token renders. */
-export function ReplyBody({ reply, renderCitation, ...stepLimits }: ReplyBodyProps): ReactElement {
+export function ReplyBody({
+  reply,
+  footer,
+  renderCitation,
+  ...stepLimits
+}: ReplyBodyProps): ReactElement {
   const { clipboard } = useNativeServices();
   const openUrl = useOpenUrl();
   const text = useReplyText(reply, stepLimits);
   const isRunning = isReplyRunning(reply);
+  const isPartial = isRunning || text !== reply.content;
 
   return (
-    <View>
-      <Markdown
-        text={text}
-        isStreaming={isRunning || text !== reply.content}
-        recyclingKey={reply.id}
-        onLinkPress={openUrl}
-        onCopyCode={clipboard.copyText}
-        renderCitation={renderCitation}
-      />
-      {isRunning && <StreamingIndicator replyId={reply.id} hasText={text !== ''} />}
-    </View>
+    <>
+      <View>
+        <Markdown
+          text={text}
+          isStreaming={isPartial}
+          recyclingKey={reply.id}
+          onLinkPress={openUrl}
+          onCopyCode={clipboard.copyText}
+          renderCitation={renderCitation}
+        />
+        {isRunning && <StreamingIndicator replyId={reply.id} hasText={text !== ''} />}
+      </View>
+      {!isPartial && footer}
+    </>
   );
 }
