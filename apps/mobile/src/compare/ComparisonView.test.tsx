@@ -174,6 +174,12 @@ describe('a finished answer that ends many screens below the reader', () => {
 
     expect(getColumn('Alpha').getByText('Reply cut off')).toBeOnTheScreen();
   });
+
+  test('resolves a link that is defined at its end', async () => {
+    await finishLongAnswer({ content: '[Doc] and more\n\n[Doc]: https://example.com/docs' });
+
+    expect(getColumn('Alpha').getByRole('link', { name: 'Doc' })).toBeOnTheScreen();
+  });
 });
 
 describe('answers', () => {

@@ -32,6 +32,16 @@ const STEP_LENGTH = 120;
 const FIRST_SCREEN_LENGTH = 800;
 /** How many screens a column renders ahead. A fling passes several, and a swipe reveals one. */
 const MAX_SCREEN_COUNTS = { visible: 4, offscreen: 1 };
+/** A line such as `[1]: https://…`. A footnote, `[^1]: …`, does not match. */
+const LINK_DEFINITION = /^ {0,3}\[[^\]^\n]+\]:/m;
+
+function getMaxScreenCount(reply: Message, isOffscreen: boolean): number {
+  if (isOffscreen) {
+    return MAX_SCREEN_COUNTS.offscreen;
+  }
+  // Markdown resolves the links that refer to a definition only once it has the whole text.
+  return LINK_DEFINITION.test(reply.content) ? Infinity : MAX_SCREEN_COUNTS.visible;
+}
 
 function formatMetrics(reply: Message, isBlind: boolean): string {
   const { durationMs, status } = reply;
@@ -49,7 +59,7 @@ export const AnswerColumn = memo(function AnswerColumn({
 }: AnswerColumnProps): ReactElement {
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
   const { remainingScreenCount, scrollProps } = useRemainingScreenCount();
-  const maxScreenCount = MAX_SCREEN_COUNTS[isOffscreen ? 'offscreen' : 'visible'];
+  const maxScreenCount = getMaxScreenCount(reply, isOffscreen);
 
   return (
     <Card role="region" aria-label={name} style={styles.card}>
