@@ -95,6 +95,19 @@ describe('a new recyclingKey', () => {
     expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ x: 0, animated: false });
   });
 
+  test('reuses no transformed SVG view for a glyph without a transform', async () => {
+    renderMarkdown({ text: '$\\frac{a}{b}$', recyclingKey: 'first' });
+    const fraction = await screen.findByRole('img');
+    const transformedViews = fraction.findAll((view) => view.props.matrix);
+
+    screen.rerender(<Markdown text="$x^2$" recyclingKey="second" />);
+
+    const staleViews = screen
+      .getByRole('img')
+      .findAll((view) => !view.props.matrix && transformedViews.includes(view));
+    expect(staleViews.map((view) => view.type)).toEqual([]);
+  });
+
   test('resolves a repeated paragraph with the link definitions of the new text', () => {
     const props = { text: 'Read [the docs].', onLinkPress: jest.fn() };
     renderMarkdown({ ...props, recyclingKey: 'first' });

@@ -41,7 +41,8 @@ export const FormulaImage = memo(function FormulaImage({
       style={{ width: size.width, height: size.height - depth }}
     >
       <View style={{ position: 'absolute', ...size }}>
-        <SvgXml xml={formula.svg} color={colors[color]} {...size} />
+        {/* On iOS, a reused SVG node keeps its transform if the next formula gives it none. */}
+        <SvgXml key={tex} xml={formula.svg} color={colors[color]} {...size} />
       </View>
     </View>
   );
