@@ -33,6 +33,18 @@ test('resets the value when the key changes', () => {
   expect(getValue()).toBe('initial second');
 });
 
+test('no render of a new key receives the previous value', () => {
+  const onRender = jest.fn();
+  const { rerender } = renderHook((key: string) => onRender(useKeyedState(key, () => key)[0]), {
+    initialProps: 'first',
+  });
+  onRender.mockClear();
+
+  rerender('second');
+
+  expect(onRender).not.toHaveBeenCalledWith('first');
+});
+
 test('does not return a value that was set for a previous key', () => {
   const { getValue, setFirstValue, setKey } = renderKeyedState();
   setKey('second');

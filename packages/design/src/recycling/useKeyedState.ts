@@ -10,10 +10,13 @@ export function useKeyedState<Value>(
   createInitialValue: () => Value,
 ): [Value, (value: Value) => void] {
   const [state, setState] = useState(() => ({ key, value: createInitialValue() }));
-  if (state.key !== key) {
-    setState({ key, value: createInitialValue() });
-  }
   const setValue = useCallback((value: Value) => setState({ key, value }), [key]);
 
+  if (state.key !== key) {
+    // React finishes this render before it repeats it, so the caller needs the new value now.
+    const initialValue = createInitialValue();
+    setValue(initialValue);
+    return [initialValue, setValue];
+  }
   return [state.value, setValue];
 }
