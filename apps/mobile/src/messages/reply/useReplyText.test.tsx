@@ -98,6 +98,17 @@ test('a recycled row ignores the tokens of its previous reply', async () => {
   expect(renderedTexts.at(-1)).toBe('Sibling');
 });
 
+test('a recycled row ignores a pending transition of its previous reply', async () => {
+  const { renderedTexts, emitToken, setProps } = await renderReplyText();
+
+  act(() => {
+    emitToken('abc');
+    setProps({ reply: createReply('sibling', 'prompt', { content: 'Sibling' }) });
+  });
+
+  expect(new Set(renderedTexts)).toEqual(new Set(['', 'Sibling']));
+});
+
 test.each([
   ['a surrogate pair', '😀'],
   ['a flag', '🇧🇷'],
