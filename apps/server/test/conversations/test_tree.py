@@ -1,9 +1,10 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.exc import IntegrityError
 
+from branchlight.conversations import tree
 from branchlight.conversations.models import MessageRow
 from branchlight.conversations.paths import select_path
 from test.support.clients import get_json
@@ -49,6 +50,19 @@ async def test_concurrent_messages_under_one_leaf_fork_within_one_conversation(
     [item] = (await get_json(api_client, "/conversations"))["items"]
 
     assert item["branchCount"] == 12
+
+
+async def test_parent_no_longer_ends_its_branch_after_a_join(conversation, session, user_id):
+    fork = await conversation.add_messages("side", parent="q2")
+    await session.execute(delete(MessageRow).filter_by(id=conversation.messages["a2"].id))
+    locked_conversation, message = await tree.lock_message(
+        session, user_id=user_id, message_id=fork.id
+    )
+    parent = await session.get_one(MessageRow, message.parent_id)
+
+    await tree.join_parent_branch(session, conversation=locked_conversation, message=message)
+
+    assert not parent.is_branch_end
 
 
 async def test_path_runs_through_each_fork(conversation, session):

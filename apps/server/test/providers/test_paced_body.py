@@ -1,12 +1,15 @@
+import errno
 import os
 import sys
 from contextlib import aclosing
 from socket import SO_RCVLOWAT, SOL_SOCKET, socket
+from unittest.mock import patch
 
 import psutil
 import pytest
 
 from branchlight.providers.adapters.paced_body import BACKLOG_BYTES
+from branchlight.providers.gateway import Finish
 from test.providers.streams import LOCAL_MODEL_ID, build_request, collect_events
 
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="Reads are paced only on Linux.")
@@ -49,3 +52,10 @@ async def test_finished_reply_leaves_only_the_pooled_descriptor(gateway, provide
     await collect_events(gateway, SHORT_REQUEST)
 
     assert len(list_client_descriptors(provider_server)) == 1
+
+
+async def test_reply_finishes_without_a_free_descriptor(gateway):
+    with patch.object(socket, "dup", side_effect=OSError(errno.EMFILE, "Too many open files")):
+        events = await collect_events(gateway, SHORT_REQUEST)
+
+    assert events[-1] == Finish("stop")
