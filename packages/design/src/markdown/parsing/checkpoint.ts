@@ -1,37 +1,39 @@
 import type { BlockTokenNode } from './buildBlocks';
-import { findResumePoint } from './findResumePoint';
+import { findResumePoint, type ResumePoint } from './findResumePoint';
 import { joinBlockParts } from './joinBlockParts';
 import type { Block } from './nodes';
 import { splitLines } from './tokenizer';
 
-/** The part of a parse that appended text cannot change. Parsing resumes after it. */
-export interface Checkpoint {
+/** The part of a parse that appended text cannot change. Parsing resumes after `source`. */
+export interface Checkpoint extends Omit<ResumePoint, 'lineIndex'> {
   source: string;
-  blocks: Block[];
   /** The number of the next block, if it is an item of an ordered list. */
   nextOrdinal?: number;
-  /** Set when `source` ends inside a code block, a table, a list item or a quote. */
-  partial?: {
-    block: Block;
-    /** Is parsed before the remaining lines. */
-    header: string;
-  };
 }
 
-export const INITIAL_CHECKPOINT: Checkpoint = { source: '', blocks: [] };
+export const INITIAL_CHECKPOINT: Checkpoint = { source: '', blocks: [], openDepth: 0, header: '' };
 
 /** Returns the text that must be parsed to continue from `checkpoint`. */
 export function getRemainingSource(checkpoint: Checkpoint, source: string): string {
-  return (checkpoint.partial?.header ?? '') + source.slice(checkpoint.source.length);
+  return checkpoint.header + source.slice(checkpoint.source.length);
+}
+
+function joinBlocks(earlierBlocks: Block[], laterBlocks: Block[], openDepth: number): Block[] {
+  const [start, end] = [earlierBlocks.at(-1), laterBlocks[0]];
+  if (openDepth === 0 || !start || !end) {
+    return earlierBlocks.concat(laterBlocks);
+  }
+  // The first child of `end` is the header's placeholder.
+  const joinedBlock =
+    'children' in start && 'children' in end
+      ? { ...start, children: joinBlocks(start.children, end.children.slice(1), openDepth - 1) }
+      : joinBlockParts(start, end);
+  return earlierBlocks.slice(0, -1).concat(joinedBlock, laterBlocks.slice(1));
 }
 
 /** Returns the checkpoint's blocks followed by `remainingBlocks`. */
 export function appendBlocks(checkpoint: Checkpoint, remainingBlocks: Block[]): Block[] {
-  return checkpoint.blocks.concat(
-    remainingBlocks.map((block, index) =>
-      index === 0 ? joinBlockParts(checkpoint.partial?.block, block) : block,
-    ),
-  );
+  return joinBlocks(checkpoint.blocks, remainingBlocks, checkpoint.openDepth);
 }
 
 /** Moves `checkpoint` to the start of the last block, or to a resume point inside it. */
@@ -39,38 +41,22 @@ export function advanceCheckpoint(
   checkpoint: Checkpoint,
   remaining: { source: string; blocks: Block[]; lastNode: BlockTokenNode },
 ): Checkpoint {
-  const { token, ordinal } = remaining.lastNode;
-  // A formula that stays unclosed, or that text follows on its line, joins any text before it.
-  const isFormula = token.type === 'pending_formula' || token.type === 'display_formula';
-  if (isFormula && remaining.blocks.at(-2)?.type !== 'formula') {
+  const lines = splitLines(remaining.source);
+  const resumePoint = findResumePoint(remaining.lastNode, remaining.blocks, lines);
+  if (!resumePoint) {
     return checkpoint;
   }
 
-  const [startLine] = token.map ?? [0];
-  const lines = splitLines(remaining.source);
-  const getSourceBefore = (lineIndex: number): string =>
-    checkpoint.source + lines.slice(0, lineIndex).join('').slice(checkpoint.partial?.header.length);
-
-  const finishedBlocks = remaining.blocks.slice(0, -1);
-  const lastBlock = remaining.blocks.at(-1);
-  const resumePoint = lastBlock && findResumePoint(remaining.lastNode, lastBlock, lines);
-  if (resumePoint) {
-    const { lineIndex, earlierPart, header } = resumePoint;
-    const storedPart = finishedBlocks.length === 0 ? checkpoint.partial?.block : undefined;
-    return {
-      source: getSourceBefore(lineIndex),
-      blocks: appendBlocks(checkpoint, finishedBlocks),
-      nextOrdinal: ordinal,
-      partial: { block: joinBlockParts(storedPart, earlierPart), header },
-    };
-  }
-
-  if (finishedBlocks.length === 0) {
+  const { lineIndex, blocks, openDepth, header } = resumePoint;
+  const addedSource = lines.slice(0, lineIndex).join('').slice(checkpoint.header.length);
+  if (addedSource === '') {
     return checkpoint;
   }
   return {
-    source: getSourceBefore(startLine),
-    blocks: appendBlocks(checkpoint, finishedBlocks),
-    nextOrdinal: ordinal,
+    source: checkpoint.source + addedSource,
+    blocks: appendBlocks(checkpoint, blocks),
+    openDepth,
+    header,
+    nextOrdinal: remaining.lastNode.ordinal,
   };
 }

@@ -3,22 +3,26 @@ import type { Block } from './nodes';
 
 type ContainerBlock = Extract<Block, { children: Block[] }>;
 
-/** A line inside a block from which parsing can resume. */
-interface ResumePoint {
+/** A line from which parsing can resume. */
+export interface ResumePoint {
   lineIndex: number;
-  /** The part of the block before that line. */
-  earlierPart: Block;
-  /** The text that gives the remaining lines their meaning, such as an opening fence. */
+  /** The blocks before that line. */
+  blocks: Block[];
+  /** The number of nested blocks that continue at that line: 2 for a code block in a list item. */
+  openDepth: number;
+  /** The source that opens those blocks again, such as a list marker and an opening fence. */
   header: string;
 }
 
 const HEADER_LINE_COUNTS: Record<string, number> = { fence: 1, table_open: 2 };
 /** A block's last line may be incomplete or a closing fence. The line before it is neither. */
 const REPARSED_LINE_COUNT = 2;
-/** Other children can still join the block before them, as an unclosed formula does. */
-const RESUMABLE_CHILD_TYPES = ['list_item_open', 'paragraph_open'];
-/** Includes the spaces that set the indentation of the item's content. */
-const LIST_MARKER = /^ *([-+*]|\d+[.)]) {1,4}(?=\S)/;
+/** Omits quotes, because a header opens only a quote that has no container. */
+const RESUMABLE_CHILD_TYPES = ['list_item_open', 'paragraph_open', 'fence', 'table_open'];
+/** A line up to the content of its list item, whose indentation this sets. */
+const LIST_ITEM_START = /^(\s|> )*([-+*]|\d+[.)]) {1,4}(?=\S)/;
+/** The first child of a container in a header. Any block can start on the line after a heading. */
+const PLACEHOLDER_LINE = '# placeholder\n';
 
 function truncateBlock(block: Block, bodyLineCount: number): Block {
   if (block.type === 'code') {
@@ -29,7 +33,7 @@ function truncateBlock(block: Block, bodyLineCount: number): Block {
     : block;
 }
 
-function findLastLines(
+function findPointInLeaf(
   { token }: BlockTokenNode,
   block: Block,
   lines: string[],
@@ -42,48 +46,76 @@ function findLastLines(
   }
   return {
     lineIndex,
-    earlierPart: truncateBlock(block, lineIndex - bodyLine),
+    blocks: [truncateBlock(block, lineIndex - bodyLine)],
+    openDepth: 1,
     header: lines.slice(startLine, bodyLine).join(''),
   };
 }
 
-/** Returns lines that open `block` with one paragraph, after which any child can start. */
-function buildContainerHeader(block: ContainerBlock, firstLine = ''): string | undefined {
-  if (block.type === 'quote') {
-    return '> placeholder\n>\n';
-  }
-  const marker = LIST_MARKER.exec(firstLine)?.[0];
-  return marker && `${marker}placeholder\n\n`;
+function isResumableChild({ token, ordinal }: BlockTokenNode): boolean {
+  // A resumed list is numbered from its first item, so that item must state its true number.
+  const isRenumbered = ordinal !== undefined && ordinal !== Number(token.info);
+  return RESUMABLE_CHILD_TYPES.includes(token.type) && !isRenumbered;
 }
 
-function findLastChild(
+function findPointInContainer(
   { token, children }: BlockTokenNode,
   block: ContainerBlock,
   lines: string[],
 ): ResumePoint | undefined {
-  const header = buildContainerHeader(block, lines[token.map?.[0] ?? 0]);
-  const lastChild = flattenLists(children).slice(1).at(-1);
-  if (!header || !lastChild?.token.map || !RESUMABLE_CHILD_TYPES.includes(lastChild.token.type)) {
+  const [startLine] = token.map ?? [0];
+  const marker = block.type === 'quote' ? '> ' : lines[startLine]?.match(LIST_ITEM_START)?.[0];
+  const childNodes = flattenLists(children);
+  const lastChild = childNodes.at(-1);
+  if (!marker || !lastChild || !isResumableChild(lastChild)) {
     return undefined;
   }
-  // A resumed list is numbered from its first item, so that item must state its true number.
-  if (lastChild.ordinal !== undefined && lastChild.ordinal !== Number(lastChild.token.info)) {
-    return undefined;
-  }
-  return {
-    lineIndex: lastChild.token.map[0],
-    earlierPart: { ...block, children: block.children.slice(0, -1) },
-    header,
-  };
+
+  // A child on the first line must not repeat the list marker in its own header.
+  const indentation = marker.replace(/[^\s>]/g, ' ');
+  const childLines = lines.map((line, index) =>
+    index === startLine ? line.replace(marker, indentation) : line,
+  );
+  const childPoint = findResumePoint(lastChild, block.children, childLines);
+  return (
+    childPoint && {
+      lineIndex: childPoint.lineIndex,
+      blocks: [{ ...block, children: childPoint.blocks }],
+      openDepth: childPoint.openDepth + 1,
+      header: marker + PLACEHOLDER_LINE + childPoint.header,
+    }
+  );
 }
 
-/** A code block or table resumes at its last lines, and a list item or quote at its last child. */
+function findPointBeforeLastBlock(
+  { token }: BlockTokenNode,
+  earlierBlocks: Block[],
+): ResumePoint | undefined {
+  const previousBlock = earlierBlocks.at(-1);
+  // A formula that stays unclosed, or that text follows on its line, joins any text before it.
+  const isFormula = token.type === 'pending_formula' || token.type === 'display_formula';
+  if (!token.map || !previousBlock || (isFormula && previousBlock.type !== 'formula')) {
+    return undefined;
+  }
+  return { lineIndex: token.map[0], blocks: earlierBlocks, openDepth: 0, header: '' };
+}
+
+/** Returns a resume point inside the last of `blocks`, or else at its start. */
 export function findResumePoint(
-  node: BlockTokenNode,
-  block: Block,
+  lastNode: BlockTokenNode,
+  blocks: Block[],
   lines: string[],
 ): ResumePoint | undefined {
-  return 'children' in block
-    ? findLastChild(node, block, lines)
-    : findLastLines(node, block, lines);
+  const lastBlock = blocks.at(-1);
+  if (!lastBlock) {
+    return undefined;
+  }
+  const innerPoint =
+    'children' in lastBlock
+      ? findPointInContainer(lastNode, lastBlock, lines)
+      : findPointInLeaf(lastNode, lastBlock, lines);
+  const earlierBlocks = blocks.slice(0, -1);
+  return innerPoint
+    ? { ...innerPoint, blocks: earlierBlocks.concat(innerPoint.blocks) }
+    : findPointBeforeLastBlock(lastNode, earlierBlocks);
 }

@@ -1,21 +1,15 @@
 import type { Block } from './nodes';
 
-/**
- * Joins two consecutive parts of one block. Both parts of a table have its header row, and the
- * second part of a list item or quote starts with a placeholder.
- */
-export function joinBlockParts(start: Block | undefined, end: Block): Block {
-  if (start?.type === 'paragraph' && end.type === 'paragraph') {
+/** Joins two consecutive parts of one block. Both parts of a table have its header row. */
+export function joinBlockParts(start: Block, end: Block): Block {
+  if (start.type === 'paragraph' && end.type === 'paragraph') {
     return { ...start, spans: start.spans.concat(end.spans) };
   }
-  if (start?.type === 'code' && end.type === 'code') {
+  if (start.type === 'code' && end.type === 'code') {
     return { ...start, code: `${start.code}\n${end.code}` };
   }
-  if (start?.type === 'table' && end.type === 'table') {
+  if (start.type === 'table' && end.type === 'table') {
     return { ...start, rows: start.rows.concat(end.rows.slice(1)) };
-  }
-  if (start?.type === end.type && 'children' in start && 'children' in end) {
-    return { ...start, children: start.children.concat(end.children.slice(1)) };
   }
   return end;
 }

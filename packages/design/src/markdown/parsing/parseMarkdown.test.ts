@@ -1,5 +1,6 @@
 import type { Block } from './nodes';
 import { createIncrementalParser, parseMarkdown } from './parseMarkdown';
+import * as tokenizer from './tokenizer';
 
 const RICH_SOURCE = `# Choosing a database
 
@@ -66,6 +67,13 @@ function parseAsStream(source: string, step = 1) {
   const parseBlocks = createIncrementalParser();
   getPrefixes(source, step).forEach((prefix) => parseBlocks(prefix, true));
   return parseBlocks(source, false);
+}
+
+function expectPrefixesToMatchSingleParses(source: string) {
+  const parseBlocks = createIncrementalParser();
+  for (const prefix of getPrefixes(source)) {
+    expect(parseBlocks(prefix, true)).toEqual(createIncrementalParser()(prefix, true));
+  }
 }
 
 function getVisibleText(blocks: Block[]): string {
@@ -273,15 +281,40 @@ describe('streaming', () => {
   });
 });
 
+describe('streaming a nested block', () => {
+  const CODE = '```js\na\n\n  b\nc\nd\n```\nAfter';
+  const TABLE = '| A |\n|-|\n| a |\n| b |\n| c |\n| d |';
+
+  function indentLines(text: string, indentation: string) {
+    return text.replaceAll('\n', `\n${indentation}`);
+  }
+
+  test.each([
+    ['code in a numbered step', `1. One\n1. Two\n   ${indentLines(CODE, '   ')}\n1. Three`],
+    ['code in a nested item', `*   Top\n    *   Inner\n        ${indentLines(CODE, '        ')}`],
+    ['code on the line of a list marker', `- ${indentLines(CODE, '  ')}`],
+    ['code in a quoted item', `> - ${indentLines(CODE, '>   ')}`],
+    ['code in a quoted item with no space', `>- ${indentLines(CODE, '>   ')}`],
+    ['code that its item leaves unclosed', '- Top\n  ```\n  a\n  b\n  c\n  d\n- Next'],
+    ['a table in an item', `- Top\n\n  ${indentLines(TABLE, '  ')}`],
+  ])('matches a single parse at each character, with %s', (_name, source) => {
+    expectPrefixesToMatchSingleParses(source);
+  });
+
+  test('does not tokenize the earlier lines of a code block again', () => {
+    const source = '1. Top\n   - Inner\n     ```\n     first\n     second\n     third';
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(source, true);
+    const tokenizeBlocks = jest.spyOn(tokenizer, 'tokenizeBlocks');
+
+    parseBlocks(`${source} line`, true);
+
+    expect(tokenizeBlocks.mock.lastCall[0]).not.toContain('first');
+  });
+});
+
 describe('streaming a long paragraph', () => {
   const WORDS = 'some more words '.repeat(15);
-
-  function expectPrefixesToMatchSingleParses(source: string) {
-    const parseBlocks = createIncrementalParser();
-    for (const prefix of getPrefixes(source)) {
-      expect(parseBlocks(prefix, true)).toEqual(createIncrementalParser()(prefix, true));
-    }
-  }
 
   test.each([
     ['words', `**First** ${WORDS}`],
