@@ -19,6 +19,8 @@ const HEADER_LINE_COUNTS: Record<string, number> = { fence: 1, table_open: 2 };
 const REPARSED_LINE_COUNT = 2;
 /** Omits quotes, because a header opens only a quote that has no container. */
 const RESUMABLE_CHILD_TYPES = ['list_item_open', 'paragraph_open', 'fence', 'table_open'];
+/** An indented formula under a quote's text is tokenized as a `code_block`. */
+const FORMULA_TYPES = ['pending_formula', 'display_formula', 'code_block'];
 /** A line up to the content of its list item, whose indentation this sets. */
 const LIST_ITEM_START = /^(\s|> )*([-+*]|\d+[.)]) {1,4}(?=\S)/;
 /** The first child of a container in a header. Any block can start on the line after a heading. */
@@ -93,8 +95,8 @@ function findPointBeforeLastBlock(
 ): ResumePoint | undefined {
   const previousBlock = earlierBlocks.at(-1);
   // A formula that stays unclosed, or that text follows on its line, joins any text before it.
-  const isFormula = token.type === 'pending_formula' || token.type === 'display_formula';
-  if (!token.map || !previousBlock || (isFormula && previousBlock.type !== 'formula')) {
+  const canJoinText = FORMULA_TYPES.includes(token.type) && previousBlock?.type !== 'formula';
+  if (!token.map || !previousBlock || canJoinText) {
     return undefined;
   }
   return { lineIndex: token.map[0], blocks: earlierBlocks, openDepth: 0, header: '' };

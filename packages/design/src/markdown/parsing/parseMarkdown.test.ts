@@ -187,6 +187,7 @@ describe('streaming', () => {
     ['a formula that never closes', 'So:\n$$ x'],
     ['a formula that text follows on its line', 'So:\n$$x$$ holds'],
     ['a quote that ends inside a formula', '> $$ x\n\nNext'],
+    ['an indented formula under a quote', '> So\n      $$ x'],
     ['a quote with several children', '> One\n>\n> 1. a\n> 2. b\n>\n> Two\nlazy line\n\n> Next'],
     ['a carriage return as a line end', 'One\r***two***'],
   ])('matches a single parse of %s', (_name, source) => {
@@ -276,6 +277,16 @@ describe('streaming', () => {
 
   test('resolves a link whose definition arrives last', () => {
     const [paragraph] = parseAsStream('[docs][1]\n\nMore\n\n[1]: https://example.com/');
+
+    expect(paragraph).toMatchObject({ spans: [{ text: 'docs', url: 'https://example.com/' }] });
+  });
+
+  test('resolves a link whose definition arrives as the stream ends', () => {
+    const source = '[docs][1]\n\nMore';
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(source, true);
+
+    const [paragraph] = parseBlocks(`${source}\n\n[1]: https://example.com/`, false);
 
     expect(paragraph).toMatchObject({ spans: [{ text: 'docs', url: 'https://example.com/' }] });
   });

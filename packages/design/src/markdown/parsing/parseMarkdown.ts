@@ -22,7 +22,7 @@ export function createIncrementalParser(): IncrementalParser {
   let spansBySource = new Map<string, Span[]>();
   let hasLinkDefinitions = false;
 
-  return (fullSource, isStreaming) => {
+  return function parseBlocks(fullSource, isStreaming): Block[] {
     const isContinuation = fullSource.slice(0, checkpoint.source.length) === checkpoint.source;
     // A definition such as `[1]: https://…` changes earlier blocks, so they are parsed once more.
     if (!isContinuation || (hasLinkDefinitions && !isStreaming)) {
@@ -32,8 +32,10 @@ export function createIncrementalParser(): IncrementalParser {
 
     const source = getRemainingSource(checkpoint, fullSource);
     const { tokens, env, prefixSpans } = tokenizeStream(source, isStreaming);
-    const nodes = flattenLists(buildTokenTree(tokens), checkpoint.nextOrdinal);
-    hasLinkDefinitions ||= env.references !== undefined;
+    if (env.references && !hasLinkDefinitions) {
+      hasLinkDefinitions = true;
+      return parseBlocks(fullSource, isStreaming);
+    }
 
     const previousSpans = spansBySource;
     spansBySource = new Map();
@@ -42,6 +44,7 @@ export function createIncrementalParser(): IncrementalParser {
       spansBySource.set(inlineSource, spans);
       return spans;
     };
+    const nodes = flattenLists(buildTokenTree(tokens), checkpoint.nextOrdinal);
     const blocks = nodes.map((node) => buildBlock(node, getSpans));
     const allBlocks = appendBlocks(
       checkpoint,
