@@ -50,7 +50,9 @@ _SELECT_CONVERSATIONS = select(
     _BRANCH_COUNT.label("branch_count"),
 ).where(ConversationRow.user_id == bindparam("user_id"), ConversationRow.deleted_at.is_(None))
 
-_SELECT_ONE = _SELECT_CONVERSATIONS.where(ConversationRow.id == bindparam("conversation_id"))
+SELECT_CONVERSATION = _SELECT_CONVERSATIONS.where(
+    ConversationRow.id == bindparam("conversation_id")
+)
 _SELECT_PAGE = _SELECT_CONVERSATIONS.order_by(
     ConversationRow.updated_at.desc(), ConversationRow.id.desc()
 ).limit(PAGE_SIZE + 1)
@@ -60,10 +62,10 @@ async def get_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> Conversation:
     parameters = {"user_id": user_id, "conversation_id": conversation_id}
-    rows = list_dicts(await session.execute(_SELECT_ONE, parameters))
+    rows = list_dicts(await session.execute(SELECT_CONVERSATION, parameters))
     if not rows:
         raise NotFoundError("Conversation")
-    return _convert_row(rows[0])
+    return convert_conversation_row(rows[0])
 
 
 async def list_conversations(
@@ -78,7 +80,7 @@ async def list_conversations(
             position.match_older_rows(ConversationRow.updated_at, ConversationRow.id)
         )
     rows = list_dicts(await connection.execute(statement, {"user_id": user_id}))
-    page = ConversationPage(items=[_convert_row(row) for row in rows[:PAGE_SIZE]])
+    page = ConversationPage(items=[convert_conversation_row(row) for row in rows[:PAGE_SIZE]])
     if len(rows) > PAGE_SIZE:
         page.next_cursor = TimeCursor(time=page.items[-1].updated_at, id=page.items[-1].id).encode()
     return page
@@ -95,5 +97,5 @@ async def list_missing_conversation_ids(
     return sorted(set(conversation_ids) - set(await session.scalars(statement)))
 
 
-def _convert_row(row: dict[str, Any]) -> Conversation:
+def convert_conversation_row(row: dict[str, Any]) -> Conversation:
     return Conversation(**row, preview=create_text_preview(row["preview_source"] or ""))

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, BindParameter, Select, select, true
+from sqlalchemy import CTE, BindParameter, ColumnElement, Select, select, true
 
 from branchlight.conversations.models import BranchRow, MessageRow
 
@@ -26,15 +26,13 @@ def select_path(
     return select(*columns).join_from(segments, segment_messages, true()).order_by(depth)
 
 
-def select_path_segments(leaf_id: UUID | BindParameter[UUID]) -> CTE:
+def select_path_segments(leaf_id: UUID | ColumnElement[UUID]) -> CTE:
     """Select each branch that the path runs through, and the depth at which it leaves it.
 
     The recursion takes one step for each branch, not for each message.
     """
     positions = select(MessageRow.branch_id, MessageRow.depth)
     segments = positions.where(MessageRow.id == leaf_id).cte(recursive=True)
-    return segments.union_all(
-        positions.join(BranchRow, BranchRow.fork_message_id == MessageRow.id).join(
-            segments, segments.c.branch_id == BranchRow.id
-        )
-    )
+    # A join would let PostgreSQL hash every user's branches to find this one.
+    fork_id = select(BranchRow.fork_message_id).where(BranchRow.id == segments.c.branch_id)
+    return segments.union_all(positions.join(segments, MessageRow.id == fork_id.scalar_subquery()))

@@ -94,20 +94,21 @@ async def delete_conversation(
 async def list_messages(
     conversation_id: UUID,
     user: CurrentUser,
-    session: DatabaseSession,
+    context: Context,
     since_revision: Annotated[
         int | None, Query(alias="sinceRevision", ge=0, le=MAX_INTEGER)
     ] = None,
     cursor: str | None = None,
 ) -> MessagePage:
     """List the messages of every branch. Pass the same `sinceRevision` with each `cursor`."""
-    return await read_message_page(
-        session,
-        user_id=user.id,
-        conversation_id=conversation_id,
-        since_revision=since_revision,
-        cursor=cursor,
-    )
+    async with context.autocommit_engine.connect() as connection:
+        return await read_message_page(
+            connection,
+            user_id=user.id,
+            conversation_id=conversation_id,
+            since_revision=since_revision,
+            cursor=cursor,
+        )
 
 
 @router.patch("/branches/{branch_id}")

@@ -2,7 +2,7 @@ import pytest
 
 from branchlight.attachments.models import AttachmentKind, AttachmentRow
 from branchlight.conversations import message_pages
-from branchlight.conversations.message_pages import TAIL_LENGTH
+from branchlight.conversations.page_queries import TAIL_LENGTH
 from test.support.clients import get_json
 from test.support.conversations import get_message_pages, list_contents
 
@@ -92,6 +92,30 @@ async def test_messages_carry_their_attachments_in_order(
     [page] = await get_message_pages(api_client, conversation.id)
 
     assert [file["fileName"] for file in page["items"][0]["attachments"]] == ["0.txt", "1.txt"]
+
+
+@pytest.mark.parametrize("content", ['"quoted" \\u0000 \\', "\x01\t\r\n\u2028", "👩‍💻 日本語"])
+async def test_text_is_returned_unchanged(api_client, conversation, content):
+    await conversation.add_messages(content, parent="a2")
+
+    [page] = await get_message_pages(api_client, conversation.id)
+
+    assert list_contents(page)[-1] == content
+
+
+async def test_reply_equals_the_one_in_its_done_event(chat):
+    stream = await chat.send_prompt(model_ids=[None])
+
+    assert await chat.find_message(stream.reply["id"]) == stream.reply
+
+
+async def test_cursor_of_another_conversation_returns_none_of_its_messages(chat, long_conversation):
+    await chat.send_prompt()
+    cursor = (await get_json(chat.client, f"{long_conversation.path}/messages"))["nextCursor"]
+
+    [page] = await get_message_pages(chat.client, chat.id, cursor=cursor)
+
+    assert {message["conversationId"] for message in page["items"]} == {chat.id}
 
 
 @pytest.mark.parametrize("query", [{"cursor": "é"}, {"cursor": "e30="}, {"sinceRevision": 2**40}])
