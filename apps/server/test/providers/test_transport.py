@@ -3,7 +3,7 @@
 import asyncio
 import ssl
 import struct
-from socket import SO_LINGER, SOL_SOCKET
+from socket import SO_LINGER, SOL_SOCKET, create_server
 
 import aiohttp
 import httpx2
@@ -13,6 +13,7 @@ import uvloop
 from aiohttp import web
 from aiohttp.test_utils import RawTestServer
 
+from branchlight.providers.adapters import transport
 from branchlight.providers.adapters.paced_body import IMMEDIATE_CHUNK_COUNT
 from branchlight.providers.adapters.transport import ProviderTransport
 
@@ -60,6 +61,26 @@ def test_body_is_complete_if_the_server_resets_between_ticks(trusted_authority):
 def test_untrusted_certificate_is_refused():
     with pytest.raises(aiohttp.ClientConnectorCertificateError):
         uvloop.run(fetch_body_over_tls(trustme.CA()))
+
+
+async def test_unanswered_tls_handshake_times_out(monkeypatch):
+    monkeypatch.setattr(transport, "CONNECT_TIMEOUT_SECONDS", 0.05)
+
+    with create_server(("127.0.0.1", 0)) as listener, pytest.raises(aiohttp.ConnectionTimeoutError):
+        await send_get_request(f"https://127.0.0.1:{listener.getsockname()[1]}")
+
+
+async def test_response_can_take_longer_than_the_connect_timeout(monkeypatch):
+    monkeypatch.setattr(transport, "CONNECT_TIMEOUT_SECONDS", 1)
+
+    async def respond_after_timeout(_request):
+        await asyncio.sleep(1.2)
+        return web.Response()
+
+    async with RawTestServer(respond_after_timeout) as server:
+        response = await send_get_request(str(server.make_url("/")))
+
+    assert response.is_success
 
 
 async def test_redirect_is_not_followed():
