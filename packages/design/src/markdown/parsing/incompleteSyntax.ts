@@ -18,8 +18,11 @@ const OPENING_MARKERS = new RegExp(`(?<=^|\\s|${CJK_CHARACTER})[*_~\`]+$`);
 const UNCLOSED_BRACKET_FORMULA = /\\\((?![^]*\\\))[^]*$|\\\[(?![^]*\\\])[^]*$/;
 const UNCLOSED_ENVIRONMENT = new RegExp(`${ENVIRONMENT_START.source}(?![^]*\\\\end\\{\\1\\})`);
 const PARTIAL_TEX_COMMAND = /\\[a-z]*(\{[a-zA-Z*]*)?$/;
+/** Withheld because remend's repair of them depends on the number of earlier `$` characters. */
+const TRAILING_BACKSLASHES = /\\[\s\\]*$/;
 const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
-const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$[^\s$]([^$\n]*[^\s$])?\$/g;
+/** The lookahead excludes two amounts, as in `$5-$10`. */
+const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$(?!\d[^$]*\$\d)[^\s$]([^$\n]*[^\s$])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
 const MARKERS_AFTER_CJK = `(?<=${CJK_CHARACTER})[*~]+(?=[^\\s*~])`;
@@ -32,8 +35,18 @@ const CJK_EMPHASIS_MARKERS = new RegExp(
   `(?=[*~])(${MARKERS_AFTER_CJK}|${MARKERS_BEFORE_CJK})`,
   'g',
 );
+/** Text that does not close italics: another character, a bold marker or a nested italic phrase. */
+const ITALIC_CONTENT = /(?:[^*]|\*\*|\s\*[^*]+\*)/.source;
+/** As in `*args`. The length limit bounds the italic text when the asterisk opens no emphasis. */
+const UNPAIRED_ASTERISK = `(?<![^\\s(])\\*(?!\\*)(?=${ITALIC_CONTENT}{1000})`;
+/** As in `5~10`. Only remend reads it as strikethrough. */
+const SINGLE_TILDE = /(?<![~\\])~(?=[^~])/.source;
+/** Markers that remend must neither pair nor close. */
+const LITERAL_MARKERS = new RegExp(`(?=[*~])(${UNPAIRED_ASTERISK}|${SINGLE_TILDE})`, 'g');
+/** A backslash that can be removed again, because it follows a Unicode noncharacter. */
+const TEMPORARY_ESCAPE = '\uffff\\';
 /** Needs both kinds of repair: its emphasis is closed, and its citation is withheld. */
-const PROBE_TEXT = 'a *b [^';
+const PROBE_TEXT = '*a [^';
 
 /** Withholds the last line of streaming text until its block type is known. */
 export function removeAmbiguousLine(source: string): string {
@@ -56,7 +69,8 @@ function removeUnclosedSyntax(source: string): string {
     PARTIAL_LINE_BREAK_TAG,
     UNCLOSED_DOLLAR_FORMULA,
   ].map((pattern) => pattern.exec(maskedSource)?.index ?? source.length);
-  return source.slice(0, Math.min(...offsets));
+  const retainedSource = maskedSource.slice(0, Math.min(...offsets));
+  return source.slice(0, retainedSource.replace(TRAILING_BACKSLASHES, '').length);
 }
 
 /** Closes open emphasis, code and links, and withholds syntax that has no partial rendering. */
@@ -64,13 +78,16 @@ export function completeInlineSyntax(source: string): string {
   // NUL hides the adjacent punctuation from remend. The tokenizer has replaced any in `source`.
   const paddedSource = removeUnclosedSyntax(source)
     .trimEnd()
+    .replace(LITERAL_MARKERS, `${TEMPORARY_ESCAPE}$&`)
     .replace(CJK_EMPHASIS_MARKERS, '\0$&\0');
   return remend(paddedSource, {
     linkMode: 'text-only',
     pendingInlineMarkers: true,
     htmlTags: false,
     katex: false,
-  }).replaceAll('\0', '');
+  })
+    .replaceAll('\0', '')
+    .replaceAll(TEMPORARY_ESCAPE, '');
 }
 
 /** Returns whether `source` needs a repair, or changes how the text after it is repaired. */

@@ -238,6 +238,14 @@ describe('streaming', () => {
     expect(getVisibleText(createIncrementalParser()(`这是${marker}`, true))).toBe('这是');
   });
 
+  test('withholds the backslash of an escape that is withheld', () => {
+    expect(getVisibleText(createIncrementalParser()('Pay \\$', true))).toBe('Pay');
+  });
+
+  test('shows a backslash at the end of unclosed code', () => {
+    expect(getVisibleText(createIncrementalParser()('Use `\\', true))).toBe('Use\\');
+  });
+
   test('never withdraws text that it has shown', () => {
     const parseBlocks = createIncrementalParser();
     let previousText = '';
@@ -326,11 +334,16 @@ describe('streaming a nested block', () => {
 
 describe('streaming a long paragraph', () => {
   const WORDS = 'some more words '.repeat(15);
+  const MANY_WORDS = WORDS.repeat(5);
 
   test.each([
     ['words', `**First** ${WORDS}`],
     ['CJK text', `**首先。**${'一个主库，就能处理订单。'.repeat(20)}`],
     ['several prices', `**First** $5 and ${WORDS}or $6, `],
+    ['price ranges', `**First** $5-$10, 5~10 and ${WORDS}or $6-$`],
+    ['backslashes', `**First** C:\\Data and ${WORDS}`],
+    ['words after a*b', `**First** a*b and ${WORDS}`],
+    ['many words after *args', `**First** *args and ${MANY_WORDS}`],
     ['literal markers', `**First** $5, 2 * 3, snake_case, [1] and ${WORDS}`],
   ])('reuses the first span of a paragraph of %s', (_name, source) => {
     const parseBlocks = createIncrementalParser();
@@ -345,6 +358,7 @@ describe('streaming a long paragraph', () => {
     ['line breaks', `${WORDS}\n${WORDS} \n${WORDS}`],
     ['a list item in a quote', `> 1. ${WORDS}\n>    ${WORDS}\n> 2. ${WORDS}`],
     ['an asterisk in a formula', `$a*b$ ${WORDS}数*据`],
+    ['price ranges and backslashes', `$5-$10, $5 ${WORDS}C:\\Data\\ and **$6**-$7 ${WORDS}`],
     ['a task', `- [x] ${WORDS}`],
     ['a footnote', `[^1]: ${WORDS}\n${WORDS}`],
     ['a following paragraph', `${WORDS}\n\n${WORDS}`],
@@ -354,6 +368,7 @@ describe('streaming a long paragraph', () => {
 
   test.each([
     ['bold', `A **${WORDS}end** b`],
+    ['italics that open within a word', `A*b ${WORDS}end*s b`],
     ['code', `A \`${WORDS}end\` b`],
     ['a link', `A [${WORDS}](https://example.com) b`],
     ['a formula in brackets', `A \\(${WORDS}\\) b`],
@@ -362,6 +377,20 @@ describe('streaming a long paragraph', () => {
     ['a table', `A | ${WORDS}\n-|-\nb | c`],
   ])('matches a single parse when earlier text becomes %s', (_name, source) => {
     expectPrefixesToMatchSingleParses(source);
+  });
+
+  test('shows an asterisk that stays unpaired for 1,000 characters', () => {
+    const source = `Pass *args ${MANY_WORDS}`;
+
+    expect(createIncrementalParser()(source, true)).toEqual(parseMarkdown(source));
+  });
+
+  test('pairs asterisks that are over 1,000 characters apart', () => {
+    const source = `A *${MANY_WORDS}`;
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(source, true);
+
+    expect(parseBlocks(`${source}end* b`, true)).toEqual(parseMarkdown(`${source}end* b`));
   });
 
   test('starts again when the text is replaced', () => {

@@ -61,7 +61,7 @@ export function createStreamTokenizer(): StreamTokenizer {
       return tokenizeAfterPrefix(source);
     }
 
-    const prefixSpans = prefix?.spans;
+    const prefixSpans = prefix?.closedText.spans;
     const intervalIndex = Math.floor(source.length / PREFIX_INTERVAL);
     if (lastParagraph && intervalIndex !== attemptedIntervalIndex) {
       attemptedIntervalIndex = intervalIndex;

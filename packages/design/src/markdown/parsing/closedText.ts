@@ -1,0 +1,83 @@
+import { TASK_MARKER } from './buildBlocks';
+import { hasIncompleteSyntax } from './incompleteSyntax';
+import type { Span, TextSpan } from './nodes';
+import { parseSpans } from './parseSpans';
+
+/** Inline text whose spans later text cannot change, except by pairing with a literal marker. */
+export interface ClosedText {
+  spans: Span[];
+  /** As in `$5`, which could open a formula. */
+  hasLiteralDollar: boolean;
+  /** As in `a*b`, which could open emphasis. */
+  hasLiteralAsterisk: boolean;
+}
+
+export const EMPTY_CLOSED_TEXT: ClosedText = {
+  spans: [],
+  hasLiteralDollar: false,
+  hasLiteralAsterisk: false,
+};
+
+/** Literal text that later text could turn into syntax, and that `ClosedText` does not track. */
+const POSSIBLE_OPENERS = [
+  /`|\*\*|~~/,
+  /(?<![a-z\d])_/i, // Excludes `snake_case`.
+  /\$(?!\d)/, // Excludes `$5`.
+  /\[(?![^[\]]*\][^(:])/, // Excludes `[1] and`.
+  /\]\(/,
+];
+/** TeX that remend reads as open emphasis or an open link, as in `a*b` and `[0, 1)`. */
+const OPENER_IN_TEX = /\*|\[[^\]]*$/;
+/** Only the first `$` can close an earlier formula, and not after a space or before a digit. */
+const CLOSING_DOLLAR = /^(\\\$|[^$])*[^\s$]\$(?!\d)/;
+/** Excludes `2 * 3`. */
+const EMPHASIS_MARKER = /[^\s*]\*|\*[^\s*]/;
+/** Emphasis with no other syntax inside, so its markers pair with each other, even half-written. */
+const EMPHASIZED_WORDS = /\s(\*\*?)(?! )[\p{L}\d .,:;!?'-]+(?<! )(\1|\*?$)/gu;
+
+function isPlainText(span: Span | undefined): span is TextSpan {
+  return span?.type === 'text' && Object.keys(span).every((key) => ['type', 'text'].includes(key));
+}
+
+function hasLiteralText(spans: Span[], pattern: RegExp): boolean {
+  return spans.some((span) => span.type === 'text' && !span.isCode && pattern.test(span.text));
+}
+
+/** Concatenates spans, and merges the plain text at the boundary as a single parse does. */
+export function joinSpans(start: Span[], end: Span[]): Span[] {
+  const [lastSpan, nextSpan] = [start.at(-1), end[0]];
+  return isPlainText(lastSpan) && isPlainText(nextSpan)
+    ? start.slice(0, -1).concat({ type: 'text', text: lastSpan.text + nextSpan.text }, end.slice(1))
+    : start.concat(end);
+}
+
+/** Returns `closedText` followed by `source`, or `undefined` if `source` leaves syntax open. */
+export function appendClosedText(closedText: ClosedText, source: string): ClosedText | undefined {
+  const spans = parseSpans(source);
+  const isOpen =
+    !isPlainText(spans.at(-1)) ||
+    POSSIBLE_OPENERS.some((pattern) => hasLiteralText(spans, pattern)) ||
+    spans.some((span) => span.type === 'formula' && OPENER_IN_TEX.test(span.tex)) ||
+    TASK_MARKER.test(source) ||
+    hasIncompleteSyntax(source);
+  if (isOpen) {
+    return undefined;
+  }
+  return {
+    spans: joinSpans(closedText.spans, spans),
+    hasLiteralDollar: closedText.hasLiteralDollar || hasLiteralText(spans, /\$/),
+    hasLiteralAsterisk: closedText.hasLiteralAsterisk || hasLiteralText(spans, /\*(?! )/),
+  };
+}
+
+function canCloseEarlierEmphasis(source: string): boolean {
+  return EMPHASIS_MARKER.test(source.replace(EMPHASIZED_WORDS, ' x'));
+}
+
+/** Returns whether a marker in `laterSource` could pair with a literal marker in `closedText`. */
+export function canPairMarkers(closedText: ClosedText, laterSource: string): boolean {
+  return (
+    (closedText.hasLiteralDollar && CLOSING_DOLLAR.test(laterSource)) ||
+    (closedText.hasLiteralAsterisk && canCloseEarlierEmphasis(laterSource))
+  );
+}
