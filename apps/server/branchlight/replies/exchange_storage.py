@@ -8,9 +8,10 @@ from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.service import start_comparison
 from branchlight.conversations import tree
 from branchlight.conversations.message_conversion import convert_message_row
-from branchlight.conversations.models import BranchRow, ConversationRow, MessageRole, MessageRow
+from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
 from branchlight.replies.events import StartEvent
 from branchlight.replies.pipeline import PlannedPrompt
+from branchlight.replies.reply_rows import create_prompt
 from branchlight.replies.schemas import SendRequest
 from branchlight.replies.start_event import create_start_event, load_start_event
 
@@ -29,7 +30,7 @@ async def store_exchange(
         await _add_replies(session, conversation, request, prompt, replies)
         return await load_start_event(session, user_id=conversation.user_id, rows=replies)
 
-    prompt = MessageRow(id=request.prompt.id, role=MessageRole.USER, content=request.prompt.content)
+    prompt = create_prompt(message_id=request.prompt.id, content=request.prompt.content)
     prompt_branch = await _add_requested_message(
         session, conversation, request, planned.parent, prompt, prompt.content
     )

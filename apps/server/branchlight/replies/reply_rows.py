@@ -1,9 +1,23 @@
-"""The message row of a reply that is about to be generated."""
+"""The message rows of a new prompt, and of a reply that is about to be generated."""
 
 from uuid import UUID
 
 from branchlight.conversations.models import MessageRole, MessageRow, MessageStatus
 from branchlight.replies.jobs import ReplyPlan
+
+
+def create_prompt(*, message_id: UUID, content: str) -> MessageRow:
+    return MessageRow(
+        id=message_id,
+        role=MessageRole.USER,
+        content=content,
+        # These are the defaults, but SQLAlchemy batches only rows that set the same columns.
+        status=MessageStatus.COMPLETE,
+        routed_auto=False,
+        is_key_paid=False,
+        trimmed_message_count=0,
+        trimmed_attachment_names=[],
+    )
 
 
 def create_reply(*, message_id: UUID, plan: ReplyPlan) -> MessageRow:
