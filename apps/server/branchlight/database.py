@@ -10,7 +10,7 @@ import psycopg
 from psycopg import AsyncConnection
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, event, make_url
 from sqlalchemy.engine import AdaptedConnection
-from sqlalchemy.exc import DisconnectionError, OperationalError
+from sqlalchemy.exc import DisconnectionError, InvalidatePoolError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -96,7 +96,11 @@ class _ConnectionWithTimeout(AsyncConnection):
 
 
 def create_database_engine(
-    database_url: str, *, pool_size: int, timeout_seconds: float | None = None
+    database_url: str,
+    *,
+    pool_size: int,
+    timeout_seconds: float | None = None,
+    is_autocommit: bool = False,
 ) -> AsyncEngine:
     """`timeout_seconds` limits each statement, in this process and in PostgreSQL."""
 
@@ -121,6 +125,8 @@ def create_database_engine(
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_use_lifo=True,
+        isolation_level="AUTOCOMMIT" if is_autocommit else None,
+        skip_autocommit_rollback=is_autocommit,
         # Statement parameters contain prompts, which must not reach the logs.
         hide_parameters=True,
         connect_args={
@@ -141,6 +147,9 @@ def _reject_closed_connection(connection: AdaptedConnection, *_arguments: object
 
     An idle socket becomes readable when PostgreSQL closes it or when its TCP keepalives fail.
     """
+    if connection.driver_connection.closed:
+        # As SQLAlchemy does when one of its own statements fails, assume that all are lost.
+        raise InvalidatePoolError("the connection was lost during a statement of DirectReader")
     poller = select.poll()
     poller.register(connection.driver_connection.fileno(), select.POLLIN)
     if poller.poll(0):

@@ -34,8 +34,7 @@ BearerToken = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
 async def get_current_user(context: Context, token: BearerToken) -> SessionUser:
-    async with context.autocommit_engine.connect() as connection:
-        user = await authenticate_session(connection, session_token=token.credentials)
+    user = await authenticate_session(context, session_token=token.credentials)
     bind_contextvars(user_id=str(user.id))
     context.user_rate_limiter.record_request(user.id)
     return user

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import psycopg
 import structlog
 from cryptography.fernet import InvalidToken as DecryptionError
 from fastapi import FastAPI, Request
@@ -27,6 +28,7 @@ EXPECTED_EXCEPTION_CLASSES = (
     HTTPException,
     IntegrityError,
     OperationalError,
+    psycopg.OperationalError,
     PoolTimeoutError,
     StorageError,
     DecryptionError,
@@ -77,7 +79,7 @@ def _classify_error(error: Exception) -> tuple[int, ErrorCode, str]:
             logger.warning("constraint_violated", reason=str(error.orig).partition("\n")[0])
             message = "An id is already in use, or a record that the request refers to is gone."
             return HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message
-        case OperationalError() | PoolTimeoutError():
+        case OperationalError() | psycopg.OperationalError() | PoolTimeoutError():
             cause = getattr(error, "orig", error)
             logger.error("database_unavailable", reason=str(cause).partition("\n")[0])
             message = "The database (PostgreSQL) is unavailable."

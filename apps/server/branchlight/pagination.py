@@ -7,7 +7,7 @@ from typing import Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -38,11 +38,6 @@ class TimeCursor(Cursor):
     time: AwareDatetime
     id: UUID
 
-    def match_older_rows(
-        self, time_column: InstrumentedAttribute[datetime], id_column: InstrumentedAttribute[UUID]
-    ) -> ColumnElement[bool]:
-        return tuple_(time_column, id_column) < (self.time, self.id)
-
 
 async def fetch_newest_first(
     session: AsyncSession,
@@ -56,7 +51,7 @@ async def fetch_newest_first(
     """Return one page of the entities that `statement` selects, and the next page's cursor."""
     if cursor is not None:
         position = TimeCursor.decode(cursor)
-        statement = statement.where(position.match_older_rows(time_column, id_column))
+        statement = statement.where(tuple_(time_column, id_column) < (position.time, position.id))
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page_size + 1)
     rows = (await session.scalars(statement)).all()
     if len(rows) <= page_size:

@@ -6,11 +6,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, exists, func, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.models import UserRow
 from branchlight.accounts.schemas import SessionUser, User
 from branchlight.auth.models import UserSessionRow
+from branchlight.context import ServerContext
 from branchlight.database import get_current_time
 from branchlight.errors import ErrorCode, UnauthorizedError
 from branchlight.memories.models import MemoryItemRow
@@ -26,7 +27,6 @@ _LATEST_MEMORY_TIME = (
     .scalar_subquery()
 )
 
-# Built once, because every request runs it.
 _SELECT_SESSION_USER = (
     select(
         UserSessionRow.expires_at,
@@ -55,20 +55,22 @@ def issue_session_token(session: AsyncSession, *, user_id: UUID) -> str:
     return session_token
 
 
-async def authenticate_session(connection: AsyncConnection, *, session_token: str) -> SessionUser:
+async def authenticate_session(context: ServerContext, *, session_token: str) -> SessionUser:
     """Return the session's user, and extend the session at most once a `RENEWAL_INTERVAL`."""
     token_hash = _hash_token(session_token)
-    row = (await connection.execute(_SELECT_SESSION_USER, {"token_hash": token_hash})).first()
-    if row is None:
+    rows = await context.reader.fetch_rows(_SELECT_SESSION_USER, token_hash=token_hash)
+    if not rows:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The session token is invalid or expired.")
+    [row] = rows
     renewed_expiry = get_current_time() + SESSION_LIFETIME
-    if renewed_expiry - row.expires_at > RENEWAL_INTERVAL:
-        await connection.execute(
-            update(UserSessionRow)
-            .where(UserSessionRow.token_hash == token_hash)
-            .values(expires_at=renewed_expiry)
-        )
-    return SessionUser.model_validate(row._asdict())
+    if renewed_expiry - row["expires_at"] > RENEWAL_INTERVAL:
+        async with context.autocommit_engine.connect() as connection:
+            await connection.execute(
+                update(UserSessionRow)
+                .where(UserSessionRow.token_hash == token_hash)
+                .values(expires_at=renewed_expiry)
+            )
+    return SessionUser.model_validate(row)
 
 
 async def revoke_session(session: AsyncSession, *, session_token: str) -> None:

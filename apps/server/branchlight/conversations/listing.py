@@ -1,16 +1,18 @@
 """Reads conversations together with their preview, persona name and branch count."""
 
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, exists, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
 from branchlight.conversations.schemas import Conversation, ConversationPage
 from branchlight.database import list_dicts
+from branchlight.direct_reader import DirectReader
 from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor
 from branchlight.personas.models import PersonaRow
@@ -53,9 +55,19 @@ _SELECT_CONVERSATIONS = select(
 SELECT_CONVERSATION = _SELECT_CONVERSATIONS.where(
     ConversationRow.id == bindparam("conversation_id")
 )
-_SELECT_PAGE = _SELECT_CONVERSATIONS.order_by(
-    ConversationRow.updated_at.desc(), ConversationRow.id.desc()
-).limit(PAGE_SIZE + 1)
+
+_term = func.unnest(bindparam("terms", type_=ARRAY(Text))).column_valued()
+_IS_TERM_MISSING = exists(_term).where(func.strpos(ConversationRow.folded_title, _term) == 0)
+_SELECT_PAGE = (
+    _SELECT_CONVERSATIONS.where(
+        tuple_(ConversationRow.updated_at, ConversationRow.id)
+        < tuple_(bindparam("time"), bindparam("id")),
+        ~_IS_TERM_MISSING,
+    )
+    .order_by(ConversationRow.updated_at.desc(), ConversationRow.id.desc())
+    .limit(PAGE_SIZE + 1)
+)
+_FIRST_POSITION = TimeCursor(time=datetime.max.replace(tzinfo=UTC), id=UUID(int=0))
 
 
 async def get_conversation(
@@ -69,17 +81,12 @@ async def get_conversation(
 
 
 async def list_conversations(
-    connection: AsyncConnection, *, user_id: UUID, title_query: str, cursor: str | None
+    reader: DirectReader, *, user_id: UUID, title_query: str, cursor: str | None
 ) -> ConversationPage:
-    statement = _SELECT_PAGE
-    for term in parse_terms(title_query):
-        statement = statement.where(func.strpos(ConversationRow.folded_title, term) > 0)
-    if cursor is not None:
-        position = TimeCursor.decode(cursor)
-        statement = statement.where(
-            position.match_older_rows(ConversationRow.updated_at, ConversationRow.id)
-        )
-    rows = list_dicts(await connection.execute(statement, {"user_id": user_id}))
+    position = _FIRST_POSITION if cursor is None else TimeCursor.decode(cursor)
+    rows = await reader.fetch_rows(
+        _SELECT_PAGE, user_id=user_id, terms=parse_terms(title_query), **dict(position)
+    )
     page = ConversationPage(items=[convert_conversation_row(row) for row in rows[:PAGE_SIZE]])
     if len(rows) > PAGE_SIZE:
         page.next_cursor = TimeCursor(time=page.items[-1].updated_at, id=page.items[-1].id).encode()

@@ -8,13 +8,13 @@ revision follow newest first instead, so that finding them reads no unchanged me
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import convert_conversation_row
 from branchlight.conversations.page_queries import SELECT_PAGE_BY_DEPTH, SELECT_PAGE_BY_REVISION
 from branchlight.conversations.schemas import Branch, Conversation, Message
 from branchlight.database import MAX_INTEGER
+from branchlight.direct_reader import DirectReader
 from branchlight.errors import NotFoundError
 from branchlight.merges.schemas import MergeJob
 from branchlight.pagination import Cursor, Page
@@ -42,7 +42,7 @@ class _MessageCursor(Cursor):
 
 
 async def read_message_page(
-    connection: AsyncConnection,
+    reader: DirectReader,
     *,
     user_id: UUID,
     conversation_id: UUID,
@@ -51,32 +51,26 @@ async def read_message_page(
 ) -> MessagePage:
     position = _MessageCursor.decode(cursor) if cursor else _MessageCursor(leaf_id=None)
     page_size = LATER_PAGE_SIZE if cursor else FIRST_PAGE_SIZE
-    parameters = {
-        "user_id": user_id,
-        "conversation_id": conversation_id,
-        "since_revision": since_revision or -1,
-        "limit": page_size + 1,
-        **position.model_dump(),
-    }
     statement = SELECT_PAGE_BY_REVISION if since_revision else SELECT_PAGE_BY_DEPTH
-    row = (await connection.execute(statement, parameters)).first()
-    if row is None:
+    rows = await reader.fetch_rows(
+        statement,
+        user_id=user_id,
+        conversation_id=conversation_id,
+        since_revision=since_revision or -1,
+        limit=page_size + 1,
+        **position.model_dump(),
+    )
+    if not rows:
         raise NotFoundError("Conversation")
 
-    page = MessagePage(
-        items=row.messages[:page_size],
-        conversation=convert_conversation_row(row._asdict()),
-        branches=row.branches,
-        compare_groups=row.compare_groups,
-        merge_jobs=row.merge_jobs,
-        active_leaf_id=row.active_leaf_id,
-        revision=row.revision,
-    )
+    [row] = rows
+    conversation = convert_conversation_row(row)
+    page = MessagePage(**row, conversation=conversation, items=row["messages"][:page_size])
     page.items.sort(key=lambda message: message.created_at)
-    if len(row.messages) > page_size:
-        last_message = row.messages[page_size - 1]
+    if len(row["messages"]) > page_size:
+        last_message = row["messages"][page_size - 1]
         page.next_cursor = _MessageCursor(
-            leaf_id=position.leaf_id or row.active_leaf_id,
+            leaf_id=position.leaf_id or conversation.active_leaf_id,
             sort_key=last_message["sort_key"],
             id=last_message["id"],
         ).encode()

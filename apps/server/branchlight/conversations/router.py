@@ -49,10 +49,9 @@ async def list_conversations(
     cursor: str | None = None,
 ) -> ConversationPage:
     """List the user's conversations, last updated first."""
-    async with context.autocommit_engine.connect() as connection:
-        return await listing.list_conversations(
-            connection, user_id=user.id, title_query=query, cursor=cursor
-        )
+    return await listing.list_conversations(
+        context.reader, user_id=user.id, title_query=query, cursor=cursor
+    )
 
 
 @router.post("/conversations/missing")
@@ -101,14 +100,13 @@ async def list_messages(
     cursor: str | None = None,
 ) -> MessagePage:
     """List the messages of every branch. Pass the same `sinceRevision` with each `cursor`."""
-    async with context.autocommit_engine.connect() as connection:
-        return await read_message_page(
-            connection,
-            user_id=user.id,
-            conversation_id=conversation_id,
-            since_revision=since_revision,
-            cursor=cursor,
-        )
+    return await read_message_page(
+        context.reader,
+        user_id=user.id,
+        conversation_id=conversation_id,
+        since_revision=since_revision,
+        cursor=cursor,
+    )
 
 
 @router.patch("/branches/{branch_id}")

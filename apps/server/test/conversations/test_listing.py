@@ -69,6 +69,21 @@ async def test_title_filter_matches_text_ignoring_case(api_client, query, expect
     assert await list_titles(api_client, query=query) == expected_titles
 
 
+async def test_title_filter_needs_every_term(api_client):
+    for title in ("Launch email", "Launch plan"):
+        await create_titled_conversation(api_client, title)
+
+    assert await list_titles(api_client, query="plan launch") == ["Launch plan"]
+
+
+@pytest.mark.parametrize("query", ["NULL", '"', "{a,b}", "\\"])
+async def test_title_filter_reads_array_syntax_as_text(api_client, query):
+    for title in ("a b", f"About {query}"):
+        await create_titled_conversation(api_client, title)
+
+    assert await list_titles(api_client, query=query) == [f"About {query}"]
+
+
 async def test_preview_shows_the_active_leaf(api_client, conversation):
     await conversation.add_messages("q3", "**Use Postgres.**", parent="a1")
 
