@@ -8,19 +8,19 @@ export interface ClosedText {
   spans: Span[];
   /** As in `$5`, which could open a formula. */
   hasLiteralDollar: boolean;
-  /** As in `a*b`, which could open emphasis. */
-  hasLiteralAsterisk: boolean;
 }
 
 export const EMPTY_CLOSED_TEXT: ClosedText = {
   spans: [],
   hasLiteralDollar: false,
-  hasLiteralAsterisk: false,
 };
 
+/** A marker that is open for longer, as in `*args`, is literal until its paragraph ends. */
+const MAX_OPEN_LENGTH = 2000;
 /** Literal text that later text could turn into syntax, and that `ClosedText` does not track. */
 const POSSIBLE_OPENERS = [
-  /`|\*\*|~~/,
+  /`|~~/,
+  /\*(?! )/, // Excludes `2 * 3`.
   /(?<![a-z\d])_/i, // Excludes `snake_case`.
   /\$(?!\d)/, // Excludes `$5`.
   /\[(?![^[\]]*\][^(:])/, // Excludes `[1] and`.
@@ -30,10 +30,6 @@ const POSSIBLE_OPENERS = [
 const OPENER_IN_TEX = /\*|\[[^\]]*$/;
 /** Only the first `$` can close an earlier formula, and not after a space or before a digit. */
 const CLOSING_DOLLAR = /^(\\\$|[^$])*[^\s$]\$(?!\d)/;
-/** Excludes `2 * 3`. */
-const EMPHASIS_MARKER = /[^\s*]\*|\*[^\s*]/;
-/** Emphasis with no other syntax inside, so its markers pair with each other, even half-written. */
-const EMPHASIZED_WORDS = /\s(\*\*?)(?! )[\p{L}\d .,:;!?'-]+(?<! )(\1|\*?$)/gu;
 
 function isPlainText(span: Span | undefined): span is TextSpan {
   return span?.type === 'text' && Object.keys(span).every((key) => ['type', 'text'].includes(key));
@@ -51,33 +47,30 @@ export function joinSpans(start: Span[], end: Span[]): Span[] {
     : start.concat(end);
 }
 
-/** Returns `closedText` followed by `source`, or `undefined` if `source` leaves syntax open. */
-export function appendClosedText(closedText: ClosedText, source: string): ClosedText | undefined {
+function hasOpenSyntax(source: string): boolean {
   const spans = parseSpans(source);
-  const isOpen =
+  return (
     !isPlainText(spans.at(-1)) ||
     POSSIBLE_OPENERS.some((pattern) => hasLiteralText(spans, pattern)) ||
     spans.some((span) => span.type === 'formula' && OPENER_IN_TEX.test(span.tex)) ||
     TASK_MARKER.test(source) ||
-    hasIncompleteSyntax(source);
-  if (isOpen) {
+    hasIncompleteSyntax(source)
+  );
+}
+
+/** Returns `closedText` followed by `source`, or `undefined` if `source` leaves syntax open. */
+export function appendClosedText(closedText: ClosedText, source: string): ClosedText | undefined {
+  if (hasOpenSyntax(source.slice(-MAX_OPEN_LENGTH))) {
     return undefined;
   }
+  const spans = parseSpans(source);
   return {
     spans: joinSpans(closedText.spans, spans),
     hasLiteralDollar: closedText.hasLiteralDollar || hasLiteralText(spans, /\$/),
-    hasLiteralAsterisk: closedText.hasLiteralAsterisk || hasLiteralText(spans, /\*(?! )/),
   };
-}
-
-function canCloseEarlierEmphasis(source: string): boolean {
-  return EMPHASIS_MARKER.test(source.replace(EMPHASIZED_WORDS, ' x'));
 }
 
 /** Returns whether a marker in `laterSource` could pair with a literal marker in `closedText`. */
 export function canPairMarkers(closedText: ClosedText, laterSource: string): boolean {
-  return (
-    (closedText.hasLiteralDollar && CLOSING_DOLLAR.test(laterSource)) ||
-    (closedText.hasLiteralAsterisk && canCloseEarlierEmphasis(laterSource))
-  );
+  return closedText.hasLiteralDollar && CLOSING_DOLLAR.test(laterSource);
 }

@@ -22,7 +22,8 @@ const PARTIAL_TEX_COMMAND = /\\[a-z]*(\{[a-zA-Z*]*)?$/;
 const TRAILING_BACKSLASHES = /\\[\s\\]*$/;
 const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
 /** The lookahead excludes two amounts, as in `$5-$10`. */
-const CODE_OR_DOLLAR_FORMULA = /`[^`]+`?|\$\$[^]*?\$\$|\$(?!\d[^$]*\$\d)[^\s$]([^$\n]*[^\s$])?\$/g;
+const CODE_OR_DOLLAR_FORMULA =
+  /`[^`]+`?|\$\$[^]*?\$\$|\$(?!\d[^$]*\$(\d|$))[^\s$]([^$\n]*[^\s$(])?\$/g;
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
 const MARKERS_AFTER_CJK = `(?<=${CJK_CHARACTER})[*~]+(?=[^\\s*~])`;
@@ -35,14 +36,8 @@ const CJK_EMPHASIS_MARKERS = new RegExp(
   `(?=[*~])(${MARKERS_AFTER_CJK}|${MARKERS_BEFORE_CJK})`,
   'g',
 );
-/** Text that does not close italics: another character, a bold marker or a nested italic phrase. */
-const ITALIC_CONTENT = /(?:[^*]|\*\*|\s\*[^*]+\*)/.source;
-/** As in `*args`. The length limit bounds the italic text when the asterisk opens no emphasis. */
-const UNPAIRED_ASTERISK = `(?<![^\\s(])\\*(?!\\*)(?=${ITALIC_CONTENT}{1000})`;
 /** As in `5~10`. Only remend reads it as strikethrough. */
-const SINGLE_TILDE = /(?<![~\\])~(?=[^~])/.source;
-/** Markers that remend must neither pair nor close. */
-const LITERAL_MARKERS = new RegExp(`(?=[*~])(${UNPAIRED_ASTERISK}|${SINGLE_TILDE})`, 'g');
+const SINGLE_TILDE = /(?<![~\\])~(?=[^~])/g;
 /** A backslash that can be removed again, because it follows a Unicode noncharacter. */
 const TEMPORARY_ESCAPE = '\uffff\\';
 /** Needs both kinds of repair: its emphasis is closed, and its citation is withheld. */
@@ -78,7 +73,7 @@ export function completeInlineSyntax(source: string): string {
   // NUL hides the adjacent punctuation from remend. The tokenizer has replaced any in `source`.
   const paddedSource = removeUnclosedSyntax(source)
     .trimEnd()
-    .replace(LITERAL_MARKERS, `${TEMPORARY_ESCAPE}$&`)
+    .replace(SINGLE_TILDE, `${TEMPORARY_ESCAPE}$&`)
     .replace(CJK_EMPHASIS_MARKERS, '\0$&\0');
   return remend(paddedSource, {
     linkMode: 'text-only',

@@ -242,6 +242,15 @@ describe('streaming', () => {
     expect(getVisibleText(createIncrementalParser()('Pay \\$', true))).toBe('Pay');
   });
 
+  test.each([
+    ['Plans cost $5-$10/month ($', 'Plans cost $5-$10/month ('],
+    ['It is $5-$10 per unit ($\\frac{a}{', 'It is $5-$10 per unit ('],
+  ])('withholds a formula that starts after a price range: %s', (source, text) => {
+    expect(createIncrementalParser()(source, true)).toMatchObject([
+      { spans: [{ type: 'text', text }] },
+    ]);
+  });
+
   test('shows a backslash at the end of unclosed code', () => {
     expect(getVisibleText(createIncrementalParser()('Use `\\', true))).toBe('Use\\');
   });
@@ -304,6 +313,8 @@ describe('streaming a nested block', () => {
   const CODE = '```js\na\n\n  b\nc\nd\n```\nAfter';
   const TABLE = '| A |\n|-|\n| a |\n| b |\n| c |\n| d |';
 
+  afterEach(() => jest.restoreAllMocks());
+
   function indentLines(text: string, indentation: string) {
     return text.replaceAll('\n', `\n${indentation}`);
   }
@@ -334,7 +345,7 @@ describe('streaming a nested block', () => {
 
 describe('streaming a long paragraph', () => {
   const WORDS = 'some more words '.repeat(15);
-  const MANY_WORDS = WORDS.repeat(5);
+  const MANY_WORDS = WORDS.repeat(9);
 
   test.each([
     ['words', `**First** ${WORDS}`],
@@ -342,7 +353,7 @@ describe('streaming a long paragraph', () => {
     ['several prices', `**First** $5 and ${WORDS}or $6, `],
     ['price ranges', `**First** $5-$10, 5~10 and ${WORDS}or $6-$`],
     ['backslashes', `**First** C:\\Data and ${WORDS}`],
-    ['words after a*b', `**First** a*b and ${WORDS}`],
+    ['many words after a*b', `**First** a*b and ${MANY_WORDS}`],
     ['many words after *args', `**First** *args and ${MANY_WORDS}`],
     ['literal markers', `**First** $5, 2 * 3, snake_case, [1] and ${WORDS}`],
   ])('reuses the first span of a paragraph of %s', (_name, source) => {
@@ -379,18 +390,24 @@ describe('streaming a long paragraph', () => {
     expectPrefixesToMatchSingleParses(source);
   });
 
-  test('shows an asterisk that stays unpaired for 1,000 characters', () => {
-    const source = `Pass *args ${MANY_WORDS}`;
+  test.each(['*args', '**kwargs', '_name', '[0, 1)'])(
+    'shows %s as text once it has been open for 2,000 characters',
+    (text) => {
+      const source = `Pass ${text} ${MANY_WORDS}`;
+      const parseBlocks = createIncrementalParser();
+      parseBlocks(source, true);
 
-    expect(createIncrementalParser()(source, true)).toEqual(parseMarkdown(source));
-  });
+      expect(parseBlocks(`${source}end`, true)).toEqual(parseMarkdown(`${source}end`));
+    },
+  );
 
-  test('pairs asterisks that are over 1,000 characters apart', () => {
-    const source = `A *${MANY_WORDS}`;
+  test('pairs markers that are further apart when the paragraph ends', () => {
+    const start = `A *${MANY_WORDS}`;
+    const source = `${start}end* b\n\nNext`;
     const parseBlocks = createIncrementalParser();
-    parseBlocks(source, true);
+    parseBlocks(start, true);
 
-    expect(parseBlocks(`${source}end* b`, true)).toEqual(parseMarkdown(`${source}end* b`));
+    expect(parseBlocks(source, true)).toEqual(parseMarkdown(source));
   });
 
   test('starts again when the text is replaced', () => {

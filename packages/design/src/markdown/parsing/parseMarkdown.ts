@@ -33,6 +33,7 @@ export function createIncrementalParser(): IncrementalParser {
     const source = getRemainingSource(checkpoint, fullSource);
     const { tokens, env, prefixSpans } = tokenizeStream(source, isStreaming);
     if (env.references && !hasLinkDefinitions) {
+      // Repeats the check above, because the definition can arrive in the stream's last call.
       hasLinkDefinitions = true;
       return parseBlocks(fullSource, isStreaming);
     }
