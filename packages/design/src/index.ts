@@ -44,6 +44,7 @@ export { useIsTablet } from './layout/useIsTablet';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { ConfirmationDialog } from './overlays/ConfirmationDialog';
 export { DiscardChangesDialog } from './overlays/DiscardChangesDialog';
+export { mountOnFirstOpen } from './overlays/mountOnFirstOpen';
 export { Sheet } from './overlays/Sheet';
 export { TextInputDialog } from './overlays/TextInputDialog';
 export { showToast, ToastHost } from './overlays/ToastHost';

@@ -7,15 +7,23 @@ const Sheet = memoizeWhileClosed(({ title }: { isOpen: boolean; title: string })
   <Text>{title}</Text>
 ));
 
+test('ignores new props while it stays closed', () => {
+  render(<Sheet isOpen title="Old" />);
+  screen.rerender(<Sheet isOpen={false} title="Old" />);
+
+  screen.rerender(<Sheet isOpen={false} title="New" />);
+
+  expect(screen.getByText('Old')).toBeOnTheScreen();
+});
+
 test.each([
-  ['ignores new props while it stays closed', false, false, 'Old'],
-  ['renders new props when it opens', false, true, 'New'],
-  ['renders new props while it stays open', true, true, 'New'],
-  ['renders new props when it closes', true, false, 'New'],
-])('%s', (_, wasOpen, isOpen, expectedTitle) => {
+  ['renders new props when it opens', false, true],
+  ['renders new props while it stays open', true, true],
+  ['renders new props when it closes', true, false],
+])('%s', (_, wasOpen, isOpen) => {
   render(<Sheet isOpen={wasOpen} title="Old" />);
 
   screen.rerender(<Sheet isOpen={isOpen} title="New" />);
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText('New')).toBeOnTheScreen();
 });

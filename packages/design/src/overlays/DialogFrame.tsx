@@ -7,6 +7,7 @@ import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
+import { mountOnFirstOpen } from './mountOnFirstOpen';
 import { Overlay } from './Overlay';
 
 export interface DialogFrameProps {
@@ -22,7 +23,7 @@ export interface DialogFrameProps {
   children: ReactNode;
 }
 
-export function DialogFrame({
+export const DialogFrame = mountOnFirstOpen(function DialogFrame({
   isOpen,
   title,
   confirmLabel,
@@ -74,7 +75,7 @@ export function DialogFrame({
       </View>
     </Overlay>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {

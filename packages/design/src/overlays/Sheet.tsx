@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { mountOnFirstOpen } from './mountOnFirstOpen';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetContentProps } from './SheetPanel';
 
@@ -11,7 +12,11 @@ type SheetProps = SheetContentProps & {
 };
 
 /** A scrolling bottom sheet. Its children are mounted only while it is shown. */
-export function Sheet({ isOpen, onClosed, ...contentProps }: SheetProps): ReactElement {
+export const Sheet = mountOnFirstOpen(function Sheet({
+  isOpen,
+  onClosed,
+  ...contentProps
+}: SheetProps): ReactElement {
   const progress = useSharedValue(0);
 
   return (
@@ -25,4 +30,4 @@ export function Sheet({ isOpen, onClosed, ...contentProps }: SheetProps): ReactE
       <SheetPanel {...contentProps} progress={progress} />
     </Overlay>
   );
-}
+});
