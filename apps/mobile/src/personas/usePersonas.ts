@@ -4,25 +4,34 @@ import {
   useQueryClient,
   type QueryClient,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useApiClient } from '../api/apiClient';
+import { useApiClient, type ApiClient } from '../api/apiClient';
 import { createPersona, deletePersona, listPersonas, updatePersona } from '../api/personasApi';
 import { queryKeys } from '../api/queryKeys';
 import type { Persona, PersonaCreate } from '../api/schema';
 
-export function usePersonas(): UseQueryResult<Persona[]> {
-  const apiClient = useApiClient();
-  return useQuery({
+function personasQueryOptions(apiClient: ApiClient): UseQueryOptions<Persona[]> {
+  return {
     queryKey: queryKeys.personas,
     queryFn: () => listPersonas(apiClient),
     meta: { isPersisted: true },
-  });
+  };
+}
+
+export function usePersonas(): UseQueryResult<Persona[]> {
+  return useQuery(personasQueryOptions(useApiClient()));
 }
 
 export function usePersona(personaId: string | null): Persona | undefined {
-  return usePersonas().data?.find((persona) => persona.id === personaId);
+  const apiClient = useApiClient();
+  const { data: personas } = useQuery({
+    ...personasQueryOptions(apiClient),
+    enabled: personaId !== null,
+  });
+  return personas?.find(({ id }) => id === personaId);
 }
 
 export function useSavePersona(isNew: boolean): UseMutationResult<Persona, Error, PersonaCreate> {

@@ -42,3 +42,9 @@ test('deleting the chat from its menu returns to Chats', async () => {
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Chats'));
 });
+
+test('a chat without a persona opens without a request for the personas', async () => {
+  const { apiMock } = await renderConversation(createMessageChain(2));
+
+  expect(apiMock.history.get.map(({ url }) => url)).not.toContain('/personas');
+});
