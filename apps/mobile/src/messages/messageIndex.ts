@@ -1,4 +1,5 @@
 import type { Message } from '../api/schema';
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 
 export interface MessageIndex {
   messagesById: ReadonlyMap<string, Message>;
@@ -7,13 +8,7 @@ export interface MessageIndex {
 }
 
 // Several components read one conversation at a time, and a branch switch keeps `messages`.
-const indexCache = new WeakMap<readonly Message[], MessageIndex>();
-
-export function indexMessages(messages: readonly Message[]): MessageIndex {
-  const index = indexCache.get(messages) ?? createIndex(messages);
-  indexCache.set(messages, index);
-  return index;
-}
+export const indexMessages = memoizeByIdentity(createIndex);
 
 function createIndex(messages: readonly Message[]): MessageIndex {
   const messagesById = new Map<string, Message>();

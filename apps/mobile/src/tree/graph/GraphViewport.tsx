@@ -1,7 +1,9 @@
-import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { memoizeByIdentity } from '../../common/memoizeByIdentity';
+import { indexMessages } from '../../messages/messageIndex';
 import type { TreeActions, TreeModel } from '../treeModel';
 import { DotGrid } from './DotGrid';
 import type { Point, Size } from './geometry';
@@ -23,9 +25,12 @@ interface GraphViewportProps {
   actions: TreeActions;
 }
 
+// A branch switch or a rename keeps the messages, so the tree reopens with the same layout.
+const getLayout = memoizeByIdentity(layOutTree);
+
 export function GraphViewport({ ref, model, size, actions }: GraphViewportProps): ReactElement {
   const { tree } = model;
-  const layout = useMemo(() => layOutTree(tree), [tree]);
+  const layout = getLayout(indexMessages(tree.messages));
   const activePosition = getPosition(tree.activeLeafId);
   const controller = useCamera(layout, size, activePosition);
   const [pressedNode, setPressedNode] = useState<GraphNode>();
