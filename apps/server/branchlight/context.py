@@ -1,16 +1,11 @@
-import math
-
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from branchlight.catalog.catalog import load_catalog
 from branchlight.database import create_database_engine
-from branchlight.direct_reader import DirectReader
 from branchlight.external_services import ExternalServices
 from branchlight.limits import RateLimiter
 from branchlight.provider_keys.encryption import create_key_cipher
 from branchlight.settings import Settings
-
-READER_POOL_SHARE = 0.25
 
 
 class ServerContext:
@@ -23,18 +18,9 @@ class ServerContext:
         self.key_cipher = create_key_cipher(settings.provider_key_master_keys)
         self.user_rate_limiter = RateLimiter(settings.requests_per_user_per_minute)
         self.sign_in_rate_limiter = RateLimiter(settings.sign_ins_per_address_per_minute)
-        reader_pool_size = math.ceil(settings.database_pool_size * READER_POOL_SHARE)
-        self.reader = DirectReader(
-            create_database_engine(
-                settings.database_url,
-                pool_size=reader_pool_size,
-                timeout_seconds=settings.database_timeout_seconds,
-                is_autocommit=True,
-            )
-        )
         self.engine = create_database_engine(
             settings.database_url,
-            pool_size=settings.database_pool_size - reader_pool_size,
+            pool_size=settings.database_pool_size,
             timeout_seconds=settings.database_timeout_seconds,
         )
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
@@ -42,5 +28,4 @@ class ServerContext:
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def aclose(self) -> None:
-        await self.reader.aclose()
         await self.engine.dispose()

@@ -10,6 +10,7 @@ import psycopg
 from psycopg import AsyncConnection
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, event, make_url
 from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DisconnectionError, InvalidatePoolError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -96,11 +97,7 @@ class _ConnectionWithTimeout(AsyncConnection):
 
 
 def create_database_engine(
-    database_url: str,
-    *,
-    pool_size: int,
-    timeout_seconds: float | None = None,
-    is_autocommit: bool = False,
+    database_url: str, *, pool_size: int, timeout_seconds: float | None = None
 ) -> AsyncEngine:
     """`timeout_seconds` limits each statement, in this process and in PostgreSQL."""
 
@@ -125,8 +122,8 @@ def create_database_engine(
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_use_lifo=True,
-        isolation_level="AUTOCOMMIT" if is_autocommit else None,
-        skip_autocommit_rollback=is_autocommit,
+        # `fetch_rows` releases its connection synchronously, so it could not await a rollback.
+        skip_autocommit_rollback=True,
         # Statement parameters contain prompts, which must not reach the logs.
         hide_parameters=True,
         connect_args={
@@ -139,6 +136,7 @@ def create_database_engine(
         },
     )
     event.listen(engine.pool, "checkout", _reject_closed_connection)
+    event.listen(engine.pool, "checkout", _disable_autocommit)
     return engine
 
 
@@ -149,8 +147,14 @@ def _reject_closed_connection(connection: AdaptedConnection, *_arguments: object
     """
     if connection.driver_connection.closed:
         # As SQLAlchemy does when one of its own statements fails, assume that all are lost.
-        raise InvalidatePoolError("the connection was lost during a statement of DirectReader")
+        raise InvalidatePoolError("the connection was lost during fetch_rows")
     poller = select.poll()
     poller.register(connection.driver_connection.fileno(), select.POLLIN)
     if poller.poll(0):
         raise DisconnectionError("the connection was closed while it was idle")
+
+
+def _disable_autocommit(connection: DBAPIConnection, *_arguments: object) -> None:
+    """Restore the default of a connection that `fetch_rows` has used."""
+    if connection.autocommit:
+        connection.autocommit = False

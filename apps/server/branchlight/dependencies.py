@@ -34,7 +34,7 @@ BearerToken = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
 async def get_current_user(context: Context, token: BearerToken) -> SessionUser:
-    user = await authenticate_session(context, session_token=token.credentials)
+    user = await authenticate_session(context.engine, session_token=token.credentials)
     bind_contextvars(user_id=str(user.id))
     context.user_rate_limiter.record_request(user.id)
     return user

@@ -6,13 +6,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, exists, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from branchlight.accounts.models import UserRow
 from branchlight.accounts.schemas import SessionUser, User
 from branchlight.auth.models import UserSessionRow
-from branchlight.context import ServerContext
 from branchlight.database import get_current_time
+from branchlight.direct_reads import fetch_rows
 from branchlight.errors import ErrorCode, UnauthorizedError
 from branchlight.memories.models import MemoryItemRow
 from branchlight.provider_keys.models import ProviderKeyRow
@@ -55,16 +55,16 @@ def issue_session_token(session: AsyncSession, *, user_id: UUID) -> str:
     return session_token
 
 
-async def authenticate_session(context: ServerContext, *, session_token: str) -> SessionUser:
+async def authenticate_session(engine: AsyncEngine, *, session_token: str) -> SessionUser:
     """Return the session's user, and extend the session at most once a `RENEWAL_INTERVAL`."""
     token_hash = _hash_token(session_token)
-    rows = await context.reader.fetch_rows(_SELECT_SESSION_USER, token_hash=token_hash)
+    rows = await fetch_rows(engine, _SELECT_SESSION_USER, token_hash=token_hash)
     if not rows:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The session token is invalid or expired.")
     [row] = rows
     renewed_expiry = get_current_time() + SESSION_LIFETIME
     if renewed_expiry - row["expires_at"] > RENEWAL_INTERVAL:
-        async with context.autocommit_engine.connect() as connection:
+        async with engine.begin() as connection:
             await connection.execute(
                 update(UserSessionRow)
                 .where(UserSessionRow.token_hash == token_hash)

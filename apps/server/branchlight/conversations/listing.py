@@ -5,14 +5,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, exists, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.orm import aliased
 
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
 from branchlight.conversations.schemas import Conversation, ConversationPage
 from branchlight.database import list_dicts
-from branchlight.direct_reader import DirectReader
+from branchlight.direct_reads import fetch_rows
 from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor
 from branchlight.personas.models import PersonaRow
@@ -57,12 +57,12 @@ SELECT_CONVERSATION = _SELECT_CONVERSATIONS.where(
 )
 
 _term = func.unnest(bindparam("terms", type_=ARRAY(Text))).column_valued()
-_IS_TERM_MISSING = exists(_term).where(func.strpos(ConversationRow.folded_title, _term) == 0)
+_HAS_EVERY_TERM = ~exists(_term).where(func.strpos(ConversationRow.folded_title, _term) == 0)
 _SELECT_PAGE = (
     _SELECT_CONVERSATIONS.where(
         tuple_(ConversationRow.updated_at, ConversationRow.id)
         < tuple_(bindparam("time"), bindparam("id")),
-        ~_IS_TERM_MISSING,
+        _HAS_EVERY_TERM,
     )
     .order_by(ConversationRow.updated_at.desc(), ConversationRow.id.desc())
     .limit(PAGE_SIZE + 1)
@@ -81,11 +81,16 @@ async def get_conversation(
 
 
 async def list_conversations(
-    reader: DirectReader, *, user_id: UUID, title_query: str, cursor: str | None
+    engine: AsyncEngine, *, user_id: UUID, title_query: str, cursor: str | None
 ) -> ConversationPage:
     position = _FIRST_POSITION if cursor is None else TimeCursor.decode(cursor)
-    rows = await reader.fetch_rows(
-        _SELECT_PAGE, user_id=user_id, terms=parse_terms(title_query), **dict(position)
+    rows = await fetch_rows(
+        engine,
+        _SELECT_PAGE,
+        user_id=user_id,
+        terms=parse_terms(title_query),
+        time=position.time,
+        id=position.id,
     )
     page = ConversationPage(items=[convert_conversation_row(row) for row in rows[:PAGE_SIZE]])
     if len(rows) > PAGE_SIZE:

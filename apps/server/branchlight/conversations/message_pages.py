@@ -8,17 +8,19 @@ revision follow newest first instead, so that finding them reads no unchanged me
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from branchlight.comparisons.schemas import CompareGroup
 from branchlight.conversations.listing import convert_conversation_row
 from branchlight.conversations.page_queries import SELECT_PAGE_BY_DEPTH, SELECT_PAGE_BY_REVISION
 from branchlight.conversations.schemas import Branch, Conversation, Message
 from branchlight.database import MAX_INTEGER
-from branchlight.direct_reader import DirectReader
+from branchlight.direct_reads import fetch_rows
 from branchlight.errors import NotFoundError
 from branchlight.merges.schemas import MergeJob
 from branchlight.pagination import Cursor, Page
 
+# At least `TAIL_LENGTH`, because later pages leave out the tail.
 FIRST_PAGE_SIZE = 50
 LATER_PAGE_SIZE = 400
 
@@ -42,7 +44,7 @@ class _MessageCursor(Cursor):
 
 
 async def read_message_page(
-    reader: DirectReader,
+    engine: AsyncEngine,
     *,
     user_id: UUID,
     conversation_id: UUID,
@@ -52,7 +54,8 @@ async def read_message_page(
     position = _MessageCursor.decode(cursor) if cursor else _MessageCursor(leaf_id=None)
     page_size = LATER_PAGE_SIZE if cursor else FIRST_PAGE_SIZE
     statement = SELECT_PAGE_BY_REVISION if since_revision else SELECT_PAGE_BY_DEPTH
-    rows = await reader.fetch_rows(
+    rows = await fetch_rows(
+        engine,
         statement,
         user_id=user_id,
         conversation_id=conversation_id,
@@ -65,7 +68,15 @@ async def read_message_page(
 
     [row] = rows
     conversation = convert_conversation_row(row)
-    page = MessagePage(**row, conversation=conversation, items=row["messages"][:page_size])
+    page = MessagePage(
+        items=row["messages"][:page_size],
+        conversation=conversation,
+        branches=row["branches"],
+        compare_groups=row["compare_groups"],
+        merge_jobs=row["merge_jobs"],
+        active_leaf_id=conversation.active_leaf_id,
+        revision=conversation.revision,
+    )
     page.items.sort(key=lambda message: message.created_at)
     if len(row["messages"]) > page_size:
         last_message = row["messages"][page_size - 1]

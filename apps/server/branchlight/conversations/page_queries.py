@@ -74,8 +74,10 @@ def _select_message_keys(sort_key: InstrumentedAttribute[int]) -> CompoundSelect
     """Select each message's id and sort key. The tail has the highest key, so it comes first."""
     is_in_tail = MessageRow.id.in_(select(_select_tail_ids().cte()))
     is_changed = MessageRow.revision > bindparam("since_revision")
+    is_first_page = _LEAF_ID.is_(None)
+    # A cursor's `leaf_id` comes from the client, so its tail is only ever used to exclude rows.
     tail = select(MessageRow.id, literal(MAX_INTEGER).label("sort_key")).where(
-        _LEAF_ID.is_(None), is_in_tail, is_changed
+        is_first_page, is_in_tail, is_changed
     )
     others = (
         select(MessageRow.id, sort_key)

@@ -50,7 +50,7 @@ async def list_conversations(
 ) -> ConversationPage:
     """List the user's conversations, last updated first."""
     return await listing.list_conversations(
-        context.reader, user_id=user.id, title_query=query, cursor=cursor
+        context.engine, user_id=user.id, title_query=query, cursor=cursor
     )
 
 
@@ -101,7 +101,7 @@ async def list_messages(
 ) -> MessagePage:
     """List the messages of every branch. Pass the same `sinceRevision` with each `cursor`."""
     return await read_message_page(
-        context.reader,
+        context.engine,
         user_id=user.id,
         conversation_id=conversation_id,
         since_revision=since_revision,

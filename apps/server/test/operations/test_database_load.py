@@ -72,7 +72,7 @@ async def test_message_page_is_one_statement_after_authentication(chat, driver_c
     assert len(driver_calls) == 2
 
 
-async def test_new_chat_starts_its_reply_after_11_statements(chat, driver_calls):
+async def test_new_chat_starts_its_reply_after_11_driver_calls(chat, driver_calls):
     driver_calls.clear()
 
     await chat.send_prompt()
@@ -80,7 +80,7 @@ async def test_new_chat_starts_its_reply_after_11_statements(chat, driver_calls)
     assert driver_calls.index("commit") == 11
 
 
-async def test_later_prompt_starts_its_reply_after_12_statements(chat, driver_calls):
+async def test_later_prompt_starts_its_reply_after_12_driver_calls(chat, driver_calls):
     first_turn = await chat.send_prompt()
     driver_calls.clear()
 

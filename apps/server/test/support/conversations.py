@@ -49,6 +49,7 @@ async def get_message_pages(client, conversation_id, **query):
     path = f"/conversations/{conversation_id}/messages"
     pages = [await get_json(client, path, **query)]
     while cursor := pages[-1]["nextCursor"]:
+        assert cursor not in [page["nextCursor"] for page in pages[:-1]], "nextCursor repeats"
         pages.append(await get_json(client, path, **{**query, "cursor": cursor}))
     return pages
 
