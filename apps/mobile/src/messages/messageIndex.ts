@@ -1,5 +1,4 @@
 import type { Message } from '../api/schema';
-import { memoizeByIdentity } from '../common/memoizeByIdentity';
 
 export interface MessageIndex {
   messagesById: ReadonlyMap<string, Message>;
@@ -8,7 +7,13 @@ export interface MessageIndex {
 }
 
 // Several components read one conversation at a time, and a branch switch keeps `messages`.
-export const indexMessages = memoizeByIdentity(createIndex);
+const indexCache = new WeakMap<readonly Message[], MessageIndex>();
+
+export function indexMessages(messages: readonly Message[]): MessageIndex {
+  const index = indexCache.get(messages) ?? createIndex(messages);
+  indexCache.set(messages, index);
+  return index;
+}
 
 function createIndex(messages: readonly Message[]): MessageIndex {
   const messagesById = new Map<string, Message>();

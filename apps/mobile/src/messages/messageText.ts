@@ -5,7 +5,6 @@ import {
 } from '@branchlight/design/markdown';
 
 import type { Message } from '../api/schema';
-import { memoizeByIdentity } from '../common/memoizeByIdentity';
 
 const PREVIEW_SOURCE_LENGTH = 300;
 const LIST_MARKER_PATTERN = /^ *• (\[[ x]\] )?/gm;
@@ -13,9 +12,7 @@ const LIST_MARKER_PATTERN = /^ *• (\[[ x]\] )?/gm;
 const UNPUNCTUATED_LINE_END_PATTERN = /([^\s.,:;!?…。])[ \t]*\n\s*(?=\S)/g;
 
 /** Returns the start of `message` as one line of plain text. */
-export const getMessagePreview = memoizeByIdentity(createPreview);
-
-function createPreview({ role, content, attachments }: Message): string {
+export function getMessagePreview({ role, content, attachments }: Message): string {
   const source = content.slice(0, PREVIEW_SOURCE_LENGTH);
   const text =
     role === 'user'

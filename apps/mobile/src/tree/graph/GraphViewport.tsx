@@ -1,9 +1,7 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { memoizeByIdentity } from '../../common/memoizeByIdentity';
-import { indexMessages } from '../../messages/messageIndex';
 import type { TreeActions, TreeModel } from '../treeModel';
 import { DotGrid } from './DotGrid';
 import type { Point, Size } from './geometry';
@@ -25,12 +23,9 @@ interface GraphViewportProps {
   actions: TreeActions;
 }
 
-// A branch switch or a rename keeps the messages, so the tree reopens with the same layout.
-const getLayout = memoizeByIdentity(layOutTree);
-
 export function GraphViewport({ ref, model, size, actions }: GraphViewportProps): ReactElement {
   const { tree } = model;
-  const layout = getLayout(indexMessages(tree.messages));
+  const layout = useMemo(() => layOutTree(tree), [tree]);
   const activePosition = getPosition(tree.activeLeafId);
   const controller = useCamera(layout, size, activePosition);
   const [pressedNode, setPressedNode] = useState<GraphNode>();

@@ -17,8 +17,6 @@ interface NodeLabelProps {
 }
 
 const MARKER_SIZE = 22;
-/** More characters than two lines can show. Text layout also measures what it then truncates. */
-const MAX_PREVIEW_LENGTH = 80;
 
 /** The text over a node's card. It is native text, because SVG text neither wraps nor truncates. */
 export const NodeLabel = memo(function NodeLabel({
@@ -54,7 +52,7 @@ export const NodeLabel = memo(function NodeLabel({
         allowFontScaling={false}
         style={styles.preview}
       >
-        {preview.slice(0, MAX_PREVIEW_LENGTH)}
+        {preview}
       </Text>
       {marker && (
         <View style={[styles.marker, { backgroundColor: tints[marker.tone ?? tone] }]}>
