@@ -40,6 +40,7 @@ export function MessageList({
   focusedMessageId,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<Message>>(null);
+  const drawDistance = useDrawDistance(tree.branchesById.get(lastMessage.branchId)?.id);
   const path = useMemo(
     () => getPath(indexMessages(tree.messages), lastMessage.id),
     [tree.messages, lastMessage.id],
@@ -47,10 +48,8 @@ export function MessageList({
   const focusedIndex = focusedMessageId ? path.findIndex(({ id }) => id === focusedMessageId) : -1;
   const focusedMessage = path[focusedIndex];
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
-  const branch = tree.branchesById.get(lastMessage.branchId);
-  const drawDistance = useDrawDistance(branch?.id, startsAtEnd);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
-  const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing, followEnd } = useAutoScroll(
+  const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
   );
@@ -63,9 +62,6 @@ export function MessageList({
       startFollowing();
     }
   }, [isSending, isForking, startFollowing]);
-
-  // Rows that are added above the viewport move the end, a frame before the list reports its size.
-  useEffect(followEnd, [followEnd, drawDistance]);
 
   const selectSibling = useCallback(
     (message: Message, siblingId: string) => {

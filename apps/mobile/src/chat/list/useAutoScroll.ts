@@ -10,8 +10,6 @@ interface AutoScrollControls {
   /** Scrolls to the end, and stays there as the content grows. */
   startFollowing: () => void;
   stopFollowing: () => void;
-  /** Returns to the end after a change of layout, unless the reader has left it. */
-  followEnd: () => void;
   scrollProps: Pick<
     ScrollViewProps,
     'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag' | 'onContentSizeChange' | 'onLayout'
@@ -62,7 +60,6 @@ export function useAutoScroll<Item>(
       stopFollowing() {
         isFollowingRef.current = false;
       },
-      followEnd,
       scrollProps: {
         onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
           const previous = metricsRef.current;
