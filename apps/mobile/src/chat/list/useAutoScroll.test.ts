@@ -44,6 +44,15 @@ test('keeps following when content grows before a scroll event arrives', () => {
   expect(scrollToEnd).toHaveBeenCalled();
 });
 
+test('keeps following when shrinking content moves the offset up', () => {
+  const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
+  scrollTo(1100, 1800);
+
+  growContent();
+
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
 test('holds the position after the reader scrolls up', () => {
   const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
   scrollTo(1370);

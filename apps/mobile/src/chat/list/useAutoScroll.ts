@@ -72,9 +72,11 @@ export function useAutoScroll<Item>(
           const distance = getDistanceFromEnd();
           // Growing content raises only the distance, and a layout correction only moves the offset.
           const hasScrolledUp = contentOffset.y < previous.offset && distance > previousDistance;
+          // Rows that become shorter, as after a rotation, can do both.
+          const hasShrunk = contentSize.height < previous.contentHeight;
           if (distance <= END_TOLERANCE) {
             isFollowingRef.current = true;
-          } else if (hasScrolledUp) {
+          } else if (hasScrolledUp && !hasShrunk) {
             isFollowingRef.current = false;
           }
           updateJumpButton();
