@@ -7,6 +7,12 @@ const Sheet = memoizeWhileClosed(({ title }: { isOpen: boolean; title: string })
   <Text>{title}</Text>
 ));
 
+test('renders nothing before it first opens', () => {
+  render(<Sheet isOpen={false} title="Old" />);
+
+  expect(screen.queryByText('Old')).not.toBeOnTheScreen();
+});
+
 test('ignores new props while it stays closed', () => {
   render(<Sheet isOpen title="Old" />);
   screen.rerender(<Sheet isOpen={false} title="Old" />);

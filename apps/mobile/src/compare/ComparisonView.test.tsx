@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import React from 'react';
 
 import { COMPARE_GROUP, createAnswer, createComparisonApp } from '../../test/comparisonFixtures';
 import { CONVERSATION_ID } from '../../test/conversationFixtures';
@@ -61,6 +62,27 @@ async function renderDifferences(
 function getColumn(name: string) {
   return within(screen.getByLabelText(name));
 }
+
+describe('an offscreen column whose transition is pending', () => {
+  beforeEach(async () => {
+    jest.spyOn(React, 'startTransition').mockImplementation(() => undefined);
+    await renderComparison(['Alpha', 'Beta', 'Gamma'].map((name) => createAnswer(name)));
+  });
+
+  afterEach(() => jest.mocked(React.startTransition).mockRestore());
+
+  test('is not rendered', () => {
+    expect(screen.queryByLabelText('Gamma')).not.toBeOnTheScreen();
+  });
+
+  test('renders as soon as it is swiped into view', () => {
+    fireEvent.scroll(screen.getByLabelText('Alpha'), {
+      nativeEvent: { contentOffset: { x: 700 } },
+    });
+
+    expect(screen.getByLabelText('Gamma')).toBeOnTheScreen();
+  });
+});
 
 describe('answers that are taller than the window', () => {
   const LONG_TOKEN = ' and more'.repeat(20);

@@ -31,10 +31,10 @@ export const AnswerColumn = memo(function AnswerColumn({
   const metricsStyle = useIsTablet() ? styles.metricsRow : styles.metrics;
   // Compare opens with only the columns in view, and the others follow in a transition.
   // `useDeferredValue` would make them wait for every step of the text in view.
-  const [hasContent, setHasContent] = useState(!isOffscreen);
-  useEffect(() => startTransition(() => setHasContent(true)), []);
+  const [isDeferred, setIsDeferred] = useState(isOffscreen);
+  useEffect(() => startTransition(() => setIsDeferred(false)), []);
 
-  if (!hasContent) {
+  if (isDeferred && isOffscreen) {
     return <Card style={styles.card} />;
   }
   return (
