@@ -64,6 +64,10 @@ export function appendClosedText(closedText: ClosedText, source: string): Closed
     return undefined;
   }
   const spans = parseSpans(source);
+  // The text checked above can start inside a code span, which inverts the pairs of backticks.
+  if (hasLiteralText(spans, /`/)) {
+    return undefined;
+  }
   return {
     spans: joinSpans(closedText.spans, spans),
     hasLiteralDollar: closedText.hasLiteralDollar || hasLiteralText(spans, /\$/),

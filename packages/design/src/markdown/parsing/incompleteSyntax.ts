@@ -21,9 +21,16 @@ const PARTIAL_TEX_COMMAND = /\\[a-z]*(\{[a-zA-Z*]*)?$/;
 /** Withheld because remend's repair of them depends on the number of earlier `$` characters. */
 const TRAILING_BACKSLASHES = /\\[\s\\]*$/;
 const PARTIAL_LINE_BREAK_TAG = /<(b(r ?\/?)?)?$/;
-/** The lookahead excludes two amounts, as in `$5-$10`. */
-const CODE_OR_DOLLAR_FORMULA =
-  /`[^`]+`?|\$\$[^]*?\$\$|\$(?!\d[^$]*\$(\d|$))[^\s$]([^$\n]*[^\s$(])?\$/g;
+const CODE_SPAN = /`[^`]+`?/.source;
+const DISPLAY_FORMULA = /\$\$[^]*?\$\$/.source;
+/** As in `$5-$10`, or in `$5-$` before the second amount arrives. */
+const TWO_AMOUNTS = /\$\d[^$]*\$(\d|$)/.source;
+/** A `$` after a space or `(` starts a formula, and does not end one. */
+const INLINE_FORMULA = /\$[^\s$]([^$\n]*[^\s$(])?\$/.source;
+const CODE_OR_DOLLAR_FORMULA = new RegExp(
+  `${CODE_SPAN}|${DISPLAY_FORMULA}|(?!${TWO_AMOUNTS})${INLINE_FORMULA}`,
+  'g',
+);
 /** The length limit bounds the delay when a lone `$` turns out not to open a formula. */
 const UNCLOSED_DOLLAR_FORMULA = /\$\$[^]*$|\$([^\s\d][^\n]{0,80})?$/;
 const MARKERS_AFTER_CJK = `(?<=${CJK_CHARACTER})[*~]+(?=[^\\s*~])`;

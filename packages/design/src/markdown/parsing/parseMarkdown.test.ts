@@ -401,6 +401,15 @@ describe('streaming a long paragraph', () => {
     },
   );
 
+  test('pairs backticks if one code span is 2,000 characters before an open one', () => {
+    const start = `${'Run `npm run dev` '.padEnd(2000, WORDS)} \`npm run`;
+    const source = `${start} test\` and \`npm ci\` now`;
+    const parseBlocks = createIncrementalParser();
+    parseBlocks(start, true);
+
+    expect(parseBlocks(source, true)).toEqual(parseMarkdown(source));
+  });
+
   test('pairs markers that are further apart when the paragraph ends', () => {
     const start = `A *${MANY_WORDS}`;
     const source = `${start}end* b\n\nNext`;
