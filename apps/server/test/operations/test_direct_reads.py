@@ -56,3 +56,12 @@ async def test_connection_is_transactional_for_its_next_user(engine, session):
     transaction_id = await session.scalar(select(func.txid_current()))
 
     assert await session.scalar(select(func.txid_current())) == transaction_id
+
+
+async def test_autocommit_engine_starts_no_transaction_afterwards(context, engine):
+    await get_backend_ids(engine)
+
+    async with context.autocommit_engine.connect() as connection:
+        transaction_id = await connection.scalar(select(func.txid_current()))
+
+        assert await connection.scalar(select(func.txid_current())) != transaction_id
