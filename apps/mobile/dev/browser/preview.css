@@ -72,6 +72,6 @@ textarea {
  * A phone lays out only the views that changed. As a flex container, the scroll view of a compared
  * answer makes Chromium lay out all of its text again for each token.
  */
-[role='region'] > [style*='display: contents'] > div {
+[data-testid='answer-body'] {
   display: block;
 }

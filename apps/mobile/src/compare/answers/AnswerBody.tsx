@@ -38,7 +38,12 @@ export function AnswerBody({ reply, isBlind, isOffscreen }: AnswerBodyProps): Re
   const maxScreenCount = getMaxScreenCount(reply, isOffscreen);
 
   return (
-    <GestureScrollView {...scrollProps} style={styles.viewport} contentContainerStyle={styles.body}>
+    <GestureScrollView
+      {...scrollProps}
+      testID="answer-body"
+      style={styles.viewport}
+      contentContainerStyle={styles.body}
+    >
       {reply.status === 'failed' && <ReplyFailureCard reply={reply} isBlind={isBlind} />}
       <TrimmedContextNote reply={reply} />
       <ReplyBody
