@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   branchFromMessage,
   getButton,
@@ -9,8 +11,14 @@ import {
   selectMessageAction,
   sendPrompt,
 } from './support/chatActions';
-import { createConversation, createTurn, getMessagePage } from './support/conversationSetup';
+import {
+  createConversation,
+  createKeptComparison,
+  createTurn,
+  getMessagePage,
+} from './support/conversationSetup';
 import { expect, test } from './support/fixtures';
+import { overrideReplyContent } from './support/replyContent';
 
 const FIRST_PROMPT = 'Which offer is better?';
 const SECOND_PROMPT = 'And the commute?';
@@ -84,6 +92,27 @@ test('regenerating with another model adds a sibling and keeps the original', as
   await getButton(page, 'Previous branch').click();
 
   await expect(getReply(page, 'Sample reply from GPT-6 Luna')).toContainText('1 / 2');
+});
+
+test('a long sibling stays at its start while the rest of it renders', async ({
+  page,
+  account: { apiClient },
+  openApp,
+}) => {
+  await createKeptComparison(apiClient, {
+    conversationId: randomUUID(),
+    parentId: null,
+    content: FIRST_PROMPT,
+  });
+  await overrideReplyContent(page, `The start.\n\n${'One more point.\n\n'.repeat(200)}The end.`);
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+  await expect(page.getByText('1 / 2')).toBeInViewport();
+
+  await getButton(page, 'Next branch').click();
+
+  await expect(getLatestReply(page)).toContainText(/The end\..*2 \/ 2/);
+  await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
 });
 
 test('the branch chosen in the header is still open after a restart', async ({

@@ -27,6 +27,16 @@ export async function createTurn(
   return { promptId: prompt.id, replyIds: replies.map((reply) => reply.id) };
 }
 
+/** Adds a prompt with two sibling replies from different models, and keeps the first. */
+export async function createKeptComparison(
+  apiClient: AxiosInstance,
+  options: Omit<TurnOptions, 'modelIds'>,
+): Promise<void> {
+  const modelIds = ['claude-sonnet-5-6', 'gpt-6-luna'];
+  const { replyIds } = await createTurn(apiClient, { ...options, modelIds });
+  await apiClient.post(`/messages/${replyIds[0]}/keep`);
+}
+
 /** Creates a conversation with one turn for each of `prompts`. The first gives its title. */
 export async function createConversation(
   apiClient: AxiosInstance,

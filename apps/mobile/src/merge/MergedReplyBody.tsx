@@ -4,21 +4,26 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MergeJob, Message } from '../api/schema';
 import type { ConversationTree } from '../messages/conversationTree';
-import { ReplyBody } from '../messages/reply/ReplyBody';
+import { ReplyBody, type ReplySteps } from '../messages/reply/ReplyBody';
 import { isReplyRunning } from '../messages/replyStatus';
 import { Citation } from './result/Citation';
 import { getCitedExcerpts, type CitedExcerpt } from './result/citedExcerpts';
 import { SourceList } from './result/SourceList';
 import { SourceSheet } from './result/SourceSheet';
 
-interface MergedReplyBodyProps {
+interface MergedReplyBodyProps extends ReplySteps {
   reply: Message;
   job: MergeJob;
   tree: ConversationTree;
 }
 
 /** A merged reply's text with its citations, followed by its sources. */
-export function MergedReplyBody({ reply, job, tree }: MergedReplyBodyProps): ReactElement {
+export function MergedReplyBody({
+  reply,
+  job,
+  tree,
+  ...steps
+}: MergedReplyBodyProps): ReactElement {
   const [openExcerpt, setOpenExcerpt] = useState<CitedExcerpt | null>(null);
   const excerpts = useMemo(() => getCitedExcerpts(tree, job), [tree, job]);
   const renderCitation = useCallback(
@@ -31,7 +36,7 @@ export function MergedReplyBody({ reply, job, tree }: MergedReplyBodyProps): Rea
 
   return (
     <View style={styles.body}>
-      <ReplyBody reply={reply} renderCitation={renderCitation} />
+      <ReplyBody {...steps} reply={reply} renderCitation={renderCitation} />
       {!isReplyRunning(reply) && (
         <SourceList job={job} tree={tree} excerpts={excerpts} onOpen={setOpenExcerpt} />
       )}

@@ -49,6 +49,52 @@ describe('four streams in a chat of 1,000 messages', () => {
   });
 });
 
+describe('a switch to a long reply', () => {
+  const content = `${'A paragraph of the reply.\n\n'.repeat(300)}The last paragraph.`;
+  const getStepLengths = () =>
+    jest
+      .mocked(ReplyBody)
+      .mock.calls.filter(([{ reply }]) => reply.id === 'long')
+      .map(([{ maxStepLength }]) => maxStepLength);
+
+  async function renderSiblings() {
+    await renderConversation([
+      createPrompt('prompt', null),
+      createReply('long', 'prompt', { content }),
+      createReply('short', 'prompt', { branchId: 'side' }),
+    ]);
+    await screen.findByText('Text of short');
+    jest.mocked(ReplyBody).mockClear();
+  }
+
+  test('with the pager renders it in steps', async () => {
+    await renderSiblings();
+
+    await pressButton('Previous branch');
+
+    await screen.findByText('1 / 2');
+    expect(getStepLengths()[0]).toBeLessThan(content.length);
+  });
+
+  test('with the pager ends with all of its text', async () => {
+    await renderSiblings();
+
+    await pressButton('Previous branch');
+
+    expect(await screen.findByText('The last paragraph.')).toBeVisible();
+  });
+
+  test('from the header renders it at once, since its end can be in view', async () => {
+    await renderSiblings();
+
+    await pressButton(/^Switch branch/);
+    fireEvent.press(await screen.findByRole('radio', { name: /Branch main/ }));
+
+    await screen.findByText('1 / 2');
+    expect(new Set(getStepLengths())).toEqual(new Set([undefined]));
+  });
+});
+
 test('a long chat opens at its end, without rendering its start', async () => {
   await renderConversation(createMessageChain(1000));
 

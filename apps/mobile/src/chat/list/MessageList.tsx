@@ -18,6 +18,7 @@ import { getRowDetails } from './rowDetails';
 import { useAutoScroll } from './useAutoScroll';
 import { useDrawDistance } from './useDrawDistance';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
+import { useSwitchedRow } from './useSwitchedRow';
 
 interface MessageListProps {
   tree: ConversationTree;
@@ -53,6 +54,7 @@ export function MessageList({
     listRef,
     startsAtEnd,
   );
+  const [switchedRow, setSwitchedRow] = useSwitchedRow();
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -66,23 +68,30 @@ export function MessageList({
   const selectSibling = useCallback(
     (message: Message, siblingId: string) => {
       stopFollowing();
-      revealRowStart(listRef.current, message);
       openBranch(siblingId);
+      const list = listRef.current;
+      const index = list?.props.data?.indexOf(message) ?? -1;
+      const layout = list?.getLayout(index);
+      if (list && layout) {
+        revealOffset(list, layout.y);
+        setSwitchedRow({ index, height: layout.height });
+      }
     },
-    [stopFollowing, openBranch],
+    [stopFollowing, openBranch, setSwitchedRow],
   );
 
   // FlashList measures every row when it renders, which it skips only if all props are stable.
   const renderRow = useCallback<ListRenderItem<Message>>(
-    ({ item }) => (
+    ({ item, index }) => (
       <MessageRow
         {...getRowDetails(tree, item)}
         message={item}
         isHighlighted={item.id === highlightedId}
+        replacedHeight={switchedRow && index >= switchedRow.index ? switchedRow.height : undefined}
         onSelectSibling={selectSibling}
       />
     ),
-    [tree, highlightedId, selectSibling],
+    [tree, highlightedId, switchedRow, selectSibling],
   );
   const footer = useMemo(
     () => (isForking ? null : <PathFooter tree={tree} leaf={lastMessage} />),
@@ -131,11 +140,10 @@ function getRowType(message: Message): string {
   return message.role;
 }
 
-/** Scrolls to the start of `message`'s row if that is above the viewport. */
-function revealRowStart(list: FlashListRef<Message> | null, message: Message): void {
-  const layout = list?.getLayout(list.props.data?.indexOf(message) ?? -1);
-  if (list && layout && layout.y < list.getAbsoluteLastScrollOffset()) {
-    list.scrollToOffset({ offset: layout.y, animated: false });
+/** Scrolls to `offset` if that is above the viewport. */
+function revealOffset(list: FlashListRef<Message>, offset: number): void {
+  if (offset < list.getAbsoluteLastScrollOffset()) {
+    list.scrollToOffset({ offset, animated: false });
   }
 }
 

@@ -12,12 +12,15 @@ import { SiblingPager } from './SiblingPager';
 interface MessageRowProps extends RowDetails {
   message: Message;
   isHighlighted: boolean;
+  /** Given during a switch with a pager, to the rows that it replaces. */
+  replacedHeight: number | undefined;
   onSelectSibling: (message: Message, siblingId: string) => void;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   isHighlighted,
+  replacedHeight,
   onSelectSibling,
   ...details
 }: MessageRowProps): ReactElement {
@@ -31,7 +34,12 @@ export const MessageRow = memo(function MessageRow({
       {message.role === 'user' ? (
         <PromptContent prompt={message} details={details} pager={pager} />
       ) : (
-        <ReplyContent reply={message} details={details} pager={pager} />
+        <ReplyContent
+          reply={message}
+          details={details}
+          pager={pager}
+          replacedHeight={replacedHeight}
+        />
       )}
     </View>
   );

@@ -19,16 +19,24 @@ import { LongPressArea } from './LongPressArea';
 import { ReplyHeader } from './ReplyHeader';
 import { ReplyToolbar } from './ReplyToolbar';
 import type { RowDetails } from './rowDetails';
+import { useReplySteps } from './useReplySteps';
 
 interface ReplyContentProps {
   reply: Message;
   details: RowDetails;
   pager: ReactNode;
+  replacedHeight: number | undefined;
 }
 
-export function ReplyContent({ reply, details, pager }: ReplyContentProps): ReactElement {
+export function ReplyContent({
+  reply,
+  details,
+  pager,
+  replacedHeight,
+}: ReplyContentProps): ReactElement {
   const { branch, mergeJob, tree, isBlind, isActiveLeaf } = details;
   const { handleLongPress } = useOpenMessageActions(reply);
+  const steps = useReplySteps(reply, replacedHeight);
   const isImage = useReplyOutput(reply) === 'image';
   const isRunning = isReplyRunning(reply);
   const hasText = isRunning ? !isImage : reply.content !== '';
@@ -46,9 +54,9 @@ export function ReplyContent({ reply, details, pager }: ReplyContentProps): Reac
         {hasText && (
           <LongPressArea onLongPress={handleLongPress}>
             {mergeJob && tree ? (
-              <MergedReplyBody key={reply.id} reply={reply} job={mergeJob} tree={tree} />
+              <MergedReplyBody key={reply.id} {...steps} reply={reply} job={mergeJob} tree={tree} />
             ) : (
-              <ReplyBody reply={reply} />
+              <ReplyBody {...steps} reply={reply} />
             )}
           </LongPressArea>
         )}

@@ -9,7 +9,12 @@ import { isReplyRunning } from '../replyStatus';
 import { StreamingIndicator } from './StreamingIndicator';
 import { useReplyText, type TextStepLimits } from './useReplyText';
 
-interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, TextStepLimits {
+export interface ReplySteps extends TextStepLimits {
+  /** The height that the body keeps at least, until all of its text is rendered. */
+  minPartialHeight?: number;
+}
+
+interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, ReplySteps {
   reply: Message;
   /** Follows the text of a finished reply, once all of that text is rendered. */
   footer?: ReactNode;
@@ -20,6 +25,7 @@ export function ReplyBody({
   reply,
   footer,
   renderCitation,
+  minPartialHeight,
   ...stepLimits
 }: ReplyBodyProps): ReactElement {
   const { clipboard } = useNativeServices();
@@ -30,7 +36,7 @@ export function ReplyBody({
 
   return (
     <>
-      <View>
+      <View style={isPartial && { minHeight: minPartialHeight }}>
         <Markdown
           text={text}
           isStreaming={isPartial}
