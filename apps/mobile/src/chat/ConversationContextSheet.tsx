@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { memoizeWhileClosed } from '../common/memoizeWhileClosed';
+import { skipRendersWhileClosed } from '../common/skipRendersWhileClosed';
 import { ContextSettingsSheet } from '../modelContext/ContextSettingsSheet';
 import { useSetComposerOptions } from './composer/composerStore';
 import { useComposerModel } from './composer/useComposerModel';
@@ -14,7 +14,7 @@ interface ConversationContextSheetProps {
 }
 
 /** Connects the persona and memory settings to the request that the composer would send. */
-export const ConversationContextSheet = memoizeWhileClosed(function ConversationContextSheet({
+export const ConversationContextSheet = skipRendersWhileClosed(function ConversationContextSheet({
   conversationId,
   position: { parentId, draftKey },
   ...sheetProps

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Message } from '../../api/schema';
-import { memoizeWhileClosed } from '../../common/memoizeWhileClosed';
+import { skipRendersWhileClosed } from '../../common/skipRendersWhileClosed';
 import { ReportSheet } from '../../feedback/ReportSheet';
 import { SaveToMemorySheet } from '../../memory/SaveToMemorySheet';
 import { getUncitedContent } from '../../merge/getUncitedContent';
@@ -20,7 +20,7 @@ interface MessageDialogsProps {
 }
 
 /** Shows the sheet that a row asked for. */
-export const MessageDialogs = memoizeWhileClosed(function MessageDialogs({
+export const MessageDialogs = skipRendersWhileClosed(function MessageDialogs({
   tree,
   message,
   type,

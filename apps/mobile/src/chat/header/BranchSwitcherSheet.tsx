@@ -2,7 +2,7 @@ import { Button, getBranchTone, IconTile, ListRow, Sheet, formatCount } from '@b
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Branch } from '../../api/schema';
-import { memoizeWhileClosed } from '../../common/memoizeWhileClosed';
+import { skipRendersWhileClosed } from '../../common/skipRendersWhileClosed';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { getMessagePreview } from '../../messages/messageText';
 import { getBranchLeaves } from '../../messages/treeTraversal';
@@ -29,7 +29,7 @@ const ORIGIN_ICONS = {
   merge: 'call-merge',
 } as const;
 
-export const BranchSwitcherSheet = memoizeWhileClosed(function BranchSwitcherSheet({
+export const BranchSwitcherSheet = skipRendersWhileClosed(function BranchSwitcherSheet({
   isOpen,
   ...rowsProps
 }: BranchSwitcherSheetProps): ReactElement {

@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { memoizeWhileClosed } from './memoizeWhileClosed';
+import { skipRendersWhileClosed } from './skipRendersWhileClosed';
 
-const Sheet = memoizeWhileClosed(({ title }: { isOpen: boolean; title: string }) => (
+const Sheet = skipRendersWhileClosed(({ title }: { isOpen: boolean; title: string }) => (
   <Text>{title}</Text>
 ));
 
