@@ -2,12 +2,12 @@
 
 import base64
 from collections.abc import Sequence
-from datetime import datetime
-from typing import Generic, Self, TypeVar
+from datetime import UTC, datetime
+from typing import Generic, Self, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, bindparam, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,6 +15,7 @@ from branchlight.errors import ErrorCode, InvalidRequestError
 from branchlight.schemas import Schema
 
 ItemT = TypeVar("ItemT")
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 class Page(Schema, Generic[ItemT]):
@@ -39,6 +40,32 @@ class TimeCursor(Cursor):
     id: UUID
 
 
+_FIRST_POSITION = TimeCursor(time=datetime.max.replace(tzinfo=UTC), id=UUID(int=0))
+
+
+def select_newest_first(
+    statement: Select[*ColumnTs],
+    *,
+    time_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[UUID],
+    page_size: int,
+) -> Select[*ColumnTs]:
+    """Limit `statement` to one page and one more row. Run it with `get_cursor_parameters`."""
+    position = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    return (
+        statement.where(tuple_(time_column, id_column) < position)
+        .order_by(time_column.desc(), id_column.desc())
+        # The subquery hides the limit from PostgreSQL, which then reuses a plan that follows the
+        # index. It can plan each execution for a bound limit, and sort every row for a constant.
+        .limit(select(literal(page_size + 1)).scalar_subquery())
+    )
+
+
+def get_cursor_parameters(cursor: str | None) -> dict[str, object]:
+    position = _FIRST_POSITION if cursor is None else TimeCursor.decode(cursor)
+    return {"cursor_time": position.time, "cursor_id": position.id}
+
+
 async def fetch_newest_first(
     session: AsyncSession,
     statement: Select[ItemT],
@@ -49,11 +76,10 @@ async def fetch_newest_first(
     page_size: int,
 ) -> tuple[Sequence[ItemT], str | None]:
     """Return one page of the entities that `statement` selects, and the next page's cursor."""
-    if cursor is not None:
-        position = TimeCursor.decode(cursor)
-        statement = statement.where(tuple_(time_column, id_column) < (position.time, position.id))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page_size + 1)
-    rows = (await session.scalars(statement)).all()
+    statement = select_newest_first(
+        statement, time_column=time_column, id_column=id_column, page_size=page_size
+    )
+    rows = (await session.scalars(statement, get_cursor_parameters(cursor))).all()
     if len(rows) <= page_size:
         return rows, None
     last_row = rows[page_size - 1]

@@ -1,10 +1,9 @@
 """Reads conversations together with their preview, persona name and branch count."""
 
-from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, exists, func, select, tuple_
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -14,7 +13,7 @@ from branchlight.conversations.schemas import Conversation, ConversationPage
 from branchlight.database import list_dicts
 from branchlight.direct_reads import fetch_rows
 from branchlight.errors import NotFoundError
-from branchlight.pagination import TimeCursor
+from branchlight.pagination import TimeCursor, get_cursor_parameters, select_newest_first
 from branchlight.personas.models import PersonaRow
 from branchlight.search.terms import parse_terms
 
@@ -58,16 +57,12 @@ SELECT_CONVERSATION = _SELECT_CONVERSATIONS.where(
 
 _term = func.unnest(bindparam("terms", type_=ARRAY(Text))).column_valued()
 _HAS_EVERY_TERM = ~exists(_term).where(func.strpos(ConversationRow.folded_title, _term) == 0)
-_SELECT_PAGE = (
-    _SELECT_CONVERSATIONS.where(
-        tuple_(ConversationRow.updated_at, ConversationRow.id)
-        < tuple_(bindparam("time"), bindparam("id")),
-        _HAS_EVERY_TERM,
-    )
-    .order_by(ConversationRow.updated_at.desc(), ConversationRow.id.desc())
-    .limit(PAGE_SIZE + 1)
+_SELECT_PAGE = select_newest_first(
+    _SELECT_CONVERSATIONS.where(_HAS_EVERY_TERM),
+    time_column=ConversationRow.updated_at,
+    id_column=ConversationRow.id,
+    page_size=PAGE_SIZE,
 )
-_FIRST_POSITION = TimeCursor(time=datetime.max.replace(tzinfo=UTC), id=UUID(int=0))
 
 
 async def get_conversation(
@@ -83,14 +78,12 @@ async def get_conversation(
 async def list_conversations(
     engine: AsyncEngine, *, user_id: UUID, title_query: str, cursor: str | None
 ) -> ConversationPage:
-    position = _FIRST_POSITION if cursor is None else TimeCursor.decode(cursor)
     rows = await fetch_rows(
         engine,
         _SELECT_PAGE,
         user_id=user_id,
         terms=parse_terms(title_query),
-        time=position.time,
-        id=position.id,
+        **get_cursor_parameters(cursor),
     )
     page = ConversationPage(items=[convert_conversation_row(row) for row in rows[:PAGE_SIZE]])
     if len(rows) > PAGE_SIZE:
