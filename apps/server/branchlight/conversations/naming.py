@@ -16,10 +16,10 @@ SOURCE_PREFIX_LENGTH = 160
 
 # A prefix can end inside any Markdown construct, so markers are removed rather than parsed.
 _LINK_PATTERN = re.compile(r"!?\[([^\]]*)\]\([^)]*\)?")
+# In these two, each alternative starts with a literal, which lets `re` skip all other characters.
 _LINE_MARKER_PATTERN = re.compile(
-    r"^[ >]*(?:```.*|[-=*_|: ]{3,}$|#{1,6} |[-*+] (?:\[[ x]\] )?)?", re.MULTILINE
+    r"\n[ >]*(?:```.*|[-=*_|: ]{3,}$|#{1,6} |[-*+] (?:\[[ x]\] )?)?", re.MULTILINE
 )
-# Each alternative starts with a literal, which lets `re` skip all other characters.
 _INLINE_MARKER_PATTERN = re.compile(r"`|~~|\||\*\*+|\*(?<!\S\*)(?=\S)|\*(?<=\S\*)(?!\w)")
 _PUNCTUATION_MARKS = tuple(".,:;!?…。")
 
@@ -50,8 +50,11 @@ def create_text_preview(markdown: str) -> str:
 
 
 def strip_markdown(markdown: str) -> str:
-    text = _LINK_PATTERN.sub(r"\1", strip_citations(markdown))
-    return _INLINE_MARKER_PATTERN.sub("", _LINE_MARKER_PATTERN.sub("", text))
+    text = strip_citations(markdown)
+    if "](" in text:
+        text = _LINK_PATTERN.sub(r"\1", text)
+    text = _LINE_MARKER_PATTERN.sub("\n", f"\n{text}").removeprefix("\n")
+    return _INLINE_MARKER_PATTERN.sub("", text)
 
 
 def shorten_text(text: str, max_length: int) -> str:
