@@ -8,6 +8,7 @@ from typing import Any, ClassVar, Literal
 
 import psycopg
 from psycopg import AsyncConnection
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Result, Text, event, make_url
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.engine.interfaces import DBAPIConnection
@@ -122,6 +123,7 @@ def create_database_engine(
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_use_lifo=True,
+        json_deserializer=from_json,
         # `fetch_rows` releases its connection synchronously, so it could not await a rollback.
         skip_autocommit_rollback=True,
         # Statement parameters contain prompts, which must not reach the logs.
