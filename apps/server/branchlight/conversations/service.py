@@ -1,8 +1,9 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from branchlight.conversations.models import BranchRow, ConversationRow
 from branchlight.conversations.naming import DEFAULT_TITLE, ROOT_BRANCH_NAME
@@ -15,8 +16,37 @@ from branchlight.personas.models import PersonaRow
 from branchlight.replies.cancellation import request_cancellation
 from branchlight.replies.models import ReplyAttemptRow
 
-# Built once, because it runs before the first token of each new chat.
-_INSERT_CONVERSATION = insert(ConversationRow).on_conflict_do_nothing().returning(ConversationRow)
+_new_conversation = (
+    insert(ConversationRow)
+    .values(
+        id=bindparam("conversation_id"),
+        user_id=bindparam("user_id"),
+        title=DEFAULT_TITLE,
+        persona_id=bindparam("persona_id"),
+        memory_enabled=bindparam("memory_enabled"),
+        revision=1,
+        # SQLAlchemy cannot apply the defaults of two columns of the same name in one statement.
+        created_at=bindparam("current_time"),
+        updated_at=bindparam("current_time"),
+        field_edit_times={},
+    )
+    .on_conflict_do_nothing()
+    .returning(ConversationRow)
+    .cte()
+)
+_new_root_branch = (
+    insert(BranchRow)
+    .from_select(
+        [BranchRow.conversation_id, BranchRow.name, BranchRow.is_root, BranchRow.color_index],
+        select(_new_conversation.c.id, literal(ROOT_BRANCH_NAME), true(), literal(0)),
+    )
+    .returning(BranchRow)
+    .cte()
+)
+# One statement that is built once, because it runs before the first token of each new chat.
+_INSERT_CONVERSATION = select(
+    aliased(ConversationRow, _new_conversation), aliased(BranchRow, _new_root_branch)
+).join_from(_new_conversation, _new_root_branch)
 
 
 async def create_conversation(
@@ -32,24 +62,18 @@ async def create_conversation(
     The new row needs no lock, because no other transaction sees it before the commit.
     """
     await _check_persona(session, user_id=user_id, persona_id=persona_id)
-    values = {
-        "id": conversation_id,
+    parameters = {
+        "conversation_id": conversation_id,
         "user_id": user_id,
-        "title": DEFAULT_TITLE,
         "persona_id": persona_id,
         "memory_enabled": memory_enabled,
-        "revision": 1,
+        "current_time": get_current_time(),
     }
-    conversation = await session.scalar(_INSERT_CONVERSATION, values)
-    if conversation is not None:
-        conversation.root_branch = BranchRow(
-            id=uuid4(),
-            conversation_id=conversation_id,
-            name=ROOT_BRANCH_NAME,
-            is_root=True,
-            color_index=0,
-        )
-        session.add(conversation.root_branch)
+    row = (await session.execute(_INSERT_CONVERSATION, parameters)).first()
+    if row is None:
+        return None
+    conversation, root_branch = row
+    conversation.root_branch = root_branch
     return conversation
 
 

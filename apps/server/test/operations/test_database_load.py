@@ -72,12 +72,12 @@ async def test_message_page_is_one_statement_after_authentication(chat, driver_c
     assert len(driver_calls) == 2
 
 
-async def test_new_chat_starts_its_reply_after_11_driver_calls(chat, driver_calls):
+async def test_new_chat_starts_its_reply_after_10_driver_calls(chat, driver_calls):
     driver_calls.clear()
 
     await chat.send_prompt()
 
-    assert driver_calls.index("commit") == 11
+    assert driver_calls.index("commit") == 10
 
 
 async def test_later_prompt_starts_its_reply_after_12_driver_calls(chat, driver_calls):
