@@ -10,8 +10,7 @@ from sqlalchemy.orm import aliased
 from branchlight.conversations.models import BranchRow, ConversationRow, MessageRow
 from branchlight.conversations.naming import SOURCE_PREFIX_LENGTH, create_text_preview
 from branchlight.conversations.schemas import Conversation, ConversationPage
-from branchlight.database import list_dicts
-from branchlight.direct_reads import fetch_rows
+from branchlight.direct_reads import fetch_rows, fetch_rows_in_transaction
 from branchlight.errors import NotFoundError
 from branchlight.pagination import TimeCursor, get_cursor_parameters, select_newest_first
 from branchlight.personas.models import PersonaRow
@@ -68,8 +67,10 @@ _SELECT_PAGE = select_newest_first(
 async def get_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> Conversation:
-    parameters = {"user_id": user_id, "conversation_id": conversation_id}
-    rows = list_dicts(await session.execute(SELECT_CONVERSATION, parameters))
+    await session.flush()
+    rows = await fetch_rows_in_transaction(
+        session, SELECT_CONVERSATION, user_id=user_id, conversation_id=conversation_id
+    )
     if not rows:
         raise NotFoundError("Conversation")
     return convert_conversation_row(rows[0])

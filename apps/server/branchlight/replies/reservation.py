@@ -13,11 +13,12 @@ from branchlight.conversations.models import ConversationRow
 from branchlight.credits.ledger import record_usage
 from branchlight.credits.models import AttemptPhase
 from branchlight.credits.pricing import calculate_output_limit
+from branchlight.direct_reads import fetch_rows_in_transaction
 from branchlight.errors import ErrorCode, PaymentRequiredError, TooManyRequestsError
 from branchlight.replies.jobs import ReplyJob, ReplyPlan
 from branchlight.replies.models import IS_RUNNING, AttemptKind, ReplyAttemptRow
 
-_COUNT_RUNNING_ATTEMPTS = select(func.count()).where(
+_COUNT_RUNNING_ATTEMPTS = select(func.count().label("running_count")).where(
     ReplyAttemptRow.user_id == bindparam("user_id"), IS_RUNNING
 )
 
@@ -71,8 +72,8 @@ async def _check_concurrency_limit(
     session: AsyncSession, context: ServerContext, user_id: UUID, *, new_attempt_count: int
 ) -> None:
     limit = context.settings.max_concurrent_replies
-    running_count = (await session.scalars(_COUNT_RUNNING_ATTEMPTS, {"user_id": user_id})).one()
-    if running_count + new_attempt_count > limit:
+    [row] = await fetch_rows_in_transaction(session, _COUNT_RUNNING_ATTEMPTS, user_id=user_id)
+    if row["running_count"] + new_attempt_count > limit:
         raise TooManyRequestsError(
             ErrorCode.TOO_MANY_REPLIES, f"At most {limit} replies of a user can run concurrently."
         )

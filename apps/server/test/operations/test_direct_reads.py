@@ -3,8 +3,9 @@ import asyncio
 import psycopg
 import pytest
 from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError
 
-from branchlight.direct_reads import fetch_rows
+from branchlight.direct_reads import fetch_rows, fetch_rows_in_transaction
 
 POOL_SIZE = 2
 
@@ -65,3 +66,22 @@ async def test_autocommit_engine_starts_no_transaction_afterwards(context, engin
         transaction_id = await connection.scalar(select(func.txid_current()))
 
         assert await connection.scalar(select(func.txid_current())) != transaction_id
+
+
+async def test_read_in_a_transaction_shares_that_transaction(session):
+    statement = select(func.txid_current().label("id"))
+
+    [row] = await fetch_rows_in_transaction(session, statement)
+
+    assert await session.scalar(statement) == row["id"]
+
+
+async def test_connection_that_is_lost_in_a_transaction_replaces_all_connections(context, engine):
+    backend_ids = await get_backend_ids(engine)
+    statement = select(func.pg_terminate_backend(func.pg_backend_pid()))
+
+    with pytest.raises((psycopg.OperationalError, OperationalError)):
+        async with context.session_factory() as session:
+            await fetch_rows_in_transaction(session, statement)
+
+    assert backend_ids.isdisjoint(await get_backend_ids(engine))
