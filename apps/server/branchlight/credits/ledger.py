@@ -2,47 +2,89 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
 from branchlight.accounts.models import UserRow
 from branchlight.credits.models import AttemptPhase, CreditReason, CreditTxnRow
 
+_new_transaction = (
+    insert(CreditTxnRow)
+    .values(
+        user_id=bindparam("user_id"),
+        delta=bindparam("delta"),
+        reason=bindparam("reason"),
+        reference=bindparam("reference"),
+        attempt_id=bindparam("attempt_id"),
+        phase=bindparam("phase"),
+    )
+    .returning(CreditTxnRow.user_id, CreditTxnRow.delta)
+    .cte()
+)
+# One statement writes the row and the balance, because it runs before each reply's first token.
+_APPEND_TRANSACTION = (
+    update(UserRow)
+    .where(UserRow.id == _new_transaction.c.user_id)
+    .values(credit_balance=UserRow.credit_balance + _new_transaction.c.delta)
+    .returning(UserRow.credit_balance)
+)
 
-def record_purchase(
+
+async def record_purchase(
     session: AsyncSession, *, user: UserRow, credit_amount: int, reference: str
 ) -> None:
     """Credit a purchase to `user`, whose row must be locked."""
-    transaction = CreditTxnRow(
-        delta=credit_amount, reason=CreditReason.PURCHASE, reference=reference
+    await _append_transaction(
+        session, user, delta=credit_amount, reason=CreditReason.PURCHASE, reference=reference
     )
-    _append_transaction(session, user, transaction)
 
 
-def record_store_refund(
+async def record_store_refund(
     session: AsyncSession, *, user: UserRow, delta: int, reference: str
 ) -> None:
     """Debit a refunded purchase (`delta` <= 0), or reverse that debit. `user` must be locked."""
-    transaction = CreditTxnRow(delta=delta, reason=CreditReason.REFUND, reference=reference)
-    _append_transaction(session, user, transaction)
+    await _append_transaction(
+        session, user, delta=delta, reason=CreditReason.REFUND, reference=reference
+    )
 
 
-def record_usage(
+async def record_usage(
     session: AsyncSession, *, user: UserRow, attempt_id: UUID, phase: AttemptPhase, delta: int
 ) -> None:
     """Debit (`delta` < 0) or refund (`delta` > 0) a reply attempt. `user` must be locked."""
     if delta == 0:
         return
-    transaction = CreditTxnRow(
+    await _append_transaction(
+        session,
+        user,
         delta=delta,
         reason=CreditReason.USAGE if delta < 0 else CreditReason.REFUND,
         reference=str(attempt_id),
         attempt_id=attempt_id,
         phase=phase,
     )
-    _append_transaction(session, user, transaction)
 
 
-def _append_transaction(session: AsyncSession, user: UserRow, transaction: CreditTxnRow) -> None:
-    transaction.user_id = user.id
-    user.credit_balance += transaction.delta
-    session.add(transaction)
+async def _append_transaction(
+    session: AsyncSession,
+    user: UserRow,
+    *,
+    delta: int,
+    reason: CreditReason,
+    reference: str,
+    attempt_id: UUID | None = None,
+    phase: AttemptPhase | None = None,
+) -> None:
+    parameters = {
+        "user_id": user.id,
+        "delta": delta,
+        "reason": reason,
+        "reference": reference,
+        "attempt_id": attempt_id,
+        "phase": phase,
+    }
+    # Unlike the session, its connection does not flush. The attempt can follow before the commit.
+    connection = await session.connection()
+    credit_balance = await connection.scalar(_APPEND_TRANSACTION, parameters)
+    set_committed_value(user, "credit_balance", credit_balance)

@@ -42,9 +42,8 @@ async def credit_purchase(
     if earlier_transaction_id is not None:
         return PurchaseResult(credits_added=0, credit_balance=user.credit_balance)
 
-    record_purchase(session, user=user, credit_amount=credit_amount, reference=reference)
     try:
-        await session.flush()
+        await record_purchase(session, user=user, credit_amount=credit_amount, reference=reference)
     except IntegrityError:
         raise ConflictError(
             ErrorCode.PURCHASE_ACCOUNT_MISMATCH, "The receipt was credited to another account."

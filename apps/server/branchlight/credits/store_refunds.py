@@ -40,7 +40,7 @@ async def apply_store_refund(session: AsyncSession, *, refund: StoreRefund) -> N
         delta = -min(math.floor(purchase.delta * refund.fraction), user.credit_balance)
     # The first row is written even if `delta` is 0, because it marks the refund as applied.
     if delta != 0 or not earlier_deltas:
-        record_store_refund(session, user=user, delta=delta, reference=reference)
+        await record_store_refund(session, user=user, delta=delta, reference=reference)
         logger.info(
             "store_refund_applied",
             user_id=str(user.id),

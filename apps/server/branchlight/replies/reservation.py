@@ -56,7 +56,7 @@ async def reserve_credits(
     for attempt in attempts:
         row = _create_row(attempt, conversation)
         session.add(row)
-        record_usage(
+        await record_usage(
             session,
             user=user,
             attempt_id=row.id,

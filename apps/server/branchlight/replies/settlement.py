@@ -64,7 +64,7 @@ async def settle_reply(
         reply = await _finish_message(session, conversation, message, attempt, outcome)
     if key is not None:
         await _update_key_status(session, key, outcome)
-    _close_attempt(session, user, attempt, outcome)
+    await _close_attempt(session, user, attempt, outcome)
     return reply
 
 
@@ -105,13 +105,13 @@ async def _update_key_status(session: AsyncSession, key: ActiveKey, outcome: Rep
         await set_key_status(session, key_id=key.id, status=KeyStatus.VALID)
 
 
-def _close_attempt(
+async def _close_attempt(
     session: AsyncSession, user: UserRow, attempt: ReplyAttemptRow, outcome: ReplyOutcome
 ) -> None:
     attempt.state = outcome.state
     attempt.credits_charged = outcome.charge
     attempt.checkpoint_text = ""
-    record_usage(
+    await record_usage(
         session,
         user=user,
         attempt_id=attempt.id,

@@ -147,7 +147,7 @@ class SampleTreeWriter:
             created_at=reply.created_at,
         )
         self._session.add(attempt)
-        record_usage(
+        await record_usage(
             self._session,
             user=user,
             attempt_id=attempt.id,

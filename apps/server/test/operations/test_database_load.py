@@ -72,21 +72,21 @@ async def test_message_page_is_one_statement_after_authentication(chat, driver_c
     assert len(driver_calls) == 2
 
 
-async def test_new_chat_starts_its_reply_after_10_driver_calls(chat, driver_calls):
+async def test_new_chat_starts_its_reply_after_9_driver_calls(chat, driver_calls):
     driver_calls.clear()
 
     await chat.send_prompt()
 
-    assert driver_calls.index("commit") == 10
+    assert driver_calls.index("commit") == 9
 
 
-async def test_later_prompt_starts_its_reply_after_12_driver_calls(chat, driver_calls):
+async def test_later_prompt_starts_its_reply_after_11_driver_calls(chat, driver_calls):
     first_turn = await chat.send_prompt()
     driver_calls.clear()
 
     await chat.send_prompt(parent=first_turn.reply, newConversation=None)
 
-    assert driver_calls.index("commit") == 12
+    assert driver_calls.index("commit") == 11
 
 
 async def test_message_page_scans_no_whole_table(session, user_id, seeded_conversation_ids):

@@ -17,7 +17,9 @@ async def set_credit_balance(context, user_id, credit_balance):
     async with context.session_factory.begin() as session:
         user = await lock_user(session, user_id=user_id)
         credit_amount = credit_balance - user.credit_balance
-        record_purchase(session, user=user, credit_amount=credit_amount, reference=uuid4().hex)
+        await record_purchase(
+            session, user=user, credit_amount=credit_amount, reference=uuid4().hex
+        )
 
 
 async def list_ledger_deltas(context, **filters):
