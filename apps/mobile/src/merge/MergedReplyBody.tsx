@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MergeJob, Message } from '../api/schema';
 import type { ConversationTree } from '../messages/conversationTree';
-import { ReplyBody, type ReplySteps } from '../messages/reply/ReplyBody';
+import { ReplyBody, type ReplyStepOptions } from '../messages/reply/ReplyBody';
 import { isReplyRunning } from '../messages/replyStatus';
 import { Citation } from './result/Citation';
 import { getCitedExcerpts, type CitedExcerpt } from './result/citedExcerpts';
 import { SourceList } from './result/SourceList';
 import { SourceSheet } from './result/SourceSheet';
 
-interface MergedReplyBodyProps extends ReplySteps {
+interface MergedReplyBodyProps extends ReplyStepOptions {
   reply: Message;
   job: MergeJob;
   tree: ConversationTree;
@@ -22,7 +22,7 @@ export function MergedReplyBody({
   reply,
   job,
   tree,
-  ...steps
+  ...stepOptions
 }: MergedReplyBodyProps): ReactElement {
   const [openExcerpt, setOpenExcerpt] = useState<CitedExcerpt | null>(null);
   const excerpts = useMemo(() => getCitedExcerpts(tree, job), [tree, job]);
@@ -36,7 +36,7 @@ export function MergedReplyBody({
 
   return (
     <View style={styles.body}>
-      <ReplyBody {...steps} reply={reply} renderCitation={renderCitation} />
+      <ReplyBody {...stepOptions} reply={reply} renderCitation={renderCitation} />
       {!isReplyRunning(reply) && (
         <SourceList job={job} tree={tree} excerpts={excerpts} onOpen={setOpenExcerpt} />
       )}

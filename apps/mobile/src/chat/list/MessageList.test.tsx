@@ -51,47 +51,54 @@ describe('four streams in a chat of 1,000 messages', () => {
 
 describe('a switch to a long reply', () => {
   const content = `${'A paragraph of the reply.\n\n'.repeat(300)}The last paragraph.`;
-  const getStepLengths = () =>
-    jest
-      .mocked(ReplyBody)
-      .mock.calls.filter(([{ reply }]) => reply.id === 'long')
-      .map(([{ maxStepLength }]) => maxStepLength);
+  const prompt = createPrompt('prompt', null);
+  const longReply = createReply('long', 'prompt', { content });
+  const shortReply = createReply('short', 'prompt', { branchId: 'side' });
+  const getLongReplyProps = () =>
+    jest.mocked(ReplyBody).mock.calls.findLast(([{ reply }]) => reply.id === 'long')[0];
 
-  async function renderSiblings() {
-    await renderConversation([
-      createPrompt('prompt', null),
-      createReply('long', 'prompt', { content }),
-      createReply('short', 'prompt', { branchId: 'side' }),
-    ]);
-    await screen.findByText('Text of short');
-    jest.mocked(ReplyBody).mockClear();
+  async function pressPreviousBranch(messages) {
+    await renderConversation(messages);
+    await pressButton('Previous branch');
+    await screen.findByText('1 / 2');
   }
 
-  test('with the pager renders it in steps', async () => {
-    await renderSiblings();
+  async function selectBranch(name: RegExp) {
+    await pressButton(/^Switch branch/);
+    fireEvent.press(await screen.findByRole('radio', { name }));
+  }
 
-    await pressButton('Previous branch');
+  test('with its pager renders it in steps', async () => {
+    await pressPreviousBranch([prompt, longReply, shortReply]);
 
-    await screen.findByText('1 / 2');
-    expect(getStepLengths()[0]).toBeLessThan(content.length);
+    expect(getLongReplyProps().maxStepLength).toBeLessThan(content.length);
   });
 
-  test('with the pager ends with all of its text', async () => {
-    await renderSiblings();
+  test('with the pager of its prompt renders it in steps', async () => {
+    await pressPreviousBranch([
+      prompt,
+      longReply,
+      createPrompt('second-prompt', null, { branchId: 'side' }),
+    ]);
 
-    await pressButton('Previous branch');
+    expect(getLongReplyProps().maxStepLength).toBeLessThan(content.length);
+  });
+
+  test('with its pager ends with all of its text', async () => {
+    await pressPreviousBranch([prompt, longReply, shortReply]);
 
     expect(await screen.findByText('The last paragraph.')).toBeVisible();
   });
 
   test('from the header renders it at once, since its end can be in view', async () => {
-    await renderSiblings();
+    await pressPreviousBranch([prompt, longReply, shortReply]);
+    await pressButton('Next branch');
+    await screen.findByText('2 / 2');
 
-    await pressButton(/^Switch branch/);
-    fireEvent.press(await screen.findByRole('radio', { name: /Branch main/ }));
+    await selectBranch(/Branch main/);
 
     await screen.findByText('1 / 2');
-    expect(new Set(getStepLengths())).toEqual(new Set([undefined]));
+    expect(getLongReplyProps().maxStepLength).toBeUndefined();
   });
 });
 

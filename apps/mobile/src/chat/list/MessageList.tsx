@@ -2,13 +2,14 @@ import { spacing, Text } from '@branchlight/design';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Message } from '../../api/schema';
 import type { ConversationTree } from '../../messages/conversationTree';
 import { indexMessages } from '../../messages/messageIndex';
 import { isReplyRunning } from '../../messages/replyStatus';
 import { useIsSending } from '../../messages/sending/pendingMessages';
-import { getPath } from '../../messages/treeTraversal';
+import { findMessage, getBranchLeaf, getPath } from '../../messages/treeTraversal';
 import { useOpenBranch } from '../useOpenBranch';
 import { useHighlightedMessageId } from './FocusHighlight';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -18,7 +19,7 @@ import { getRowDetails } from './rowDetails';
 import { useAutoScroll } from './useAutoScroll';
 import { useDrawDistance } from './useDrawDistance';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
-import { useSwitchedRow } from './useSwitchedRow';
+import { useSteppedRows } from './useSteppedRows';
 
 interface MessageListProps {
   tree: ConversationTree;
@@ -50,11 +51,14 @@ export function MessageList({
   const focusedMessage = path[focusedIndex];
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
+  const { firstSteppedIndex, startSteps, endSteps, handleScrollOffset } = useSteppedRows(
+    lastMessage.id,
+  );
   const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
+    handleScrollOffset,
   );
-  const [switchedRow, setSwitchedRow] = useSwitchedRow();
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -65,20 +69,22 @@ export function MessageList({
     }
   }, [isSending, isForking, startFollowing]);
 
-  const selectSibling = useCallback(
-    (message: Message, siblingId: string) => {
-      stopFollowing();
-      openBranch(siblingId);
-      const list = listRef.current;
-      const index = list?.props.data?.indexOf(message) ?? -1;
-      const layout = list?.getLayout(index);
-      if (list && layout) {
-        revealOffset(list, layout.y);
-        setSwitchedRow({ index, height: layout.height });
-      }
-    },
-    [stopFollowing, openBranch, setSwitchedRow],
-  );
+  const selectSibling = useLatestCallback((message: Message, siblingId: string) => {
+    stopFollowing();
+    openBranch(siblingId);
+    const index = path.indexOf(message);
+    const offset = listRef.current?.getLayout(index)?.y;
+    const sibling = findMessage(tree, siblingId);
+    if (offset !== undefined && sibling) {
+      scrollUpToOffset(listRef.current, offset);
+      startSteps({ index, offset, leafId: getBranchLeaf(tree, sibling).id });
+    }
+  });
+
+  function jumpToLatest(): void {
+    endSteps();
+    startFollowing();
+  }
 
   // FlashList measures every row when it renders, which it skips only if all props are stable.
   const renderRow = useCallback<ListRenderItem<Message>>(
@@ -87,11 +93,11 @@ export function MessageList({
         {...getRowDetails(tree, item)}
         message={item}
         isHighlighted={item.id === highlightedId}
-        replacedHeight={switchedRow && index >= switchedRow.index ? switchedRow.height : undefined}
+        isStepped={index >= firstSteppedIndex}
         onSelectSibling={selectSibling}
       />
     ),
-    [tree, highlightedId, switchedRow, selectSibling],
+    [tree, highlightedId, firstSteppedIndex, selectSibling],
   );
   const footer = useMemo(
     () => (isForking ? null : <PathFooter tree={tree} leaf={lastMessage} />),
@@ -118,7 +124,7 @@ export function MessageList({
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
       />
-      {isAwayFromEnd && <JumpToLatestButton onPress={startFollowing} />}
+      {isAwayFromEnd && <JumpToLatestButton onPress={jumpToLatest} />}
     </View>
   );
 }
@@ -141,8 +147,8 @@ function getRowType(message: Message): string {
 }
 
 /** Scrolls to `offset` if that is above the viewport. */
-function revealOffset(list: FlashListRef<Message>, offset: number): void {
-  if (offset < list.getAbsoluteLastScrollOffset()) {
+function scrollUpToOffset(list: FlashListRef<Message> | null, offset: number): void {
+  if (list && offset < list.getAbsoluteLastScrollOffset()) {
     list.scrollToOffset({ offset, animated: false });
   }
 }

@@ -12,15 +12,15 @@ import { SiblingPager } from './SiblingPager';
 interface MessageRowProps extends RowDetails {
   message: Message;
   isHighlighted: boolean;
-  /** Given during a switch with a pager, to the rows that it replaces. */
-  replacedHeight: number | undefined;
+  /** Whether a long reply may render in steps from its start. */
+  isStepped: boolean;
   onSelectSibling: (message: Message, siblingId: string) => void;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   isHighlighted,
-  replacedHeight,
+  isStepped,
   onSelectSibling,
   ...details
 }: MessageRowProps): ReactElement {
@@ -34,12 +34,7 @@ export const MessageRow = memo(function MessageRow({
       {message.role === 'user' ? (
         <PromptContent prompt={message} details={details} pager={pager} />
       ) : (
-        <ReplyContent
-          reply={message}
-          details={details}
-          pager={pager}
-          replacedHeight={replacedHeight}
-        />
+        <ReplyContent reply={message} details={details} pager={pager} isStepped={isStepped} />
       )}
     </View>
   );

@@ -19,24 +19,24 @@ import { LongPressArea } from './LongPressArea';
 import { ReplyHeader } from './ReplyHeader';
 import { ReplyToolbar } from './ReplyToolbar';
 import type { RowDetails } from './rowDetails';
-import { useReplySteps } from './useReplySteps';
+import { useReplyStepOptions } from './useReplyStepOptions';
 
 interface ReplyContentProps {
   reply: Message;
   details: RowDetails;
   pager: ReactNode;
-  replacedHeight: number | undefined;
+  isStepped: boolean;
 }
 
 export function ReplyContent({
   reply,
   details,
   pager,
-  replacedHeight,
+  isStepped,
 }: ReplyContentProps): ReactElement {
   const { branch, mergeJob, tree, isBlind, isActiveLeaf } = details;
   const { handleLongPress } = useOpenMessageActions(reply);
-  const steps = useReplySteps(reply, replacedHeight);
+  const stepOptions = useReplyStepOptions(reply, isStepped);
   const isImage = useReplyOutput(reply) === 'image';
   const isRunning = isReplyRunning(reply);
   const hasText = isRunning ? !isImage : reply.content !== '';
@@ -54,9 +54,15 @@ export function ReplyContent({
         {hasText && (
           <LongPressArea onLongPress={handleLongPress}>
             {mergeJob && tree ? (
-              <MergedReplyBody key={reply.id} {...steps} reply={reply} job={mergeJob} tree={tree} />
+              <MergedReplyBody
+                key={reply.id}
+                {...stepOptions}
+                reply={reply}
+                job={mergeJob}
+                tree={tree}
+              />
             ) : (
-              <ReplyBody {...steps} reply={reply} />
+              <ReplyBody {...stepOptions} reply={reply} />
             )}
           </LongPressArea>
         )}

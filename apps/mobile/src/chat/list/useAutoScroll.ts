@@ -23,6 +23,7 @@ interface AutoScrollControls {
 export function useAutoScroll<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   startsAtEnd: boolean,
+  onScrollOffset?: (offset: number) => void,
 ): AutoScrollControls & { isAwayFromEnd: boolean } {
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const isFollowingRef = useRef(startsAtEnd);
@@ -80,6 +81,7 @@ export function useAutoScroll<Item>(
             isFollowingRef.current = false;
           }
           updateJumpButton();
+          onScrollOffset?.(contentOffset.y);
         },
         onScrollBeginDrag() {
           isDraggingRef.current = true;
@@ -106,7 +108,7 @@ export function useAutoScroll<Item>(
         },
       },
     };
-  }, [listRef]);
+  }, [listRef, onScrollOffset]);
 
   return { ...controls, isAwayFromEnd };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Message } from '../../api/schema';
+import { hasLinkDefinition } from '../../messages/reply/hasLinkDefinition';
 import { ReplyBody } from '../../messages/reply/ReplyBody';
 import { ReplyFailureCard } from '../../messages/reply/ReplyFailureCard';
 import { ReplyFinishNotice } from '../../messages/reply/ReplyFinishNotice';
@@ -21,15 +22,12 @@ const STEP_LENGTH = 120;
 const FIRST_SCREEN_LENGTH = 800;
 /** How many screens a column renders ahead. A fling passes several, and a swipe reveals one. */
 const MAX_SCREEN_COUNTS = { visible: 4, offscreen: 1 };
-/** A line such as `[1]: https://…`. A footnote, `[^1]: …`, does not match. */
-const LINK_DEFINITION = /^ {0,3}\[[^\]^\n]+\]:/m;
 
 function getMaxScreenCount(reply: Message, isOffscreen: boolean): number {
   if (isOffscreen) {
     return MAX_SCREEN_COUNTS.offscreen;
   }
-  // Markdown resolves the links that refer to a definition only once it has the whole text.
-  return LINK_DEFINITION.test(reply.content) ? Infinity : MAX_SCREEN_COUNTS.visible;
+  return hasLinkDefinition(reply.content) ? Infinity : MAX_SCREEN_COUNTS.visible;
 }
 
 /** The scrolling part of a column. It renders the text only as far as the reader may soon get. */

@@ -9,12 +9,12 @@ import { isReplyRunning } from '../replyStatus';
 import { StreamingIndicator } from './StreamingIndicator';
 import { useReplyText, type TextStepLimits } from './useReplyText';
 
-export interface ReplySteps extends TextStepLimits {
+export interface ReplyStepOptions extends TextStepLimits {
   /** The height that the body keeps at least, until all of its text is rendered. */
   minPartialHeight?: number;
 }
 
-interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, ReplySteps {
+interface ReplyBodyProps extends Pick<MarkdownProps, 'renderCitation'>, ReplyStepOptions {
   reply: Message;
   /** Follows the text of a finished reply, once all of that text is rendered. */
   footer?: ReactNode;

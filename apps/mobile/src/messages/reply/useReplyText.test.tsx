@@ -51,6 +51,19 @@ test('the first render has at most maxInitialLength characters', async () => {
   expect(renderedTexts).toEqual(['abc', 'abcdefg']);
 });
 
+test('a finished reply is whole in the render that removes its limits', async () => {
+  const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
+  const { renderedTexts, setProps } = await renderReplyText({
+    reply,
+    maxInitialLength: 3,
+    maxStepLength: 0,
+  });
+
+  setProps({ reply });
+
+  expect(renderedTexts.slice(0, 2)).toEqual(['abc', 'abcdefg']);
+});
+
 test('tokens render together once they add minStepLength characters', async () => {
   const { renderedTexts, emitToken } = await renderReplyText({ minStepLength: 3 });
 

@@ -33,7 +33,7 @@ function findText(liveReplies: LiveReplies, reply: Message): string | undefined 
 
 /**
  * Follows a reply's text in interruptible renders. The text is copied into state, because React
- * renders an external store's changes synchronously.
+ * renders an external store's changes synchronously. Without limits, a finished reply is whole at once.
  */
 export function useReplyText(
   reply: Message,
@@ -63,5 +63,6 @@ export function useReplyText(
     return isReplyRunning(reply) ? store.subscribe(renderNextStep) : undefined;
   }, [store, reply, text, setText, minStepLength, maxStepLength]);
 
-  return text;
+  const hasLimit = maxInitialLength < Infinity || maxStepLength < Infinity;
+  return isReplyRunning(reply) || hasLimit ? text : reply.content;
 }

@@ -1,0 +1,41 @@
+import { useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+interface SwitchedRow {
+  index: number;
+  offset: number;
+  /** The end of the path after the switch. */
+  leafId: string;
+}
+
+interface SteppedRows {
+  /** Long replies from this row on render in steps. It is `Infinity` if none may. */
+  firstSteppedIndex: number;
+  startSteps: (row: SwitchedRow) => void;
+  endSteps: () => void;
+  handleScrollOffset: (offset: number) => void;
+}
+
+/** Larger than the corrections that the list makes as it measures the rows above. */
+const SCROLL_TOLERANCE = 100;
+
+/**
+ * After a switch with a pager, the new rows start in or below the viewport, so only the start of a
+ * long reply is needed at once. That holds until the reader scrolls further, or the path changes.
+ */
+export function useSteppedRows(leafId: string): SteppedRows {
+  const [row, setRow] = useState<SwitchedRow | null>(null);
+  const endSteps = useCallback(() => setRow(null), []);
+  const handleScrollOffset = useLatestCallback((offset: number) => {
+    if (row && offset > row.offset + SCROLL_TOLERANCE) {
+      endSteps();
+    }
+  });
+
+  return {
+    firstSteppedIndex: row?.leafId === leafId ? row.index : Infinity,
+    startSteps: setRow,
+    endSteps,
+    handleScrollOffset,
+  };
+}
