@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   branchFromMessage,
   getButton,
@@ -31,6 +29,10 @@ const FORK_MESSAGES = [
   },
   { name: 'the last reply', locate: getLatestReply, getId: (turn) => turn.replyIds[0] },
 ];
+
+function createLongText(pointCount: number): string {
+  return `The start.\n\n${'One more point.\n\n'.repeat(pointCount)}The end.`;
+}
 
 async function createForkedConversation(apiClient) {
   const { conversationId, turns } = await createConversation(apiClient, [
@@ -94,26 +96,33 @@ test('regenerating with another model adds a sibling and keeps the original', as
   await expect(getReply(page, 'Sample reply from GPT-6 Luna')).toContainText('1 / 2');
 });
 
-test('a long sibling stays at its start while the rest of it renders', async ({
-  page,
-  account: { apiClient },
-  openApp,
-}) => {
-  await createKeptComparison(apiClient, {
-    conversationId: randomUUID(),
-    parentId: null,
-    content: FIRST_PROMPT,
+for (const [name, pointCount] of [
+  ['shorter', 100],
+  ['longer', 300],
+]) {
+  test(`the pager of a long reply opens a ${name} one at its start`, async ({
+    page,
+    account: { apiClient },
+    openApp,
+  }) => {
+    const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
+    const parentId = turns[0].replyIds[0];
+    await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+    await overrideReplyContent(page, (reply) =>
+      reply.compareGroupId ? createLongText(reply.kept ? 200 : pointCount) : reply.content,
+    );
+    await openApp();
+    await openChat(page, FIRST_PROMPT);
+    await expect(page.getByText('1 / 2')).toBeInViewport();
+
+    await getButton(page, 'Next branch').click();
+
+    await expect(getLatestReply(page)).toContainText(/The end\..*2 \/ 2/);
+    // The list renders the row above last, and corrects its offset for that row's height.
+    await expect(getPrompt(page, SECOND_PROMPT)).toBeAttached();
+    await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
   });
-  await overrideReplyContent(page, `The start.\n\n${'One more point.\n\n'.repeat(200)}The end.`);
-  await openApp();
-  await openChat(page, FIRST_PROMPT);
-  await expect(page.getByText('1 / 2')).toBeInViewport();
-
-  await getButton(page, 'Next branch').click();
-
-  await expect(getLatestReply(page)).toContainText(/The end\..*2 \/ 2/);
-  await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
-});
+}
 
 test('the branch chosen in the header is still open after a restart', async ({
   page,

@@ -19,6 +19,7 @@ import { getRowDetails } from './rowDetails';
 import { useAutoScroll } from './useAutoScroll';
 import { useDrawDistance } from './useDrawDistance';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
+import { useRevealRow } from './useRevealRow';
 import { useSteppedRows } from './useSteppedRows';
 
 interface MessageListProps {
@@ -52,6 +53,7 @@ export function MessageList({
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
   const { firstSteppedIndex, startSteps, endSteps, handleScrollOffset } = useSteppedRows(
+    listRef,
     lastMessage.id,
   );
   const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
@@ -59,6 +61,7 @@ export function MessageList({
     startsAtEnd,
     handleScrollOffset,
   );
+  const { revealRow, isRevealing } = useRevealRow(listRef);
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -73,11 +76,10 @@ export function MessageList({
     stopFollowing();
     openBranch(siblingId);
     const index = path.indexOf(message);
-    const offset = listRef.current?.getLayout(index)?.y;
+    revealRow(index);
     const sibling = findMessage(tree, siblingId);
-    if (offset !== undefined && sibling) {
-      scrollUpToOffset(listRef.current, offset);
-      startSteps({ index, offset, leafId: getBranchLeaf(tree, sibling).id });
+    if (sibling) {
+      startSteps({ index, leafId: getBranchLeaf(tree, sibling).id });
     }
   });
 
@@ -116,7 +118,7 @@ export function MessageList({
         renderItem={renderRow}
         initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
         initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
-        drawDistance={drawDistance}
+        drawDistance={isRevealing ? 0 : drawDistance}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
@@ -144,13 +146,6 @@ function getRowKey(message: Message): string {
 
 function getRowType(message: Message): string {
   return message.role;
-}
-
-/** Scrolls to `offset` if that is above the viewport. */
-function scrollUpToOffset(list: FlashListRef<Message> | null, offset: number): void {
-  if (list && offset < list.getAbsoluteLastScrollOffset()) {
-    list.scrollToOffset({ offset, animated: false });
-  }
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,21 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useSteppedRows } from './useSteppedRows';
 
-const ROW = { index: 7, offset: 5000, leafId: 'leaf' };
+const ROW = { index: 7, leafId: 'leaf' };
+const ROW_OFFSET = 5000;
 
 function renderSwitchedList() {
-  const hook = renderHook(useSteppedRows, { initialProps: ROW.leafId });
+  const listRef = { current: { getLayout: () => ({ y: ROW_OFFSET }) } };
+  const hook = renderHook((leafId) => useSteppedRows(listRef, leafId), {
+    initialProps: ROW.leafId,
+  });
   act(() => hook.result.current.startSteps(ROW));
   return hook;
 }
 
 test.each([
-  ['to the start of the row', ROW.offset],
-  ['above the row', ROW.offset - 2000],
+  ['to the start of the row', ROW_OFFSET],
+  ['above the row', ROW_OFFSET - 2000],
 ])('a scroll %s keeps the steps', (_description, offset) => {
   const { result } = renderSwitchedList();
 
@@ -24,7 +28,7 @@ test.each([
 test('a scroll into the row ends the steps', () => {
   const { result } = renderSwitchedList();
 
-  act(() => result.current.handleScrollOffset(ROW.offset + 300));
+  act(() => result.current.handleScrollOffset(ROW_OFFSET + 300));
 
   expect(result.current.firstSteppedIndex).toBe(Infinity);
 });

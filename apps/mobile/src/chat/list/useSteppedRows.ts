@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useState, type RefObject } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 interface SwitchedRow {
   index: number;
-  offset: number;
   /** The end of the path after the switch. */
   leafId: string;
 }
@@ -16,18 +16,22 @@ interface SteppedRows {
   handleScrollOffset: (offset: number) => void;
 }
 
-/** Larger than the corrections that the list makes as it measures the rows above. */
+/** Larger than the list's header, which a row's layout does not include. */
 const SCROLL_TOLERANCE = 100;
 
 /**
  * After a switch with a pager, the new rows start in or below the viewport, so only the start of a
  * long reply is needed at once. That holds until the reader scrolls further, or the path changes.
  */
-export function useSteppedRows(leafId: string): SteppedRows {
+export function useSteppedRows<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  leafId: string,
+): SteppedRows {
   const [row, setRow] = useState<SwitchedRow | null>(null);
   const endSteps = useCallback(() => setRow(null), []);
   const handleScrollOffset = useLatestCallback((offset: number) => {
-    if (row && offset > row.offset + SCROLL_TOLERANCE) {
+    const layout = row && listRef.current?.getLayout(row.index);
+    if (layout && offset > layout.y + SCROLL_TOLERANCE) {
       endSteps();
     }
   });
