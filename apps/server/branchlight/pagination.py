@@ -55,8 +55,8 @@ def select_newest_first(
     return (
         statement.where(tuple_(time_column, id_column) < position)
         .order_by(time_column.desc(), id_column.desc())
-        # The subquery hides the limit from PostgreSQL, which then reuses a plan that follows the
-        # index. It can plan each execution for a bound limit, and sort every row for a constant.
+        # With a bound LIMIT, PostgreSQL can replan every execution; with a constant one, it can
+        # sort all of a user's rows. A subquery gives one reusable plan that follows the index.
         .limit(select(literal(page_size + 1)).scalar_subquery())
     )
 

@@ -16,7 +16,7 @@ SOURCE_PREFIX_LENGTH = 160
 
 # A prefix can end inside any Markdown construct, so markers are removed rather than parsed.
 _LINK_PATTERN = re.compile(r"!?\[([^\]]*)\]\([^)]*\)?")
-# In these two, each alternative starts with a literal, which lets `re` skip all other characters.
+# Both marker patterns start with a literal, which lets `re` skip all other characters.
 _LINE_MARKER_PATTERN = re.compile(
     r"\n[ >]*(?:```.*|[-=*_|: ]{3,}$|#{1,6} |[-*+] (?:\[[ x]\] )?)?", re.MULTILINE
 )
@@ -53,6 +53,7 @@ def strip_markdown(markdown: str) -> str:
     text = strip_citations(markdown)
     if "](" in text:
         text = _LINK_PATTERN.sub(r"\1", text)
+    # The temporary line break lets the pattern match the first line.
     text = _LINE_MARKER_PATTERN.sub("\n", f"\n{text}").removeprefix("\n")
     return _INLINE_MARKER_PATTERN.sub("", text)
 

@@ -25,7 +25,7 @@ _new_conversation = (
         persona_id=bindparam("persona_id"),
         memory_enabled=bindparam("memory_enabled"),
         revision=1,
-        # SQLAlchemy cannot apply the defaults of two columns of the same name in one statement.
+        # `branches` also has `created_at` and `field_edit_times`, whose defaults would collide.
         created_at=bindparam("current_time"),
         updated_at=bindparam("current_time"),
         field_edit_times={},

@@ -84,7 +84,6 @@ async def _append_transaction(
         "attempt_id": attempt_id,
         "phase": phase,
     }
-    # Unlike the session, its connection does not flush. The attempt can follow before the commit.
     connection = await session.connection()
     credit_balance = await connection.scalar(_APPEND_TRANSACTION, parameters)
     set_committed_value(user, "credit_balance", credit_balance)

@@ -52,10 +52,13 @@ async def reserve_credits(
     credit_paid_count = sum(not attempt.plan.is_key_paid for attempt in attempts)
     balance_share = (user.credit_balance - minimum_credits) // max(credit_paid_count, 1)
 
+    rows = [_create_row(attempt, conversation) for attempt in attempts]
+    session.add_all(rows)
+    # A flush inserts in order of id, so requests that reuse ids conflict instead of deadlocking.
+    await session.flush()
+
     jobs = []
-    for attempt in attempts:
-        row = _create_row(attempt, conversation)
-        session.add(row)
+    for attempt, row in zip(attempts, rows, strict=True):
         await record_usage(
             session,
             user=user,

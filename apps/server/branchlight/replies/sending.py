@@ -42,18 +42,16 @@ async def send_prompt(
         if repeated_messages := _find_repeated_messages(stored_messages, request):
             return await load_start_event(session, user_id=user.id, rows=repeated_messages), []
 
-    # Neither step reads a pending row, so the first flush can wait for `store_exchange`.
-    with session.no_autoflush:
-        planned = await plan_prompt(
-            session,
-            context,
-            user=user,
-            conversation=conversation,
-            request=request,
-            model_ids=[reply.model_id for reply in request.replies],
-        )
-        attempts = _create_attempts(request, planned.plans)
-        jobs = await reserve_credits(session, context, conversation=conversation, attempts=attempts)
+    planned = await plan_prompt(
+        session,
+        context,
+        user=user,
+        conversation=conversation,
+        request=request,
+        model_ids=[reply.model_id for reply in request.replies],
+    )
+    attempts = _create_attempts(request, planned.plans)
+    jobs = await reserve_credits(session, context, conversation=conversation, attempts=attempts)
     replies = [create_reply(message_id=attempt.id, plan=attempt.plan) for attempt in attempts]
     start_event = await store_exchange(
         session, conversation=conversation, request=request, planned=planned, replies=replies

@@ -1,13 +1,15 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 
 from branchlight.replies.schemas import MAX_PROMPT_LENGTH
 from test.fakes.scripts import ReplyScript
-from test.support.chat import OPENAI_MODEL_ID, Chat, create_id
+from test.support.chat import COMPARED_MODEL_IDS, OPENAI_MODEL_ID, Chat, create_id
+from test.support.clients import get_json
 from test.support.conversations import get_message_pages, list_contents
 from test.support.credits import get_credit_balance
-from test.support.replies import INITIAL_BALANCE
+from test.support.replies import INITIAL_BALANCE, set_credit_balance
 
 
 async def test_reply_streams_between_a_start_and_a_done_event(chat, fake_gateway):
@@ -160,6 +162,22 @@ async def test_id_of_another_message_is_refused(chat):
     response = await chat.post_prompt(replies=[{"id": reply["id"], "modelId": OPENAI_MODEL_ID}])
 
     assert response.status_code == 409
+
+
+async def test_concurrent_comparisons_that_share_reply_ids_conflict(
+    chat, context, other_api_client
+):
+    other_user_id = UUID((await get_json(other_api_client, "/me"))["id"])
+    await set_credit_balance(context, other_user_id, INITIAL_BALANCE)
+    other_chat = Chat(other_api_client)
+    request = chat.build_request(model_ids=COMPARED_MODEL_IDS)
+    other_request = other_chat.build_request(replies=request["replies"][::-1])
+
+    responses = await asyncio.gather(
+        chat.post_request(request), other_chat.post_request(other_request)
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
 
 
 async def test_parent_in_another_conversation_is_not_found(chat):
