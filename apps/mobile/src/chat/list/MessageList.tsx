@@ -61,7 +61,8 @@ export function MessageList({
     startsAtEnd,
     handleScrollOffset,
   );
-  const { revealRow, isRevealing } = useRevealRow(listRef);
+  const hasEarlierMessages = Boolean(path[0]?.parentId);
+  const { revealRow, isRevealing } = useRevealRow(listRef, hasEarlierMessages);
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -121,7 +122,7 @@ export function MessageList({
         drawDistance={isRevealing ? 0 : drawDistance}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={path[0]?.parentId ? EarlierMessagesNote : null}
+        ListHeaderComponent={hasEarlierMessages ? EarlierMessagesNote : null}
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}

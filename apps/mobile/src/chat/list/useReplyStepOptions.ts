@@ -14,8 +14,8 @@ const STEPS_PER_SCREEN = 2;
 /** If `isStepped`, makes a long reply render its first screen at once, and the rest in steps. */
 export function useReplyStepOptions(reply: Message, isStepped: boolean): ReplyStepOptions {
   const { width, height } = useWindowDimensions();
-  const screenLength = Math.round((width * height) / AREA_PER_CHARACTER);
-  const screenCount = reply.content.length / screenLength;
+  const charactersPerScreen = Math.round((width * height) / AREA_PER_CHARACTER);
+  const screenCount = reply.content.length / charactersPerScreen;
 
   if (
     !isStepped ||
@@ -26,8 +26,8 @@ export function useReplyStepOptions(reply: Message, isStepped: boolean): ReplySt
     return {};
   }
   return {
-    maxInitialLength: screenLength,
-    maxStepLength: Math.round(screenLength / STEPS_PER_SCREEN),
+    maxInitialLength: charactersPerScreen,
+    maxStepLength: Math.round(charactersPerScreen / STEPS_PER_SCREEN),
     // Without it, the list would reach its end after the first screen, and start to follow the text.
     minPartialHeight: screenCount * height,
   };

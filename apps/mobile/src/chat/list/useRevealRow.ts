@@ -4,21 +4,33 @@ import { useState, type RefObject } from 'react';
 interface RowReveal {
   /** Scrolls to the start of the row at `index` if that is above the viewport. */
   revealRow: (index: number) => void;
-  /** Meanwhile the list does not correct its offset, so rendering a row above would move the view. */
+  /**
+   * True until `scrollToIndex` resolves. FlashList pauses its offset correction for that time, so
+   * measuring a row above would move the content.
+   */
   isRevealing: boolean;
 }
 
-export function useRevealRow<Item>(listRef: RefObject<FlashListRef<Item> | null>): RowReveal {
+/** `canPrependRows` is whether a download may add rows before the first one. */
+export function useRevealRow<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  canPrependRows: boolean,
+): RowReveal {
   const [isRevealing, setIsRevealing] = useState(false);
 
   function revealRow(index: number): void {
     const list = listRef.current;
     const layout = list?.getLayout(index);
-    if (list && layout && layout.y < list.getAbsoluteLastScrollOffset()) {
-      setIsRevealing(true);
-      // After `scrollToOffset`, the list would render for its old offset, and then correct that.
-      void list.scrollToIndex({ index, animated: false }).then(() => setIsRevealing(false));
+    if (!list || !layout || layout.y >= list.getAbsoluteLastScrollOffset()) {
+      return;
     }
+    if (canPrependRows) {
+      // This keeps the correction on, but can miss the start if the rows above are unmeasured.
+      list.scrollToOffset({ offset: layout.y, animated: false });
+      return;
+    }
+    setIsRevealing(true);
+    void list.scrollToIndex({ index, animated: false }).then(() => setIsRevealing(false));
   }
 
   return { revealRow, isRevealing };

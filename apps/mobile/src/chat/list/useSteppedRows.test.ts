@@ -40,3 +40,12 @@ test('another path has no stepped rows', () => {
 
   expect(result.current.firstSteppedIndex).toBe(Infinity);
 });
+
+test('a path that returns has no stepped rows', () => {
+  const { result, rerender } = renderSwitchedList();
+
+  rerender('other-leaf');
+  rerender(ROW.leafId);
+
+  expect(result.current.firstSteppedIndex).toBe(Infinity);
+});

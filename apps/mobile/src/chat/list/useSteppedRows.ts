@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 interface SwitchedRow {
@@ -27,18 +27,21 @@ export function useSteppedRows<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   leafId: string,
 ): SteppedRows {
-  const [row, setRow] = useState<SwitchedRow | null>(null);
-  const endSteps = useCallback(() => setRow(null), []);
+  const [switchedRow, setSwitchedRow] = useState<SwitchedRow | null>(null);
+  const endSteps = useCallback(() => setSwitchedRow(null), []);
   const handleScrollOffset = useLatestCallback((offset: number) => {
-    const layout = row && listRef.current?.getLayout(row.index);
+    const layout = switchedRow && listRef.current?.getLayout(switchedRow.index);
     if (layout && offset > layout.y + SCROLL_TOLERANCE) {
       endSteps();
     }
   });
 
+  // Leaving the path ends its steps, so that they do not resume when it returns.
+  useEffect(() => () => setSwitchedRow((row) => (row?.leafId === leafId ? null : row)), [leafId]);
+
   return {
-    firstSteppedIndex: row?.leafId === leafId ? row.index : Infinity,
-    startSteps: setRow,
+    firstSteppedIndex: switchedRow?.leafId === leafId ? switchedRow.index : Infinity,
+    startSteps: setSwitchedRow,
     endSteps,
     handleScrollOffset,
   };

@@ -33,7 +33,8 @@ function findText(liveReplies: LiveReplies, reply: Message): string | undefined 
 
 /**
  * Follows a reply's text in interruptible renders. The text is copied into state, because React
- * renders an external store's changes synchronously. Without limits, a finished reply is whole at once.
+ * renders an external store's changes synchronously. A finished reply is whole at once, unless it has
+ * a `maxInitialLength` or a `maxStepLength`.
  */
 export function useReplyText(
   reply: Message,
@@ -63,6 +64,6 @@ export function useReplyText(
     return isReplyRunning(reply) ? store.subscribe(renderNextStep) : undefined;
   }, [store, reply, text, setText, minStepLength, maxStepLength]);
 
-  const hasLimit = maxInitialLength < Infinity || maxStepLength < Infinity;
-  return isReplyRunning(reply) || hasLimit ? text : reply.content;
+  const hasMaxLength = maxInitialLength < Infinity || maxStepLength < Infinity;
+  return isReplyRunning(reply) || hasMaxLength ? text : reply.content;
 }
