@@ -5,10 +5,7 @@ import asyncio
 from branchlight.conversations.schemas import Message
 from branchlight.errors import ErrorCode
 from branchlight.schemas import UNSTORABLE_CHARACTER_PATTERN
-from branchlight.ticks import get_next_tick_time
-
-# Counted from a tick, so that a chunk includes the tokens that are read on that tick.
-PUBLISH_DELAY_SECONDS = 0.002
+from branchlight.ticks import TICK_INTERVAL_MS, get_next_tick_time
 
 
 class ReplyFeed:
@@ -41,9 +38,14 @@ class ReplyFeed:
             self._notify_listeners()
 
     def append_text(self, text: str) -> None:
-        if not self._pending_tokens:
-            self._schedule_flush()
         self._pending_tokens.append(text)
+        if self._loop.time() >= self._next_publish_time:
+            self._queue_flush()
+        elif len(self._pending_tokens) == 1:
+            # This token is published with the next tick's, or at the end of that tick. An earlier
+            # deadline could precede the tick's read, and make every later token one tick late.
+            deadline = self._next_publish_time + TICK_INTERVAL_MS / 1000
+            self._loop.call_at(deadline, self._flush_overdue_text, len(self.chunks))
 
     def flush_text(self) -> None:
         """Publish the pending tokens now."""
@@ -52,7 +54,6 @@ class ReplyFeed:
         if chunk:
             self.chunks.append(UNSTORABLE_CHARACTER_PATTERN.sub("\N{REPLACEMENT CHARACTER}", chunk))
             self.is_reasoning = False
-            self._next_publish_time = get_next_tick_time(self._loop)
             self._notify_listeners()
 
     def close(self, result: Message | ErrorCode) -> None:
@@ -64,14 +65,15 @@ class ReplyFeed:
     async def wait_until_closed(self) -> None:
         await self._closed.wait()
 
-    def _schedule_flush(self) -> None:
-        if self._loop.time() >= self._next_publish_time:
-            self._loop.call_soon(self.flush_text)
-        else:
-            # Reading many streams outlasts the delay. `call_soon` queues the flush behind the
-            # readers, whose tokens would otherwise be one tick late from then on.
-            publish_time = self._next_publish_time + PUBLISH_DELAY_SECONDS
-            self._loop.call_at(publish_time, self._loop.call_soon, self.flush_text)
+    def _queue_flush(self) -> None:
+        """Flush behind the current read, so that the chunk includes all of its tokens."""
+        self._next_publish_time = get_next_tick_time(self._loop)
+        self._loop.call_soon(self.flush_text)
+
+    def _flush_overdue_text(self, chunk_count: int) -> None:
+        """Do nothing if a chunk has been published since the feed had `chunk_count` chunks."""
+        if len(self.chunks) == chunk_count:
+            self._queue_flush()
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:
