@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Literal, NamedTuple
+from typing import Any, Literal, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -14,6 +14,7 @@ from branchlight.attachments.service import get_owned_attachments
 from branchlight.conversations.message_conversion import ATTACHMENT_COUNT, load_attachments
 from branchlight.conversations.models import ConversationRow, MessageRole, MessageRow, MessageStatus
 from branchlight.conversations.paths import select_path
+from branchlight.direct_reads import fetch_rows_in_transaction
 from branchlight.errors import ErrorCode, InvalidRequestError, NotFoundError
 from branchlight.memories.models import MemoryItemRow
 from branchlight.merges.citations import strip_citations
@@ -43,16 +44,6 @@ class ContextSources:
     memory_items: Sequence[MemoryItemRow] = ()
 
 
-class _PathRow(NamedTuple):
-    """A row of `_SELECT_PATH`. Its attributes are read many times faster than those of a `Row`."""
-
-    id: UUID
-    role: MessageRole
-    content: str
-    attachment_count: bool
-    merge_instructions: str | None
-
-
 _SELECT_PATH = select_path(
     bindparam("leaf_id"),
     select(
@@ -63,7 +54,7 @@ _SELECT_PATH = select_path(
         select(MergeJobRow.instructions)
         .where(MessageRow.starts_branch, MergeJobRow.result_message_id == MessageRow.id)
         .label("merge_instructions"),
-    ).where(MessageRow.status != MessageStatus.FAILED),
+    ).where(MessageRow.status != MessageStatus.FAILED.value),
 )
 
 _SELECT_MEMORY_ITEMS = (
@@ -103,34 +94,32 @@ async def load_sources(
 
 
 async def _load_path(session: AsyncSession, *, leaf_id: UUID) -> list[SourceMessage]:
-    # Unlike the session, its connection neither flushes nor passes each row through the ORM.
-    connection = await session.connection()
-    result = await connection.execute(_SELECT_PATH, {"leaf_id": leaf_id})
-    rows = list(map(_PathRow._make, result.all()))
+    rows = await fetch_rows_in_transaction(session, _SELECT_PATH, leaf_id=leaf_id)
     attachments = await load_attachments(
-        session, message_ids=[row.id for row in rows if row.attachment_count]
+        session, message_ids=[row["id"] for row in rows if row["attachment_count"]]
     )
     messages = []
     for row in rows:
-        messages += _convert_row(row, attachments[row.id] if row.attachment_count else ())
+        messages += _convert_row(row, attachments[row["id"]] if row["attachment_count"] else ())
     return messages
 
 
-def _convert_row(row: _PathRow, attachments: Sequence[AttachmentRow]) -> list[SourceMessage]:
-    if row.role is not MessageRole.ASSISTANT:
-        return [SourceMessage("user", row.content, attachments, row.id)]
-    if row.merge_instructions is not None:
+def _convert_row(row: dict[str, Any], attachments: Sequence[AttachmentRow]) -> list[SourceMessage]:
+    message_id, content = row["id"], row["content"]
+    if row["role"] != MessageRole.ASSISTANT:
+        return [SourceMessage("user", content, attachments, message_id)]
+    if row["merge_instructions"] is not None:
         return [
-            SourceMessage("user", format_instructions(row.merge_instructions)),
-            SourceMessage("assistant", strip_citations(row.content), message_id=row.id),
+            SourceMessage("user", format_instructions(row["merge_instructions"])),
+            SourceMessage("assistant", strip_citations(content), message_id=message_id),
         ]
     if attachments:
         # Providers accept an image only in a user turn.
         return [
-            SourceMessage("assistant", row.content or GENERATED_IMAGE_TEXT, message_id=row.id),
+            SourceMessage("assistant", content or GENERATED_IMAGE_TEXT, message_id=message_id),
             SourceMessage("user", "", attachments),
         ]
-    return [SourceMessage("assistant", row.content, message_id=row.id)]
+    return [SourceMessage("assistant", content, message_id=message_id)]
 
 
 async def _load_persona(
