@@ -1,4 +1,4 @@
-"""The clock on which all streams are read and published.
+"""The clock on which all provider streams are read.
 
 Serving every stream in one burst costs much less CPU time than waking for each token.
 """
@@ -7,7 +7,7 @@ import asyncio
 from collections.abc import Callable
 from functools import lru_cache
 
-TICK_INTERVAL_MS = 40
+TICK_INTERVAL_MS = 45
 # Between batches, the event loop sends what it has read and serves requests. A smaller batch costs
 # more CPU time, and a larger one delays its tokens.
 BATCH_SIZE = 16
@@ -15,15 +15,15 @@ BATCH_SIZE = 16
 TickCallback = Callable[[], None]
 
 
-def get_next_tick_time(loop: asyncio.AbstractEventLoop) -> float:
-    """Return the time of the next tick on the clock of `loop`."""
-    current_ms = round(loop.time() * 1000)
-    return (current_ms - current_ms % TICK_INTERVAL_MS + TICK_INTERVAL_MS) / 1000
-
-
 def call_on_next_tick(loop: asyncio.AbstractEventLoop, callback: TickCallback) -> None:
     """A tick runs its callbacks in order, `BATCH_SIZE` in each iteration of `loop`."""
-    _schedule_tick(loop, get_next_tick_time(loop)).append(callback)
+    _schedule_tick(loop, _get_next_tick_time(loop)).append(callback)
+
+
+def _get_next_tick_time(loop: asyncio.AbstractEventLoop) -> float:
+    """The result is later than `loop.time()`, so no callback joins a tick that has started."""
+    current_ms = round(loop.time() * 1000)
+    return (current_ms - current_ms % TICK_INTERVAL_MS + TICK_INTERVAL_MS) / 1000
 
 
 # Cached, so that all streams share one timer.

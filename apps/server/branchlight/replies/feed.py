@@ -5,11 +5,13 @@ import asyncio
 from branchlight.conversations.schemas import Message
 from branchlight.errors import ErrorCode
 from branchlight.schemas import UNSTORABLE_CHARACTER_PATTERN
-from branchlight.ticks import TICK_INTERVAL_MS, get_next_tick_time
+
+# Shorter than `TICK_INTERVAL_MS`, so that a feed that is behind its stream's reads catches up.
+PUBLISH_INTERVAL_SECONDS = 0.04
 
 
 class ReplyFeed:
-    """Publishes the first token at once, then at most one chunk a tick.
+    """Publishes the first token at once, then at most one chunk every `PUBLISH_INTERVAL_SECONDS`.
 
     Subscribers keep their own index into `chunks`, so a slow one neither queues data nor blocks
     the writer.
@@ -38,14 +40,10 @@ class ReplyFeed:
             self._notify_listeners()
 
     def append_text(self, text: str) -> None:
+        if not self._pending_tokens:
+            # If that time has passed, the flush still follows the other tokens of this read.
+            self._loop.call_at(self._next_publish_time, self.flush_text)
         self._pending_tokens.append(text)
-        if self._loop.time() >= self._next_publish_time:
-            self._queue_flush()
-        elif len(self._pending_tokens) == 1:
-            # This token is published with the next tick's, or at the end of that tick. An earlier
-            # deadline could precede the tick's read, and make every later token one tick late.
-            deadline = self._next_publish_time + TICK_INTERVAL_MS / 1000
-            self._loop.call_at(deadline, self._flush_overdue_text, len(self.chunks))
 
     def flush_text(self) -> None:
         """Publish the pending tokens now."""
@@ -54,6 +52,7 @@ class ReplyFeed:
         if chunk:
             self.chunks.append(UNSTORABLE_CHARACTER_PATTERN.sub("\N{REPLACEMENT CHARACTER}", chunk))
             self.is_reasoning = False
+            self._next_publish_time = self._loop.time() + PUBLISH_INTERVAL_SECONDS
             self._notify_listeners()
 
     def close(self, result: Message | ErrorCode) -> None:
@@ -64,16 +63,6 @@ class ReplyFeed:
 
     async def wait_until_closed(self) -> None:
         await self._closed.wait()
-
-    def _queue_flush(self) -> None:
-        """Flush behind the current read, so that the chunk includes all of its tokens."""
-        self._next_publish_time = get_next_tick_time(self._loop)
-        self._loop.call_soon(self.flush_text)
-
-    def _flush_overdue_text(self, chunk_count: int) -> None:
-        """Do nothing if a chunk has been published since the feed had `chunk_count` chunks."""
-        if len(self.chunks) == chunk_count:
-            self._queue_flush()
 
     def _notify_listeners(self) -> None:
         for listener in self.listeners:
