@@ -120,11 +120,35 @@ for (const [name, pointCount] of [
 
     await getButton(page, 'Next branch').click();
 
-    await expect(getLatestReply(page)).toContainText(/The end\..*2 \/ 2/);
+    await expect(getLatestReply(page)).toContainText(/The end\..*2 \/ 2/s, {
+      useInnerText: true,
+    });
     await page.waitForTimeout(OFFSET_CORRECTION_DELAY_MS);
-    await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
+    await expect(page.getByText('The start.').filter({ visible: true })).toBeInViewport();
   });
 }
+
+test('a prerendered sibling is hidden until the pager opens it', async ({
+  page,
+  account: { apiClient },
+  openApp,
+}) => {
+  const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
+  const parentId = turns[0].replyIds[0];
+  await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+  await overrideReplyContent(page, (reply) =>
+    reply.compareGroupId && !reply.kept ? 'The sibling.' : reply.content,
+  );
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+  const siblingText = page.getByText('The sibling.');
+  await expect(siblingText).toBeAttached();
+  await expect(siblingText).toBeHidden();
+
+  await getButton(page, 'Next branch').click();
+
+  await expect(siblingText).toBeInViewport();
+});
 
 test('the branch chosen in the header is still open after a restart', async ({
   page,

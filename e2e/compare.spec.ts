@@ -55,7 +55,9 @@ test.describe('a new prompt', () => {
 
     await keepAnswer(page, secondModel.label);
 
-    await expect(getLatestReply(page)).toContainText(`Sample reply from ${secondModel.label}`);
+    await expect(getLatestReply(page)).toContainText(`Sample reply from ${secondModel.label}`, {
+      useInnerText: true,
+    });
     await openTree(page);
     await expect(getNodes(page, /Compared/)).toHaveCount(2);
     const { branches, compareGroups } = await getLatestMessagePage(account.apiClient);
@@ -176,7 +178,9 @@ test.describe('a finished comparison', () => {
 
     await keepAnswer(page, thirdModel.label);
 
-    await expect(getLatestReply(page)).toContainText(`Sample reply from ${thirdModel.label}`);
+    await expect(getLatestReply(page)).toContainText(`Sample reply from ${thirdModel.label}`, {
+      useInnerText: true,
+    });
   });
 
   test('blind mode can be turned on afterwards', async ({ page }) => {
@@ -205,7 +209,9 @@ test('an existing prompt can be compared', async ({ page, account, openApp }) =>
   await pressButton(page, 'Compare 3 models');
   await keepAnswer(page, thirdModel.label);
 
-  await expect(getLatestReply(page)).toContainText(`Sample reply from ${thirdModel.label}`);
+  await expect(getLatestReply(page)).toContainText(`Sample reply from ${thirdModel.label}`, {
+    useInnerText: true,
+  });
 });
 
 test('a long answer can be scrolled to its end', async ({ page, account, openApp }) => {

@@ -42,7 +42,9 @@ test('ask, branch, compare, keep and merge work through the three provider adapt
     await startComparison(page);
     await expect(page.getByRole('tab', { name: 'Ready' })).toHaveCount(3);
     await keepAnswer(page, COMPARED_MODELS[1].label);
-    await expect(getLatestReply(page)).toContainText(COMPARED_MODELS[1].label);
+    await expect(getLatestReply(page)).toContainText(COMPARED_MODELS[1].label, {
+      useInnerText: true,
+    });
   });
 
   await test.step('merge a part of each answer', async () => {

@@ -54,7 +54,9 @@ test.describe('with three excerpts in the tray', () => {
     await reply.getByRole('button', { name: 'Citation 2' }).first().click();
     await pressDialogButton(page, 'Show in chat');
 
-    await expect(getLatestReply(page)).toContainText(`Sample reply from ${secondModel.label}`);
+    await expect(getLatestReply(page)).toContainText(`Sample reply from ${secondModel.label}`, {
+      useInnerText: true,
+    });
   });
 
   test('a follow-up prompt has the merged text in its context', async ({ page, account }) => {

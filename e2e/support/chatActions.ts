@@ -17,8 +17,10 @@ export function getPrompt(page: Page, text?: string): Locator {
   return page.getByRole('article', { name: 'Your message' }).filter({ hasText: text });
 }
 
-export function getReply(page: Page, text?: string | RegExp): Locator {
-  return page.getByRole('article', { name: /reply$/i }).filter({ hasText: text });
+/** `text` must be visible, because a reply also contains the hidden text of its siblings. */
+export function getReply(page: Page, text: string | RegExp): Locator {
+  const visibleText = page.getByText(text).filter({ visible: true });
+  return page.getByRole('article', { name: /reply$/i }).filter({ has: visibleText });
 }
 
 export function getLatestReply(page: Page): Locator {

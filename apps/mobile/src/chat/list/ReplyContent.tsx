@@ -7,7 +7,6 @@ import { GeneratedImagePlaceholder } from '../../attachments/GeneratedImagePlace
 import { MessageAttachments } from '../../attachments/MessageAttachments';
 import { MergeDivider } from '../../merge/MergeDivider';
 import { MergedReplyBody } from '../../merge/MergedReplyBody';
-import { ReplyBody } from '../../messages/reply/ReplyBody';
 import { ReplyFailureCard } from '../../messages/reply/ReplyFailureCard';
 import { ReplyFinishNotice } from '../../messages/reply/ReplyFinishNotice';
 import { TrimmedContextNote } from '../../messages/reply/TrimmedContextNote';
@@ -19,6 +18,7 @@ import { LongPressArea } from './LongPressArea';
 import { ReplyHeader } from './ReplyHeader';
 import { ReplyToolbar } from './ReplyToolbar';
 import type { RowDetails } from './rowDetails';
+import { SiblingBodies } from './SiblingBodies';
 import { useReplyStepOptions } from './useReplyStepOptions';
 
 interface ReplyContentProps {
@@ -62,7 +62,7 @@ export function ReplyContent({
                 tree={tree}
               />
             ) : (
-              <ReplyBody {...stepOptions} reply={reply} />
+              <SiblingBodies reply={reply} details={details} isStepped={isStepped} />
             )}
           </LongPressArea>
         )}

@@ -2,6 +2,8 @@ import type { Branch, MergeJob, Message } from '../../api/schema';
 import { getUndecidedGroups } from '../../compare/comparisonSelectors';
 import { findMergeJob } from '../../merge/findMergeJob';
 import type { ConversationTree } from '../../messages/conversationTree';
+import { hasLinkDefinition } from '../../messages/reply/hasLinkDefinition';
+import { isReplyRunning } from '../../messages/replyStatus';
 import { getSiblings } from '../../messages/treeTraversal';
 import { findPrompt } from '../findPrompt';
 
@@ -22,11 +24,16 @@ export interface RowDetails {
   siblingCount: number;
   previousSiblingId: string | undefined;
   nextSiblingId: string | undefined;
+  /** The adjacent siblings whose text the row can render before a switch. */
+  prerenderedPreviousReply: Message | undefined;
+  prerenderedNextReply: Message | undefined;
 }
 
 export function getRowDetails(tree: ConversationTree, message: Message): RowDetails {
   const siblings = getSiblings(tree, message);
   const siblingIndex = siblings.indexOf(message);
+  const previousSibling = siblings[siblingIndex - 1];
+  const nextSibling = siblings[siblingIndex + 1];
   const mergeJob = findMergeJob(tree, message);
   return {
     branch: tree.branchesById.get(message.branchId),
@@ -37,7 +44,20 @@ export function getRowDetails(tree: ConversationTree, message: Message): RowDeta
     isActiveLeaf: message.id === tree.activeLeafId,
     siblingIndex,
     siblingCount: siblings.length,
-    previousSiblingId: siblings[siblingIndex - 1]?.id,
-    nextSiblingId: siblings[siblingIndex + 1]?.id,
+    previousSiblingId: previousSibling?.id,
+    nextSiblingId: nextSibling?.id,
+    prerenderedPreviousReply: canPrerender(tree, previousSibling) ? previousSibling : undefined,
+    prerenderedNextReply: canPrerender(tree, nextSibling) ? nextSibling : undefined,
   };
+}
+
+/** The text must be final, and its first screen must not depend on a merge or on later text. */
+function canPrerender(tree: ConversationTree, message: Message | undefined): boolean {
+  return (
+    message?.role === 'assistant' &&
+    message.status !== 'failed' &&
+    !isReplyRunning(message) &&
+    !findMergeJob(tree, message) &&
+    !hasLinkDefinition(message.content)
+  );
 }

@@ -51,6 +51,23 @@ test('the first render has at most maxInitialLength characters', async () => {
   expect(renderedTexts).toEqual(['abc', 'abcdefg']);
 });
 
+test('the steps end at maxLength', async () => {
+  const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
+
+  const { renderedTexts } = await renderReplyText({ reply, maxInitialLength: 3, maxLength: 5 });
+
+  expect(renderedTexts).toEqual(['abc', 'abcde']);
+});
+
+test('a new maxLength removes the text beyond it in a later render', async () => {
+  const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
+  const { renderedTexts, setProps } = await renderReplyText({ reply });
+
+  setProps({ reply, maxLength: 3 });
+
+  expect(renderedTexts).toEqual(['abcdefg', 'abcdefg', 'abc']);
+});
+
 test('a finished reply is whole in the render that removes its limits', async () => {
   const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
   const { renderedTexts, setProps } = await renderReplyText({

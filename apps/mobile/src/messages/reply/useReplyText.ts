@@ -13,6 +13,8 @@ export interface TextStepLimits {
   minStepLength?: number;
   /** With 0, no further text is rendered. */
   maxStepLength?: number;
+  /** The steps end at this length, and one step removes any text beyond it. */
+  maxLength?: number;
 }
 
 /** A run of the code units that emoji consist of: surrogates, symbols, joiner and selector. */
@@ -34,11 +36,16 @@ function findText(liveReplies: LiveReplies, reply: Message): string | undefined 
 /**
  * Follows a reply's text in interruptible renders. The text is copied into state, because React
  * renders an external store's changes synchronously. A finished reply is whole at once, unless it has
- * a `maxInitialLength` or a `maxStepLength`.
+ * a `maxInitialLength`, a `maxStepLength` or a `maxLength`.
  */
 export function useReplyText(
   reply: Message,
-  { maxInitialLength = Infinity, minStepLength = 1, maxStepLength = Infinity }: TextStepLimits,
+  {
+    maxInitialLength = Infinity,
+    minStepLength = 1,
+    maxStepLength = Infinity,
+    maxLength = Infinity,
+  }: TextStepLimits,
 ): string {
   const store = useAccountStoreApi(liveReplyStore);
   const [text, setText] = useKeyedState(reply.id, () =>
@@ -55,15 +62,15 @@ export function useReplyText(
       if (isReplyRunning(reply) && remainingLength > 0 && isStepTooShort) {
         return;
       }
-      const nextText = getPrefix(fullText, text.length + maxStepLength);
+      const nextText = getPrefix(fullText, Math.min(text.length + maxStepLength, maxLength));
       if (nextText !== text) {
         startTransition(() => setText(nextText));
       }
     }
     renderNextStep();
     return isReplyRunning(reply) ? store.subscribe(renderNextStep) : undefined;
-  }, [store, reply, text, setText, minStepLength, maxStepLength]);
+  }, [store, reply, text, setText, minStepLength, maxStepLength, maxLength]);
 
-  const hasMaxLength = maxInitialLength < Infinity || maxStepLength < Infinity;
-  return isReplyRunning(reply) || hasMaxLength ? text : reply.content;
+  const hasLimit = Math.min(maxInitialLength, maxStepLength, maxLength) < Infinity;
+  return isReplyRunning(reply) || hasLimit ? text : reply.content;
 }
