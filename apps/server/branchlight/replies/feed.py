@@ -41,12 +41,12 @@ class ReplyFeed:
 
     def append_text(self, text: str) -> None:
         if not self._pending_tokens:
-            # If that time has passed, the flush still follows the other tokens of this read.
+            # Even a time in the past queues the flush after the other tokens of this read.
             self._loop.call_at(self._next_publish_time, self.flush_text)
         self._pending_tokens.append(text)
 
     def flush_text(self) -> None:
-        """Publish the pending tokens now."""
+        """Publish the pending tokens now, regardless of the interval."""
         chunk = "".join(self._pending_tokens)
         self._pending_tokens.clear()
         if chunk:

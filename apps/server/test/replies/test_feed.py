@@ -71,7 +71,8 @@ async def test_later_token_is_published_after_the_interval(advance_time):
 async def test_feed_catches_up_with_a_stream_that_is_read_once_a_tick(advance_time):
     feed = create_feed("a")
     await advance_time(10)
-    for _ in range(20):
+    # The second chunk is 30 ms late, and each tick recovers 5 ms.
+    for _ in range(10):
         feed.append_text("b")
         await advance_time(TICK_INTERVAL_MS)
 
