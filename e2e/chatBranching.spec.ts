@@ -128,6 +128,27 @@ for (const [name, pointCount] of [
   });
 }
 
+test('the branch sheet opens a long reply at its start', async ({
+  page,
+  account: { apiClient },
+  openApp,
+}) => {
+  const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
+  const parentId = turns[0].replyIds[0];
+  await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+  await overrideReplyContent(page, (reply) =>
+    reply.compareGroupId && !reply.kept ? createLongText(200) : reply.content,
+  );
+  await openApp();
+  await openChat(page, FIRST_PROMPT);
+
+  await page.getByRole('button', { name: /^Switch branch/ }).click();
+  await page.getByRole('radio', { name: /The start/ }).click();
+
+  await page.waitForTimeout(OFFSET_CORRECTION_DELAY_MS);
+  await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
+});
+
 test('a prerendered sibling is hidden until the pager opens it', async ({
   page,
   account: { apiClient },
@@ -168,5 +189,5 @@ test('the branch chosen in the header is still open after a restart', async ({
   await page.reload();
   await openChat(page, FIRST_PROMPT);
 
-  await expect(getLatestReply(page)).toContainText(SECOND_PROMPT);
+  await expect(getLatestReply(page)).toContainText(SECOND_PROMPT, { useInnerText: true });
 });

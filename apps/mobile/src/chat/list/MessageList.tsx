@@ -62,7 +62,11 @@ export function MessageList({
     handleScrollOffset,
   );
   const hasEarlierMessages = Boolean(path[0]?.parentId);
-  const { revealRow, isRevealing } = useRevealRow(listRef, hasEarlierMessages);
+  const { revealRow, isRevealing, handleLoad } = useRevealRow(
+    listRef,
+    hasEarlierMessages,
+    startsAtEnd ? undefined : focusedIndex,
+  );
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -120,6 +124,7 @@ export function MessageList({
         initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
         initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
         drawDistance={isRevealing ? 0 : drawDistance}
+        onLoad={handleLoad}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasEarlierMessages ? EarlierMessagesNote : null}
