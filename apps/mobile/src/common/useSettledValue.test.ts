@@ -1,24 +1,24 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useIdleValue } from './useIdleValue';
+import { useSettledValue } from './useSettledValue';
 
 jest.useFakeTimers();
 
-function renderIdleValue(value: string) {
+function renderSettledValue(value: string) {
   const renderedValues: string[] = [];
   const { rerender } = renderHook(
-    (nextValue: string) => renderedValues.push(useIdleValue(nextValue, 'initial')),
+    (nextValue: string) => renderedValues.push(useSettledValue(nextValue, 'initial')),
     { initialProps: value },
   );
   return { renderedValues, rerender };
 }
 
-test('initialValue is returned until the thread is idle', () => {
-  expect(renderIdleValue('first').renderedValues).toEqual(['initial']);
+test('initialValue is returned until the delay has passed', () => {
+  expect(renderSettledValue('first').renderedValues).toEqual(['initial']);
 });
 
-test('a value that is replaced before the thread is idle is skipped', () => {
-  const { renderedValues, rerender } = renderIdleValue('first');
+test('a value that is replaced within the delay is skipped', () => {
+  const { renderedValues, rerender } = renderSettledValue('first');
   rerender('second');
 
   act(() => jest.runAllTimers());
@@ -27,7 +27,7 @@ test('a value that is replaced before the thread is idle is skipped', () => {
 });
 
 test('a value that equals initialValue causes no later render', () => {
-  const { renderedValues } = renderIdleValue('initial');
+  const { renderedValues } = renderSettledValue('initial');
 
   act(() => jest.runAllTimers());
 

@@ -1,20 +1,18 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import { runWhenIdle } from './runWhenIdle';
+const SETTLE_DELAY_MS = 500;
 
-/**
- * Like `useDeferredValue`, but starts the interruptible render only when the thread is idle, and so
- * skips a `value` that is replaced sooner.
- */
-export function useIdleValue<Value>(value: Value, initialValue: Value): Value {
-  const [idleValue, setIdleValue] = useState(initialValue);
+/** Returns `value`, in an interruptible render, once it has not changed for `SETTLE_DELAY_MS`. */
+export function useSettledValue<Value>(value: Value, initialValue: Value): Value {
+  const [settledValue, setSettledValue] = useState(initialValue);
 
   useEffect(() => {
-    if (value === idleValue) {
+    if (value === settledValue) {
       return undefined;
     }
-    return runWhenIdle(() => startTransition(() => setIdleValue(value)));
-  }, [value, idleValue]);
+    const timer = setTimeout(() => startTransition(() => setSettledValue(value)), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value, settledValue]);
 
-  return idleValue;
+  return settledValue;
 }

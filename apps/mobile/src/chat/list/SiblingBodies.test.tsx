@@ -69,9 +69,19 @@ test('only the start of a long sibling is prerendered', async () => {
 test('a long reply keeps only its start after a switch hides it', async () => {
   await renderSiblings({}, { content: LONG_CONTENT });
   await findMountedText('Text of 0');
+  await findMountedText('The end.');
 
   await pressButton('Previous branch');
 
   await waitFor(() => expect(queryMountedText('The end.')).toBeNull());
   expect(queryMountedText('The start.')).not.toBeNull();
+});
+
+test('a prerendered long sibling becomes whole after a switch', async () => {
+  await renderSiblings({ content: LONG_CONTENT }, {});
+  await findMountedText('The start.');
+
+  await pressButton('Previous branch');
+
+  expect(await screen.findByText('The end.')).toBeVisible();
 });

@@ -1,8 +1,9 @@
+import { useKeyedState } from '@branchlight/design';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
-import { useIdleValue } from '../../common/useIdleValue';
+import { useSettledValue } from '../../common/useSettledValue';
 import { ReplyBody } from '../../messages/reply/ReplyBody';
 import type { RowDetails } from './rowDetails';
 import { useReplyStepOptions } from './useReplyStepOptions';
@@ -19,38 +20,41 @@ interface SiblingBodyProps {
   isHidden: boolean;
 }
 
-type RepliesByIndex = ReadonlyMap<number, Message | undefined>;
+type RepliesByKey = ReadonlyMap<number, Message | undefined>;
 
-const NO_REPLIES: RepliesByIndex = new Map();
+const NO_REPLIES: RepliesByKey = new Map();
 
 /**
- * Shows the text of `reply`, and prerenders that of its adjacent siblings in hidden views. A switch
- * to one of them only changes which view is hidden. Mounting and unmounting wait for an idle thread.
+ * Shows the text of `reply`, and prerenders its adjacent siblings in hidden views, so that a switch
+ * neither parses nor renders their Markdown. A row that the reader scrolls past prerenders nothing.
  */
 export function SiblingBodies({ reply, details, isStepped }: SiblingBodiesProps): ReactNode {
   const { siblingIndex, prerenderedPreviousReply, prerenderedNextReply } = details;
+  // Keys count from the first sibling that the row shows, so that a recycled row keeps its views.
+  const [initialIndex] = useKeyedState(reply.parentId ?? undefined, () => siblingIndex);
+  const visibleKey = siblingIndex - initialIndex;
   const replies = useMemo(
     () =>
       prerenderedPreviousReply || prerenderedNextReply
         ? new Map([
-            [siblingIndex - 1, prerenderedPreviousReply],
-            [siblingIndex, reply],
-            [siblingIndex + 1, prerenderedNextReply],
+            [visibleKey - 1, prerenderedPreviousReply],
+            [visibleKey, reply],
+            [visibleKey + 1, prerenderedNextReply],
           ])
         : NO_REPLIES,
-    [siblingIndex, reply, prerenderedPreviousReply, prerenderedNextReply],
+    [visibleKey, reply, prerenderedPreviousReply, prerenderedNextReply],
   );
-  const mountedReplies = new Map(useIdleValue(replies, NO_REPLIES)).set(siblingIndex, reply);
+  // Until `replies` settles, the hidden views keep their earlier replies, even of another fork.
+  const mountedReplies = new Map(useSettledValue(replies, NO_REPLIES)).set(visibleKey, reply);
 
-  // The key is not the reply's id, so that a recycled row keeps its views.
   return [...mountedReplies].map(
-    ([index, mountedReply]) =>
+    ([key, mountedReply]) =>
       mountedReply && (
         <SiblingBody
-          key={index}
+          key={key}
           reply={mountedReply}
           isStepped={isStepped}
-          isHidden={index !== siblingIndex}
+          isHidden={key !== visibleKey}
         />
       ),
   );
@@ -62,14 +66,14 @@ const SiblingBody = memo(function SiblingBody({
   isHidden,
 }: SiblingBodyProps): ReactElement {
   const stepOptions = useReplyStepOptions(reply, isStepped || isHidden);
-  // A hidden reply has only its first screen. One that was just shown loses the rest when idle.
-  const isTruncated = useIdleValue(isHidden, isHidden) && isHidden;
-  const maxLength = isTruncated ? stepOptions.maxInitialLength : undefined;
+  // A long hidden reply keeps only its first screen. The rest is not unmounted during the switch.
+  const wasHidden = useSettledValue(isHidden, isHidden);
+  const maxTotalLength = isHidden && wasHidden ? stepOptions.maxInitialLength : undefined;
 
-  // `Activity` would detach and attach the gesture handler of each table and code block.
+  // Flattening this view, or using `Activity`, would detach the gesture handlers of its tables.
   return (
-    <View style={isHidden && styles.hidden}>
-      <ReplyBody {...stepOptions} reply={reply} maxLength={maxLength} />
+    <View collapsable={false} style={isHidden && styles.hidden}>
+      <ReplyBody {...stepOptions} reply={reply} maxTotalLength={maxTotalLength} />
     </View>
   );
 });

@@ -18,6 +18,7 @@ test.each([
   ['is running', { status: 'streaming' }],
   ['has failed', { status: 'failed' }],
   ['is a prompt', { role: 'user' }],
+  ['has a formula', { content: 'So $x^2$.' }],
   ['has a link definition', { content: 'See [1].\n\n[1]: https://example.com' }],
 ])('a sibling that %s is not prerendered', (_description, overrides) => {
   expect(getPrerenderedReply(overrides)).toBeUndefined();

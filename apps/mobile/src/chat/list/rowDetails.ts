@@ -1,3 +1,5 @@
+import { mayHaveFormula } from '@branchlight/design/markdown';
+
 import type { Branch, MergeJob, Message } from '../../api/schema';
 import { getUndecidedGroups } from '../../compare/comparisonSelectors';
 import { findMergeJob } from '../../merge/findMergeJob';
@@ -51,13 +53,17 @@ export function getRowDetails(tree: ConversationTree, message: Message): RowDeta
   };
 }
 
-/** The text must be final, and its first screen must not depend on a merge or on later text. */
+/**
+ * The text must be final, and its first screen must not depend on a merge or on later text. A
+ * formula would load MathJax, which blocks the thread.
+ */
 function canPrerender(tree: ConversationTree, message: Message | undefined): boolean {
   return (
     message?.role === 'assistant' &&
     message.status !== 'failed' &&
     !isReplyRunning(message) &&
     !findMergeJob(tree, message) &&
-    !hasLinkDefinition(message.content)
+    !hasLinkDefinition(message.content) &&
+    !mayHaveFormula(message.content)
   );
 }

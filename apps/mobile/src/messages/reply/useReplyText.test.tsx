@@ -51,19 +51,23 @@ test('the first render has at most maxInitialLength characters', async () => {
   expect(renderedTexts).toEqual(['abc', 'abcdefg']);
 });
 
-test('the steps end at maxLength', async () => {
+test('the steps end at maxTotalLength', async () => {
   const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
 
-  const { renderedTexts } = await renderReplyText({ reply, maxInitialLength: 3, maxLength: 5 });
+  const { renderedTexts } = await renderReplyText({
+    reply,
+    maxInitialLength: 3,
+    maxTotalLength: 5,
+  });
 
   expect(renderedTexts).toEqual(['abc', 'abcde']);
 });
 
-test('a new maxLength removes the text beyond it in a later render', async () => {
+test('a new maxTotalLength removes the text beyond it in a later render', async () => {
   const reply = createReply('reply', 'prompt', { content: 'abcdefg' });
   const { renderedTexts, setProps } = await renderReplyText({ reply });
 
-  setProps({ reply, maxLength: 3 });
+  setProps({ reply, maxTotalLength: 3 });
 
   expect(renderedTexts).toEqual(['abcdefg', 'abcdefg', 'abc']);
 });

@@ -14,7 +14,7 @@ export interface TextStepLimits {
   /** With 0, no further text is rendered. */
   maxStepLength?: number;
   /** The steps end at this length, and one step removes any text beyond it. */
-  maxLength?: number;
+  maxTotalLength?: number;
 }
 
 /** A run of the code units that emoji consist of: surrogates, symbols, joiner and selector. */
@@ -36,7 +36,7 @@ function findText(liveReplies: LiveReplies, reply: Message): string | undefined 
 /**
  * Follows a reply's text in interruptible renders. The text is copied into state, because React
  * renders an external store's changes synchronously. A finished reply is whole at once, unless it has
- * a `maxInitialLength`, a `maxStepLength` or a `maxLength`.
+ * a `maxInitialLength`, a `maxStepLength` or a `maxTotalLength`.
  */
 export function useReplyText(
   reply: Message,
@@ -44,7 +44,7 @@ export function useReplyText(
     maxInitialLength = Infinity,
     minStepLength = 1,
     maxStepLength = Infinity,
-    maxLength = Infinity,
+    maxTotalLength = Infinity,
   }: TextStepLimits,
 ): string {
   const store = useAccountStoreApi(liveReplyStore);
@@ -62,15 +62,15 @@ export function useReplyText(
       if (isReplyRunning(reply) && remainingLength > 0 && isStepTooShort) {
         return;
       }
-      const nextText = getPrefix(fullText, Math.min(text.length + maxStepLength, maxLength));
+      const nextText = getPrefix(fullText, Math.min(text.length + maxStepLength, maxTotalLength));
       if (nextText !== text) {
         startTransition(() => setText(nextText));
       }
     }
     renderNextStep();
     return isReplyRunning(reply) ? store.subscribe(renderNextStep) : undefined;
-  }, [store, reply, text, setText, minStepLength, maxStepLength, maxLength]);
+  }, [store, reply, text, setText, minStepLength, maxStepLength, maxTotalLength]);
 
-  const hasLimit = Math.min(maxInitialLength, maxStepLength, maxLength) < Infinity;
+  const hasLimit = Math.min(maxInitialLength, maxStepLength, maxTotalLength) < Infinity;
   return isReplyRunning(reply) || hasLimit ? text : reply.content;
 }
