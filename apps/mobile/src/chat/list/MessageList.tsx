@@ -16,6 +16,7 @@ import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { PathFooter } from './PathFooter';
 import { getRowDetails } from './rowDetails';
+import { IsScrollingContext, useScrollActivity } from './scrollActivity';
 import { useAutoScroll } from './useAutoScroll';
 import { useDrawDistance } from './useDrawDistance';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
@@ -56,10 +57,15 @@ export function MessageList({
     listRef,
     lastMessage.id,
   );
+  const { recordScroll, isScrolling } = useScrollActivity();
+  const handleScroll = useLatestCallback((offset: number) => {
+    recordScroll();
+    handleScrollOffset(offset);
+  });
   const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
-    handleScrollOffset,
+    handleScroll,
   );
   const hasEarlierMessages = Boolean(path[0]?.parentId);
   const { revealRow, isRevealing, handleLoad } = useRevealRow(
@@ -113,25 +119,27 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <FlashList
-        {...scrollProps}
-        ref={listRef}
-        aria-label="Messages"
-        data={path}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        renderItem={renderRow}
-        initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
-        initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
-        drawDistance={isRevealing ? 0 : drawDistance}
-        onLoad={handleLoad}
-        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={hasEarlierMessages ? EarlierMessagesNote : null}
-        ListFooterComponent={footer}
-        ListFooterComponentStyle={styles.footer}
-        contentContainerStyle={styles.content}
-      />
+      <IsScrollingContext value={isScrolling}>
+        <FlashList
+          {...scrollProps}
+          ref={listRef}
+          aria-label="Messages"
+          data={path}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
+          initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
+          drawDistance={isRevealing ? 0 : drawDistance}
+          onLoad={handleLoad}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={hasEarlierMessages ? EarlierMessagesNote : null}
+          ListFooterComponent={footer}
+          ListFooterComponentStyle={styles.footer}
+          contentContainerStyle={styles.content}
+        />
+      </IsScrollingContext>
       {isAwayFromEnd && <JumpToLatestButton onPress={jumpToLatest} />}
     </View>
   );

@@ -3,10 +3,10 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/schema';
-import { useSettledValue } from '../../common/useSettledValue';
 import { ReplyBody } from '../../messages/reply/ReplyBody';
 import type { RowDetails } from './rowDetails';
 import { useReplyStepOptions } from './useReplyStepOptions';
+import { useSettledValue } from './useSettledValue';
 
 interface SiblingBodiesProps {
   reply: Message;
@@ -26,7 +26,7 @@ const NO_REPLIES: RepliesByKey = new Map();
 
 /**
  * Shows the text of `reply`, and prerenders its adjacent siblings in hidden views, so that a switch
- * neither parses nor renders their Markdown. A row that the reader scrolls past prerenders nothing.
+ * neither parses nor renders their Markdown. Nothing is prerendered while the list scrolls.
  */
 export function SiblingBodies({ reply, details, isStepped }: SiblingBodiesProps): ReactNode {
   const { siblingIndex, prerenderedPreviousReply, prerenderedNextReply } = details;

@@ -1,14 +1,20 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { IsScrollingContext } from './scrollActivity';
 import { useSettledValue } from './useSettledValue';
 
 jest.useFakeTimers();
 
-function renderSettledValue(value: string) {
+function renderSettledValue(value: string, isScrolling = () => false) {
   const renderedValues: string[] = [];
   const { rerender } = renderHook(
     (nextValue: string) => renderedValues.push(useSettledValue(nextValue, 'initial')),
-    { initialProps: value },
+    {
+      initialProps: value,
+      wrapper: ({ children }) => (
+        <IsScrollingContext value={isScrolling}>{children}</IsScrollingContext>
+      ),
+    },
   );
   return { renderedValues, rerender };
 }
@@ -32,4 +38,21 @@ test('a value that equals initialValue causes no later render', () => {
   act(() => jest.runAllTimers());
 
   expect(renderedValues).toEqual(['initial']);
+});
+
+test('a value is not returned while the list scrolls', () => {
+  const { renderedValues } = renderSettledValue('first', () => true);
+
+  act(() => jest.advanceTimersByTime(5000));
+
+  expect(renderedValues).toEqual(['initial']);
+});
+
+test('a value is returned once the scroll has ended', () => {
+  const isScrolling = jest.fn(() => false).mockReturnValueOnce(true);
+  const { renderedValues } = renderSettledValue('first', isScrolling);
+
+  act(() => jest.runAllTimers());
+
+  expect(renderedValues).toEqual(['initial', 'first']);
 });
