@@ -145,8 +145,10 @@ test('the branch sheet opens a long reply at its start', async ({
   await page.getByRole('button', { name: /^Switch branch/ }).click();
   await page.getByRole('radio', { name: /The start/ }).click();
 
+  const startText = getLatestReply(page).getByText('The start.');
+  await expect(startText).toBeVisible();
   await page.waitForTimeout(OFFSET_CORRECTION_DELAY_MS);
-  await expect(getLatestReply(page).getByText('The start.')).toBeInViewport();
+  await expect(startText).toBeInViewport();
 });
 
 test('a prerendered sibling is hidden until the pager opens it', async ({

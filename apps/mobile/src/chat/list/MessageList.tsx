@@ -19,6 +19,7 @@ import { getRowDetails } from './rowDetails';
 import { IsScrollingContext, useScrollActivity } from './scrollActivity';
 import { useAutoScroll } from './useAutoScroll';
 import { useDrawDistance } from './useDrawDistance';
+import { useInitialScroll } from './useInitialScroll';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
 import { useRevealRow } from './useRevealRow';
 import { useSteppedRows } from './useSteppedRows';
@@ -58,21 +59,18 @@ export function MessageList({
     lastMessage.id,
   );
   const { recordScroll, isScrolling } = useScrollActivity();
-  const handleScroll = useLatestCallback((offset: number) => {
+  const handleOffsetChange = useLatestCallback((offset: number) => {
     recordScroll();
     handleScrollOffset(offset);
   });
   const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
-    handleScroll,
+    handleOffsetChange,
   );
   const hasEarlierMessages = Boolean(path[0]?.parentId);
-  const { revealRow, isRevealing, handleLoad } = useRevealRow(
-    listRef,
-    hasEarlierMessages,
-    startsAtEnd ? undefined : focusedIndex,
-  );
+  const { revealRow, isRevealing } = useRevealRow(listRef, hasEarlierMessages);
+  const { isScrollingToInitialRow, handleLoad } = useInitialScroll(!startsAtEnd);
   const openBranch = useOpenBranch(lastMessage.conversationId);
   const isSending = useIsSending(lastMessage.conversationId);
   useReplyAnnouncement(lastMessage);
@@ -130,7 +128,7 @@ export function MessageList({
           renderItem={renderRow}
           initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
           initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
-          drawDistance={isRevealing ? 0 : drawDistance}
+          drawDistance={isRevealing || isScrollingToInitialRow ? 0 : drawDistance}
           onLoad={handleLoad}
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           keyboardShouldPersistTaps="handled"

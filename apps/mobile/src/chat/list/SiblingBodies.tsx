@@ -6,7 +6,7 @@ import type { Message } from '../../api/schema';
 import { ReplyBody } from '../../messages/reply/ReplyBody';
 import type { RowDetails } from './rowDetails';
 import { useReplyStepOptions } from './useReplyStepOptions';
-import { useSettledValue } from './useSettledValue';
+import { useValueAfterScroll } from './useValueAfterScroll';
 
 interface SiblingBodiesProps {
   reply: Message;
@@ -26,7 +26,8 @@ const NO_REPLIES: RepliesByKey = new Map();
 
 /**
  * Shows the text of `reply`, and prerenders its adjacent siblings in hidden views, so that a switch
- * neither parses nor renders their Markdown. Nothing is prerendered while the list scrolls.
+ * neither parses nor renders their Markdown. No prerender starts while the list scrolls, which
+ * includes following a streaming reply.
  */
 export function SiblingBodies({ reply, details, isStepped }: SiblingBodiesProps): ReactNode {
   const { siblingIndex, prerenderedPreviousReply, prerenderedNextReply } = details;
@@ -44,12 +45,12 @@ export function SiblingBodies({ reply, details, isStepped }: SiblingBodiesProps)
         : NO_REPLIES,
     [visibleKey, reply, prerenderedPreviousReply, prerenderedNextReply],
   );
-  // Until `replies` settles, the hidden views keep their earlier replies, even of another fork.
-  const mountedReplies = new Map(useSettledValue(replies, NO_REPLIES)).set(visibleKey, reply);
+  const mountedReplies = new Map(useValueAfterScroll(replies, NO_REPLIES)).set(visibleKey, reply);
 
+  // Just after the row is recycled, the map still has the replies of another fork.
   return [...mountedReplies].map(
     ([key, mountedReply]) =>
-      mountedReply && (
+      mountedReply?.parentId === reply.parentId && (
         <SiblingBody
           key={key}
           reply={mountedReply}
@@ -67,8 +68,8 @@ const SiblingBody = memo(function SiblingBody({
 }: SiblingBodyProps): ReactElement {
   const stepOptions = useReplyStepOptions(reply, isStepped || isHidden);
   // A long hidden reply keeps only its first screen. The rest is not unmounted during the switch.
-  const wasHidden = useSettledValue(isHidden, isHidden);
-  const maxTotalLength = isHidden && wasHidden ? stepOptions.maxInitialLength : undefined;
+  const hasStayedHidden = useValueAfterScroll(isHidden, isHidden);
+  const maxTotalLength = isHidden && hasStayedHidden ? stepOptions.maxInitialLength : undefined;
 
   // Flattening this view, or using `Activity`, would detach the gesture handlers of its tables.
   return (

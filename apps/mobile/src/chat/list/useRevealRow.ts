@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type RefObject } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 interface RowReveal {
   /** Scrolls to the start of the row at `index` if that is above the viewport. */
@@ -10,26 +9,14 @@ interface RowReveal {
    * measuring a row above would move the content.
    */
   isRevealing: boolean;
-  handleLoad: () => void;
 }
 
-/**
- * `canPrependRows` is whether a download may add rows before the first one. `initialIndex` is the
- * row at whose start the list opens, and is undefined if it opens at its end.
- */
+/** `canPrependRows` is whether a download may add rows before the first one. */
 export function useRevealRow<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   canPrependRows: boolean,
-  initialIndex: number | undefined,
 ): RowReveal {
-  const [targetIndex, setTargetIndex] = useState(canPrependRows ? undefined : initialIndex);
-
-  function scrollToRow(index: number): void {
-    setTargetIndex(index);
-    void listRef.current
-      ?.scrollToIndex({ index, animated: false })
-      .then(() => setTargetIndex(undefined));
-  }
+  const [isRevealing, setIsRevealing] = useState(false);
 
   function revealRow(index: number): void {
     const list = listRef.current;
@@ -40,17 +27,11 @@ export function useRevealRow<Item>(
     if (canPrependRows) {
       // This keeps the correction on, but can miss the start if the rows above are unmeasured.
       list.scrollToOffset({ offset: layout.y, animated: false });
-    } else {
-      scrollToRow(index);
+      return;
     }
+    setIsRevealing(true);
+    void list.scrollToIndex({ index, animated: false }).then(() => setIsRevealing(false));
   }
 
-  // `initialScrollIndex` also pauses the correction, but does not report when that ends.
-  const handleLoad = useLatestCallback(() => {
-    if (targetIndex !== undefined) {
-      scrollToRow(targetIndex);
-    }
-  });
-
-  return { revealRow, isRevealing: targetIndex !== undefined, handleLoad };
+  return { revealRow, isRevealing };
 }

@@ -1,4 +1,4 @@
-/** No digit follows a formula's closing dollar sign, so `$5` does not match. */
+/** The delimiters of `formulaRules`. No digit follows a closing `$`, so `$5` does not match. */
 const FORMULA_DELIMITER = /\$(?!\d)|\\[([]|\\begin\{/;
 
 /** Needs no parse, and so is also true for some texts without a formula, such as `$HOME`. */

@@ -1,14 +1,14 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { IsScrollingContext } from './scrollActivity';
-import { useSettledValue } from './useSettledValue';
+import { useValueAfterScroll } from './useValueAfterScroll';
 
 jest.useFakeTimers();
 
-function renderSettledValue(value: string, isScrolling = () => false) {
+function renderValueAfterScroll(value: string, isScrolling = () => false) {
   const renderedValues: string[] = [];
   const { rerender } = renderHook(
-    (nextValue: string) => renderedValues.push(useSettledValue(nextValue, 'initial')),
+    (nextValue: string) => renderedValues.push(useValueAfterScroll(nextValue, 'initial')),
     {
       initialProps: value,
       wrapper: ({ children }) => (
@@ -20,11 +20,11 @@ function renderSettledValue(value: string, isScrolling = () => false) {
 }
 
 test('initialValue is returned until the delay has passed', () => {
-  expect(renderSettledValue('first').renderedValues).toEqual(['initial']);
+  expect(renderValueAfterScroll('first').renderedValues).toEqual(['initial']);
 });
 
 test('a value that is replaced within the delay is skipped', () => {
-  const { renderedValues, rerender } = renderSettledValue('first');
+  const { renderedValues, rerender } = renderValueAfterScroll('first');
   rerender('second');
 
   act(() => jest.runAllTimers());
@@ -33,7 +33,7 @@ test('a value that is replaced within the delay is skipped', () => {
 });
 
 test('a value that equals initialValue causes no later render', () => {
-  const { renderedValues } = renderSettledValue('initial');
+  const { renderedValues } = renderValueAfterScroll('initial');
 
   act(() => jest.runAllTimers());
 
@@ -41,7 +41,7 @@ test('a value that equals initialValue causes no later render', () => {
 });
 
 test('a value is not returned while the list scrolls', () => {
-  const { renderedValues } = renderSettledValue('first', () => true);
+  const { renderedValues } = renderValueAfterScroll('first', () => true);
 
   act(() => jest.advanceTimersByTime(5000));
 
@@ -50,7 +50,7 @@ test('a value is not returned while the list scrolls', () => {
 
 test('a value is returned once the scroll has ended', () => {
   const isScrolling = jest.fn(() => false).mockReturnValueOnce(true);
-  const { renderedValues } = renderSettledValue('first', isScrolling);
+  const { renderedValues } = renderValueAfterScroll('first', isScrolling);
 
   act(() => jest.runAllTimers());
 

@@ -8,7 +8,7 @@ const SETTLE_DELAY_MS = 300;
  * Returns `value`, in an interruptible render, once it has not changed for `SETTLE_DELAY_MS` and the
  * list is not scrolling.
  */
-export function useSettledValue<Value>(value: Value, initialValue: Value): Value {
+export function useValueAfterScroll<Value>(value: Value, initialValue: Value): Value {
   const isScrolling = use(IsScrollingContext);
   const [settledValue, setSettledValue] = useState(initialValue);
 
