@@ -37,6 +37,13 @@ function createLongText(pointCount: number): string {
   return `The start.\n\n${'One more point.\n\n'.repeat(pointCount)}The end.`;
 }
 
+/** Creates a chat that ends in a comparison, whose first answer is kept. */
+async function createComparedConversation(apiClient) {
+  const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
+  const parentId = turns[0].replyIds[0];
+  await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+}
+
 async function createForkedConversation(apiClient) {
   const { conversationId, turns } = await createConversation(apiClient, [
     FIRST_PROMPT,
@@ -108,9 +115,7 @@ for (const [name, pointCount] of [
     account: { apiClient },
     openApp,
   }) => {
-    const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
-    const parentId = turns[0].replyIds[0];
-    await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+    await createComparedConversation(apiClient);
     await overrideReplyContent(page, (reply) =>
       reply.compareGroupId ? createLongText(reply.kept ? 200 : pointCount) : reply.content,
     );
@@ -133,9 +138,7 @@ test('the branch sheet opens a long reply at its start', async ({
   account: { apiClient },
   openApp,
 }) => {
-  const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
-  const parentId = turns[0].replyIds[0];
-  await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+  await createComparedConversation(apiClient);
   await overrideReplyContent(page, (reply) =>
     reply.compareGroupId && !reply.kept ? createLongText(200) : reply.content,
   );
@@ -156,9 +159,7 @@ test('a prerendered sibling is hidden until the pager opens it', async ({
   account: { apiClient },
   openApp,
 }) => {
-  const { conversationId, turns } = await createConversation(apiClient, [FIRST_PROMPT]);
-  const parentId = turns[0].replyIds[0];
-  await createKeptComparison(apiClient, { conversationId, parentId, content: SECOND_PROMPT });
+  await createComparedConversation(apiClient);
   await overrideReplyContent(page, (reply) =>
     reply.compareGroupId && !reply.kept ? 'The sibling.' : reply.content,
   );
