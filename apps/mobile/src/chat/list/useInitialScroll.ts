@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-/** FlashList repeats its initial scroll, and pauses its offset correction, for up to 200 ms. */
+/** Exceeds the 200 ms for which FlashList can repeat its initial scroll and pause its correction. */
 const INITIAL_SCROLL_DURATION_MS = 300;
 
 interface InitialScroll {
