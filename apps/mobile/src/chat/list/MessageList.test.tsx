@@ -24,7 +24,8 @@ describe('four streams in a chat of 1,000 messages', () => {
   async function renderStreams() {
     const app = await renderConversation([...createMessageChain(1000), ...replies]);
     const request = await app.streams.takeRequest();
-    await screen.findByText('Text of message-998');
+    // The finished sibling is prerendered after a delay, so it is the last reply to mount.
+    await screen.findByText('Text of message-1000', { includeHiddenElements: true });
     jest.mocked(ReplyBody).mockClear();
     return { ...app, request };
   }
