@@ -41,6 +41,8 @@ if TYPE_CHECKING:
     from google.genai.interactions import Interaction
 
 _API_VERSION = "v1beta"
+# The SDK requires `contents` and converts each of its parts, although `extra_body` replaces it.
+_PLACEHOLDER_CONTENT = types.Content()
 
 _REFUSAL_REASONS = ("SAFETY", "RECITATION", "PROHIBITED_CONTENT", "BLOCKLIST", "SPII")
 _FINISHES_BY_REASON = {
@@ -90,7 +92,7 @@ class GeminiAdapter(Adapter):
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
         sdk_stream = await self._client.aio.models.generate_content_stream(
-            model=model.id, contents="", config=_build_config(model, request, key)
+            model=model.id, contents=_PLACEHOLDER_CONTENT, config=_build_config(model, request, key)
         )
         with _classify_api_errors():
             async with open_raw_stream(sdk_stream) as response:
