@@ -26,7 +26,8 @@ TCP_KEEPALIVE_SECONDS = 5
 TCP_TIMEOUT_MILLISECONDS = 15_000
 
 # A lost connection, a deadlock or an exhausted pool. The same transaction can succeed later.
-TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
+# Direct reads raise psycopg's error, which SQLAlchemy otherwise wraps in its own.
+TRANSIENT_DATABASE_ERRORS = (OperationalError, psycopg.OperationalError, PoolTimeoutError)
 
 # Repeats an idempotent transaction until it commits.
 retry_transaction = retry(

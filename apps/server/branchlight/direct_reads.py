@@ -1,8 +1,8 @@
 """Runs a SELECT directly on psycopg, which takes about half the CPU time of SQLAlchemy.
 
 This is for the reads that users wait for most. No column type converts a parameter or a result, so
-an enum is its text. Errors are psycopg's, which `retry_transaction` does not retry. SQL is cached
-by the identity of its statement, so pass a constant.
+an enum is its text. Errors are psycopg's. SQL is cached by the identity of its statement, so pass a
+constant.
 """
 
 from contextlib import closing

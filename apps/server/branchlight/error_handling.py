@@ -2,19 +2,18 @@
 
 from http import HTTPStatus
 
-import psycopg
 import structlog
 from cryptography.fernet import InvalidToken as DecryptionError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import IntegrityError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 from structlog.contextvars import get_contextvars
 
 from branchlight.attachments.storage import StorageError
+from branchlight.database import TRANSIENT_DATABASE_ERRORS
 from branchlight.errors import ApiError, ErrorCode
 from branchlight.logs import REQUEST_ID_HEADER
 
@@ -27,9 +26,7 @@ EXPECTED_EXCEPTION_CLASSES = (
     RequestValidationError,
     HTTPException,
     IntegrityError,
-    OperationalError,
-    psycopg.OperationalError,
-    PoolTimeoutError,
+    *TRANSIENT_DATABASE_ERRORS,
     StorageError,
     DecryptionError,
     ClientDisconnect,
@@ -79,7 +76,7 @@ def _classify_error(error: Exception) -> tuple[int, ErrorCode, str]:
             logger.warning("constraint_violated", reason=str(error.orig).partition("\n")[0])
             message = "An id is already in use, or a record that the request refers to is gone."
             return HTTPStatus.CONFLICT, ErrorCode.CONFLICT, message
-        case OperationalError() | psycopg.OperationalError() | PoolTimeoutError():
+        case _ if isinstance(error, TRANSIENT_DATABASE_ERRORS):
             cause = getattr(error, "orig", error)
             logger.error("database_unavailable", reason=str(cause).partition("\n")[0])
             message = "The database (PostgreSQL) is unavailable."

@@ -2,9 +2,10 @@ import asyncio
 
 import psycopg
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
 from sqlalchemy.exc import OperationalError
 
+from branchlight.database import retry_transaction
 from branchlight.direct_reads import fetch_rows, fetch_rows_in_transaction
 
 POOL_SIZE = 2
@@ -49,6 +50,19 @@ async def test_connection_that_is_lost_in_a_statement_replaces_all_connections(e
         await fetch_rows(engine, select(func.pg_terminate_backend(func.pg_backend_pid())))
 
     assert backend_ids.isdisjoint(await get_backend_ids(engine))
+
+
+async def test_connection_that_is_lost_in_a_statement_is_retried(engine):
+    statements = [
+        select(func.pg_terminate_backend(func.pg_backend_pid())),
+        select(literal(2).label("attempt_number")),
+    ]
+
+    @retry_transaction
+    async def run_next_statement():
+        return await fetch_rows(engine, statements.pop(0))
+
+    assert await run_next_statement() == [{"attempt_number": 2}]
 
 
 async def test_connection_is_transactional_for_its_next_user(engine, session):
