@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPrompt, createReply } from '../../../test/conversationFixtures';
+import { createTestApp } from '../../../test/createTestApp';
 import { pressButton, renderConversation } from '../../../test/renderConversation';
+import { SiblingBodies } from './SiblingBodies';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const LONG_CONTENT = `The start.\n\n${'A paragraph of the reply.\n\n'.repeat(300)}The end.`;
@@ -84,4 +86,44 @@ test('a prerendered long sibling becomes whole after a switch', async () => {
   await pressButton('Previous branch');
 
   expect(await screen.findByText('The end.')).toBeVisible();
+});
+
+describe('a row that is recycled for another fork', () => {
+  function createFork(promptId: string, siblingIndex: number) {
+    const reply = createReply(`${promptId}-visible`, promptId);
+    const prerenderedNextReply = createReply(`${promptId}-hidden`, promptId);
+    const details = { siblingIndex, prerenderedNextReply };
+    return <SiblingBodies reply={reply} details={details} isStepped={false} />;
+  }
+
+  async function renderFirstFork() {
+    const app = await createTestApp();
+    app.render(createFork('first', 0));
+    await findMountedText('Text of first-hidden');
+  }
+
+  test('unmounts the siblings of the previous fork at once', async () => {
+    await renderFirstFork();
+
+    screen.rerender(createFork('second', 2));
+
+    expect(queryMountedText('Text of first-hidden')).toBeNull();
+  });
+
+  test('reuses the view of its visible reply', async () => {
+    await renderFirstFork();
+    const visibleText = screen.getByText('Text of first-visible');
+
+    screen.rerender(createFork('second', 2));
+
+    expect(visibleText).toHaveTextContent('Text of second-visible');
+  });
+
+  test('prerenders the siblings of the new fork', async () => {
+    await renderFirstFork();
+
+    screen.rerender(createFork('second', 2));
+
+    expect(await findMountedText('Text of second-hidden')).not.toBeVisible();
+  });
 });
