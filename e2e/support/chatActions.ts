@@ -49,6 +49,11 @@ async function waitForInitialScroll(page: Page): Promise<void> {
   );
 }
 
+/** Waits until the open chat has downloaded and prepended its earlier pages, which recycles rows. */
+export async function waitForEarlierMessages(page: Page): Promise<void> {
+  await expect(page.getByText('Earlier messages haven’t downloaded yet')).toBeHidden();
+}
+
 /** Sends `text` from the composer, without waiting for the reply. */
 export async function submitPrompt(page: Page, text: string): Promise<void> {
   await getPromptInput(page).fill(text);

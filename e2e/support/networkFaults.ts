@@ -6,6 +6,17 @@ export async function failRequests(page: Page, url: string | RegExp): Promise<vo
   await page.route(url, (route) => route.fulfill({ status: 500, json }));
 }
 
+/** Holds each request that matches `url` until the returned function is called. */
+export async function holdRequests(page: Page, url: string | RegExp): Promise<() => void> {
+  let releaseRequests: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(url, async (route) => {
+    await release;
+    await route.fallback();
+  });
+  return () => releaseRequests();
+}
+
 /** Leaves each request that matches `url` pending. */
 export async function stallRequests(page: Page, url: string | RegExp): Promise<void> {
   await page.route(url, () => undefined);

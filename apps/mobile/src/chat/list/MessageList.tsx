@@ -18,6 +18,7 @@ import { PathFooter } from './PathFooter';
 import { getRowDetails } from './rowDetails';
 import { IsScrollingContext, useScrollActivity } from './scrollActivity';
 import { useAutoScroll } from './useAutoScroll';
+import { useDeferredPrepend } from './useDeferredPrepend';
 import { useDrawDistance } from './useDrawDistance';
 import { useInitialScroll } from './useInitialScroll';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
@@ -50,15 +51,16 @@ export function MessageList({
     () => getPath(indexMessages(tree.messages), lastMessage.id),
     [tree.messages, lastMessage.id],
   );
-  const focusedIndex = focusedMessageId ? path.findIndex(({ id }) => id === focusedMessageId) : -1;
-  const focusedMessage = path[focusedIndex];
+  const { recordScroll, isScrolling } = useScrollActivity();
+  const { rows, isRestoringPosition, touchProps } = useDeferredPrepend(listRef, path, isScrolling);
+  const focusedIndex = focusedMessageId ? rows.findIndex(({ id }) => id === focusedMessageId) : -1;
+  const focusedMessage = rows[focusedIndex];
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
   const { firstSteppedIndex, startSteps, endSteps, handleScrollOffset } = useSteppedRows(
     listRef,
     lastMessage.id,
   );
-  const { recordScroll, isScrolling } = useScrollActivity();
   const handleOffsetChange = useLatestCallback((offset: number) => {
     recordScroll();
     handleScrollOffset(offset);
@@ -68,7 +70,7 @@ export function MessageList({
     startsAtEnd,
     handleOffsetChange,
   );
-  const hasEarlierMessages = Boolean(path[0]?.parentId);
+  const hasEarlierMessages = Boolean(rows[0]?.parentId);
   const { revealRow, isRevealing } = useRevealRow(listRef, hasEarlierMessages);
   const { isScrollingToInitialRow, handleLoad } = useInitialScroll(!startsAtEnd);
   const openBranch = useOpenBranch(lastMessage.conversationId);
@@ -84,7 +86,7 @@ export function MessageList({
   const selectSibling = useLatestCallback((message: Message, siblingId: string) => {
     stopFollowing();
     openBranch(siblingId);
-    const index = path.indexOf(message);
+    const index = rows.indexOf(message);
     revealRow(index);
     const sibling = findMessage(tree, siblingId);
     if (sibling) {
@@ -116,19 +118,21 @@ export function MessageList({
   );
 
   return (
-    <View style={styles.container}>
+    <View {...touchProps} style={styles.container}>
       <IsScrollingContext value={isScrolling}>
         <FlashList
           {...scrollProps}
           ref={listRef}
           aria-label="Messages"
-          data={path}
+          data={rows}
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
-          initialScrollIndex={startsAtEnd ? path.length - 1 : focusedIndex}
+          initialScrollIndex={startsAtEnd ? rows.length - 1 : focusedIndex}
           initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
-          drawDistance={isRevealing || isScrollingToInitialRow ? 0 : drawDistance}
+          drawDistance={
+            isRevealing || isScrollingToInitialRow || isRestoringPosition ? 0 : drawDistance
+          }
           onLoad={handleLoad}
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           keyboardShouldPersistTaps="handled"

@@ -1,0 +1,102 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import type { Message } from '../../api/schema';
+
+/** Pages that arrive within this interval of each other are prepended together. */
+const PREPEND_INTERVAL_MS = 300;
+
+interface ScrollAnchor {
+  index: number;
+  /** The distance from the start of the row at `index` to the start of the viewport. */
+  viewOffset: number;
+}
+
+interface DeferredPrepend {
+  /** `path` without the earlier messages that have not been prepended yet. */
+  rows: Message[];
+  /** While this is true, measuring a row above the viewport would move the content. */
+  isRestoringPosition: boolean;
+  /** For a view that contains the list. */
+  touchProps: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
+}
+
+/**
+ * Prepends downloaded messages only while the list is neither scrolling nor touched, and then
+ * restores its position. On a prepend, FlashList recycles the visible rows, ignores scroll events
+ * for 100 ms, and corrects its offset from estimated heights, which moves the content.
+ */
+export function useDeferredPrepend(
+  listRef: RefObject<FlashListRef<Message> | null>,
+  path: Message[],
+  isScrolling: () => boolean,
+): DeferredPrepend {
+  // The first row is identified by its parent, so that a sibling can replace it.
+  const pathParentId = path[0]?.parentId;
+  const [firstParentId, setFirstParentId] = useState(pathParentId);
+  const [anchor, setAnchor] = useState<ScrollAnchor | null>(null);
+  const isTouchedRef = useRef(false);
+
+  const firstIndex = path.findIndex(({ parentId }) => parentId === firstParentId);
+  if (firstIndex === -1 && firstParentId !== pathParentId) {
+    setFirstParentId(pathParentId);
+  }
+  const deferredCount = Math.max(firstIndex, 0);
+  const rows = useMemo(() => path.slice(deferredCount), [path, deferredCount]);
+
+  const prependIfIdle = useLatestCallback(() => {
+    if (listRef.current && !isScrolling() && !isTouchedRef.current) {
+      setAnchor(getScrollAnchor(listRef.current, deferredCount));
+      setFirstParentId(pathParentId);
+    }
+  });
+
+  useEffect(() => {
+    if (deferredCount === 0) {
+      return undefined;
+    }
+    const interval = setInterval(prependIfIdle, PREPEND_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [deferredCount, prependIfIdle]);
+
+  useLayoutEffect(() => {
+    if (!anchor) {
+      return undefined;
+    }
+    const scrollToAnchor = async (): Promise<void> =>
+      listRef.current?.scrollToIndex({ ...anchor, animated: false });
+    void scrollToAnchor();
+    // Android runs a scroll command before it applies the layout of the same frame.
+    const frame = requestAnimationFrame(() => void scrollToAnchor().then(() => setAnchor(null)));
+    return () => cancelAnimationFrame(frame);
+  }, [anchor, listRef]);
+
+  function endTouch(): void {
+    isTouchedRef.current = false;
+  }
+
+  return {
+    rows,
+    isRestoringPosition: anchor !== null,
+    touchProps: {
+      onTouchStart() {
+        isTouchedRef.current = true;
+      },
+      onTouchEnd: endTouch,
+      onTouchCancel: endTouch,
+    },
+  };
+}
+
+/** Returns the first visible row, with the index that it has after `prependedCount` more rows. */
+function getScrollAnchor(list: FlashListRef<Message>, prependedCount: number): ScrollAnchor | null {
+  const index = list.getFirstVisibleIndex();
+  const layout = list.getLayout(index);
+  if (!layout) {
+    return null;
+  }
+  const viewOffset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - layout.y;
+  return { index: index + prependedCount, viewOffset };
+}

@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getLatestReply, openChat, waitForEarlierMessages } from './support/chatActions';
+import { waitUntilStored } from './support/deviceStorage';
+import { expect, test } from './support/fixtures';
+import { holdRequests } from './support/networkFaults';
+import { seedChat } from './support/seed';
+
+const EARLIER_PAGE_URL = /messages\?.*cursor=/;
+/** Exceeds the delay of a prepend, and the position correction that follows it. */
+const PREPEND_DURATION_MS = 1000;
+
+let releaseEarlierPages: () => void;
+
+/** Records, in each frame from now on, the position of the row in the middle of the screen. */
+function recordRowPositions(page: Page) {
+  return page.evaluateHandle(() => {
+    const positions: number[] = [];
+    function recordPosition() {
+      const row = document.elementFromPoint(195, 400)?.closest('[role="article"]');
+      positions.push(row?.getBoundingClientRect().y ?? NaN);
+      requestAnimationFrame(recordPosition);
+    }
+    recordPosition();
+    return positions;
+  });
+}
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page, account, openApp }) => {
+  await seedChat(account.apiClient, 2000);
+  releaseEarlierPages = await holdRequests(page, EARLIER_PAGE_URL);
+  await openApp();
+  await openChat(page, 'Generated chat 1');
+  await expect(getButton(getLatestReply(page), 'Regenerate')).toBeInViewport();
+  await page.mouse.move(195, 300);
+  await page.mouse.wheel(0, -300);
+  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+});
+
+test('earlier messages do not move a list that is scrolled up', async ({ page }) => {
+  const recording = await recordRowPositions(page);
+
+  releaseEarlierPages();
+  await waitForEarlierMessages(page);
+  await page.waitForTimeout(PREPEND_DURATION_MS);
+
+  const positions = await recording.jsonValue();
+  // Each prepend rounds the scroll offset to a whole pixel.
+  expect(Math.max(...positions) - Math.min(...positions)).toBeLessThan(5);
+});
+
+test('a press during which earlier messages arrive reaches its button', async ({ page }) => {
+  const cdpSession = await page.context().newCDPSession(page);
+  // The button must be between the header and the composer.
+  const buttons = await getButton(page, 'Regenerate').all();
+  const boxes = await Promise.all(buttons.map((button) => button.boundingBox()));
+  const { x, y, width, height } = boxes.find((box) => box.y > 60 && box.y < 640);
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+
+  releaseEarlierPages();
+  await waitUntilStored(page, '"downloadedRevisions"');
+  await page.waitForTimeout(PREPEND_DURATION_MS);
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(page.getByRole('radio', { name: /GPT-6 Luna/ })).toBeVisible();
+});
