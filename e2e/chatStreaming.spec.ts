@@ -4,10 +4,10 @@ import {
   getPromptInput,
   openChat,
   submitPrompt,
+  waitForEarlierMessages,
   waitForReply,
 } from './support/chatActions';
 import { createConversation, getMessagePage } from './support/conversationSetup';
-import { waitUntilStored } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { seedAccount } from './support/seed';
 
@@ -119,6 +119,7 @@ test.describe('in a chat of 2,000 messages', () => {
     await seedAccount(account.apiClient, { chats: 1, messages: 2000, branches: 1 });
     await openApp();
     await openChat(page, 'Generated chat 1');
+    await waitForEarlierMessages(page);
   });
 
   test('the list opens at the end and draws few rows', async ({ page }) => {
@@ -129,8 +130,6 @@ test.describe('in a chat of 2,000 messages', () => {
   });
 
   test('the list is still at its end after the merge tray appears', async ({ page }) => {
-    // Each earlier page moves the rows, so the download must be complete.
-    await waitUntilStored(page, '"downloadedRevisions"');
     await getButton(getLatestReply(page), 'Add to merge tray').click();
     await page.getByRole('checkbox').first().check();
 
