@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Page } from '@playwright/test';
 
 /** Answers each request that matches `url` with a server error. */
@@ -15,6 +17,17 @@ export async function holdRequests(page: Page, url: string | RegExp): Promise<()
     await route.fallback();
   });
   return () => releaseRequests();
+}
+
+export async function delayRequests(
+  page: Page,
+  url: string | RegExp,
+  delayMs: number,
+): Promise<void> {
+  await page.route(url, async (route) => {
+    await setTimeout(delayMs);
+    await route.fallback();
+  });
 }
 
 /** Leaves each request that matches `url` pending. */

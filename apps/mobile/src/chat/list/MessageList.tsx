@@ -51,24 +51,27 @@ export function MessageList({
     () => getPath(indexMessages(tree.messages), lastMessage.id),
     [tree.messages, lastMessage.id],
   );
-  const { recordScroll, isScrolling } = useScrollActivity();
-  const { rows, isRestoringPosition, touchProps } = useDeferredPrepend(listRef, path, isScrolling);
-  const focusedIndex = focusedMessageId ? rows.findIndex(({ id }) => id === focusedMessageId) : -1;
-  const focusedMessage = rows[focusedIndex];
+  const focusedMessage = focusedMessageId && path.find(({ id }) => id === focusedMessageId);
   const startsAtEnd = !focusedMessage || isReplyRunning(focusedMessage);
   const highlightedId = useHighlightedMessageId(focusedMessageId);
   const { firstSteppedIndex, startSteps, endSteps, handleScrollOffset } = useSteppedRows(
     listRef,
     lastMessage.id,
   );
+  const { recordScroll, isScrolling } = useScrollActivity();
   const handleOffsetChange = useLatestCallback((offset: number) => {
     recordScroll();
     handleScrollOffset(offset);
   });
-  const { scrollProps, isAwayFromEnd, startFollowing, stopFollowing } = useAutoScroll(
+  const { scrollProps, isAwayFromEnd, isDragging, startFollowing, stopFollowing } = useAutoScroll(
     listRef,
     startsAtEnd,
     handleOffsetChange,
+  );
+  const { rows, isRestoringPosition, handleLayoutCommit, touchProps } = useDeferredPrepend(
+    listRef,
+    path,
+    () => isScrolling() || isDragging(),
   );
   const hasEarlierMessages = Boolean(rows[0]?.parentId);
   const { revealRow, isRevealing } = useRevealRow(listRef, hasEarlierMessages);
@@ -128,12 +131,13 @@ export function MessageList({
           keyExtractor={getRowKey}
           getItemType={getRowType}
           renderItem={renderRow}
-          initialScrollIndex={startsAtEnd ? rows.length - 1 : focusedIndex}
+          initialScrollIndex={startsAtEnd ? rows.length - 1 : rows.indexOf(focusedMessage)}
           initialScrollIndexParams={startsAtEnd ? END_OF_ROW : undefined}
           drawDistance={
             isRevealing || isScrollingToInitialRow || isRestoringPosition ? 0 : drawDistance
           }
           onLoad={handleLoad}
+          onCommitLayoutEffect={handleLayoutCommit}
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={hasEarlierMessages ? EarlierMessagesNote : null}

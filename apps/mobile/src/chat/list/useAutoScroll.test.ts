@@ -71,6 +71,16 @@ test('holds the position under a dragging finger', () => {
   expect(scrollToEnd).not.toHaveBeenCalled();
 });
 
+test('reports a drag until the finger lifts', () => {
+  const { result, scrollProps } = renderAutoScroll();
+
+  scrollProps.onScrollBeginDrag();
+  expect(result.current.isDragging()).toBe(true);
+
+  scrollProps.onScrollEndDrag();
+  expect(result.current.isDragging()).toBe(false);
+});
+
 test('follows again once the reader returns to the end', () => {
   const { scrollToEnd, scrollTo, growContent } = renderAutoScroll();
   scrollTo(500);

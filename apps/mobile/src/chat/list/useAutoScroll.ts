@@ -10,6 +10,7 @@ interface AutoScrollControls {
   /** Scrolls to the end, and stays there as the content grows. */
   startFollowing: () => void;
   stopFollowing: () => void;
+  isDragging: () => boolean;
   scrollProps: Pick<
     ScrollViewProps,
     'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag' | 'onContentSizeChange' | 'onLayout'
@@ -61,6 +62,7 @@ export function useAutoScroll<Item>(
       stopFollowing() {
         isFollowingRef.current = false;
       },
+      isDragging: () => isDraggingRef.current,
       scrollProps: {
         onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
           const previous = metricsRef.current;

@@ -12,10 +12,11 @@ const FIRST_PAGE = FULL_PATH.slice(6);
 function renderDownload({ isScrolling = false } = {}) {
   const list = {
     getFirstVisibleIndex: () => 1,
-    getLayout: () => ({ y: 200 }),
+    getLayout: jest.fn(() => ({ y: 200 })),
     getFirstItemOffset: () => 50,
     getAbsoluteLastScrollOffset: () => 280,
-    scrollToIndex: jest.fn(() => Promise.resolve()),
+    scrollToIndex: jest.fn(() => new Promise((resolve) => setTimeout(resolve, 200))),
+    scrollToOffset: jest.fn(),
   };
   const listRef = { current: list };
   const hook = renderHook((path) => useDeferredPrepend(listRef, path, () => isScrolling), {
@@ -25,6 +26,7 @@ function renderDownload({ isScrolling = false } = {}) {
   return { ...hook, list };
 }
 
+const advanceToPrepend = () => act(() => jest.advanceTimersByTime(300));
 const advanceOneSecond = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 test('an idle list prepends earlier messages', async () => {
@@ -41,6 +43,27 @@ test('a prepend restores the position of the first visible row', async () => {
   await advanceOneSecond();
 
   expect(list.scrollToIndex).toHaveBeenCalledWith({ index: 7, viewOffset: 30, animated: false });
+});
+
+test('a prepend follows the first visible row while the rows above it are measured', () => {
+  const { result, list } = renderDownload();
+  advanceToPrepend();
+
+  list.getLayout.mockReturnValue({ y: 900 });
+  result.current.handleLayoutCommit();
+
+  expect(list.scrollToOffset).toHaveBeenLastCalledWith({ offset: 980, animated: false });
+});
+
+test('a layout after the frame of a prepend does not scroll', () => {
+  const { result, list } = renderDownload();
+  advanceToPrepend();
+  act(() => jest.advanceTimersByTime(50));
+  list.scrollToOffset.mockClear();
+
+  result.current.handleLayoutCommit();
+
+  expect(list.scrollToOffset).not.toHaveBeenCalled();
 });
 
 test('a scrolling list prepends nothing', async () => {

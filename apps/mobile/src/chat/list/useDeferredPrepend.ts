@@ -5,8 +5,10 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { Message } from '../../api/schema';
 
-/** Pages that arrive within this interval of each other are prepended together. */
+/** The interval of the idle check. It restarts with each page, so rapid pages share one prepend. */
 const PREPEND_INTERVAL_MS = 300;
+/** A scroll view rounds its offset to a pixel. */
+const OFFSET_TOLERANCE = 1;
 
 interface ScrollAnchor {
   index: number;
@@ -19,6 +21,8 @@ interface DeferredPrepend {
   rows: Message[];
   /** While this is true, measuring a row above the viewport would move the content. */
   isRestoringPosition: boolean;
+  /** The list's `onCommitLayoutEffect`. */
+  handleLayoutCommit: () => void;
   /** For a view that contains the list. */
   touchProps: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
 }
@@ -38,6 +42,7 @@ export function useDeferredPrepend(
   const [firstParentId, setFirstParentId] = useState(pathParentId);
   const [anchor, setAnchor] = useState<ScrollAnchor | null>(null);
   const isTouchedRef = useRef(false);
+  const isMeasuringRef = useRef(false);
 
   const firstIndex = path.findIndex(({ parentId }) => parentId === firstParentId);
   if (firstIndex === -1 && firstParentId !== pathParentId) {
@@ -61,15 +66,25 @@ export function useDeferredPrepend(
     return () => clearInterval(interval);
   }, [deferredCount, prependIfIdle]);
 
+  // Until the next frame, each row that the list measures changes the offset of the anchor.
+  const handleLayoutCommit = useLatestCallback(() => {
+    if (listRef.current && anchor && isMeasuringRef.current) {
+      alignWithAnchor(listRef.current, anchor);
+    }
+  });
+
   useLayoutEffect(() => {
-    if (!anchor) {
+    const list = listRef.current;
+    if (!list || !anchor) {
       return undefined;
     }
-    const scrollToAnchor = async (): Promise<void> =>
-      listRef.current?.scrollToIndex({ ...anchor, animated: false });
-    void scrollToAnchor();
-    // Android runs a scroll command before it applies the layout of the same frame.
-    const frame = requestAnimationFrame(() => void scrollToAnchor().then(() => setAnchor(null)));
+    isMeasuringRef.current = true;
+    void list.scrollToIndex({ ...anchor, animated: false }).then(() => setAnchor(null));
+    const frame = requestAnimationFrame(() => {
+      isMeasuringRef.current = false;
+      // Android runs a scroll command before it applies the layout of the same frame.
+      alignWithAnchor(list, anchor);
+    });
     return () => cancelAnimationFrame(frame);
   }, [anchor, listRef]);
 
@@ -80,6 +95,7 @@ export function useDeferredPrepend(
   return {
     rows,
     isRestoringPosition: anchor !== null,
+    handleLayoutCommit,
     touchProps: {
       onTouchStart() {
         isTouchedRef.current = true;
@@ -99,4 +115,17 @@ function getScrollAnchor(list: FlashListRef<Message>, prependedCount: number): S
   }
   const viewOffset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - layout.y;
   return { index: index + prependedCount, viewOffset };
+}
+
+function alignWithAnchor(list: FlashListRef<Message>, anchor: ScrollAnchor): void {
+  const layout = list.getLayout(anchor.index);
+  if (!layout) {
+    return;
+  }
+  const offset = list.getFirstItemOffset() + layout.y + anchor.viewOffset;
+  if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) > OFFSET_TOLERANCE) {
+    void list.scrollToIndex({ ...anchor, animated: false });
+  }
+  // `scrollToIndex` renders the rows at `offset`, but stops short of the footer and the padding.
+  list.scrollToOffset({ offset, animated: false });
 }
