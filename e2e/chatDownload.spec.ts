@@ -9,6 +9,7 @@ import { seedChat } from './support/seed';
 const EARLIER_PAGE_URL = /messages\?.*cursor=/;
 /** Exceeds the delay of a prepend, and the position correction that follows it. */
 const PREPEND_DURATION_MS = 1000;
+const MEASUREMENT_DELAY_MS = 1000;
 /** Each prepend rounds the scroll offset to a whole pixel. */
 const MAX_SHIFT = 8;
 
@@ -44,7 +45,7 @@ async function scrollUp(page: Page, distance: number): Promise<void> {
   await page.mouse.move(195, 300);
   await page.mouse.wheel(0, -distance);
   await expect(getButton(page, 'Jump to latest')).toBeVisible();
-  await page.waitForTimeout(PREPEND_DURATION_MS);
+  await page.waitForTimeout(MEASUREMENT_DELAY_MS);
 }
 
 test.use({ hasTouch: true });

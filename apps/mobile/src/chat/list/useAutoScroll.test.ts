@@ -71,7 +71,7 @@ test('holds the position under a dragging finger', () => {
   expect(scrollToEnd).not.toHaveBeenCalled();
 });
 
-test('reports a drag until the finger lifts', () => {
+test('isDragging is true until onScrollEndDrag', () => {
   const { result, scrollProps } = renderAutoScroll();
 
   scrollProps.onScrollBeginDrag();

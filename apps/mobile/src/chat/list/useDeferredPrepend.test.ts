@@ -88,10 +88,20 @@ test.each(['onTouchEnd', 'onTouchCancel'])('%s resumes the prepend', async (hand
   result.current.touchProps.onTouchStart();
   await advanceOneSecond();
 
-  result.current.touchProps[handlerName]();
+  result.current.touchProps[handlerName]({ nativeEvent: { touches: [] } });
   await advanceOneSecond();
 
   expect(result.current.rows).toEqual(FULL_PATH);
+});
+
+test('a remaining touch still defers the prepend', async () => {
+  const { result } = renderDownload();
+  result.current.touchProps.onTouchStart();
+
+  result.current.touchProps.onTouchEnd({ nativeEvent: { touches: [{}] } });
+  await advanceOneSecond();
+
+  expect(result.current.rows).toEqual(FIRST_PAGE);
 });
 
 test('a path without the first row is shown at once', () => {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { ViewProps } from 'react-native';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Message } from '../../api/schema';
@@ -28,14 +28,14 @@ interface DeferredPrepend {
 }
 
 /**
- * Prepends downloaded messages only while the list is neither scrolling nor touched, and then
+ * Prepends downloaded messages only while the list is not scrolling, dragged or touched, and then
  * restores its position. On a prepend, FlashList recycles the visible rows, ignores scroll events
  * for 100 ms, and corrects its offset from estimated heights, which moves the content.
  */
 export function useDeferredPrepend(
   listRef: RefObject<FlashListRef<Message> | null>,
   path: Message[],
-  isScrolling: () => boolean,
+  isScrollingOrDragging: () => boolean,
 ): DeferredPrepend {
   // The first row is identified by its parent, so that a sibling can replace it.
   const pathParentId = path[0]?.parentId;
@@ -52,7 +52,7 @@ export function useDeferredPrepend(
   const rows = useMemo(() => path.slice(deferredCount), [path, deferredCount]);
 
   const prependIfIdle = useLatestCallback(() => {
-    if (listRef.current && !isScrolling() && !isTouchedRef.current) {
+    if (listRef.current && !isScrollingOrDragging() && !isTouchedRef.current) {
       setAnchor(getScrollAnchor(listRef.current, deferredCount));
       setFirstParentId(pathParentId);
     }
@@ -88,8 +88,8 @@ export function useDeferredPrepend(
     return () => cancelAnimationFrame(frame);
   }, [anchor, listRef]);
 
-  function endTouch(): void {
-    isTouchedRef.current = false;
+  function endTouch({ nativeEvent }: GestureResponderEvent): void {
+    isTouchedRef.current = nativeEvent.touches.length > 0;
   }
 
   return {
