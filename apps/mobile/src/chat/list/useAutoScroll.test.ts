@@ -7,11 +7,18 @@ const VIEWPORT_HEIGHT = 600;
 /** Renders the hook for 2,000 points of content that is scrolled to its end. */
 function renderAutoScroll() {
   const scrollToEnd = jest.fn();
-  const listRef = { current: { getNativeScrollRef: () => ({ scrollToEnd }) } };
+  let listOffset = 0;
+  const listRef = {
+    current: {
+      getNativeScrollRef: () => ({ scrollToEnd }),
+      getAbsoluteLastScrollOffset: () => listOffset,
+    },
+  };
   const { result } = renderHook(() => useAutoScroll(listRef, true));
   const { scrollProps } = result.current;
 
   function scrollTo(offset, contentHeight = 2000) {
+    listOffset = offset;
     const nativeEvent = {
       contentOffset: { y: offset },
       contentSize: { height: contentHeight },
@@ -19,12 +26,17 @@ function renderAutoScroll() {
     };
     act(() => scrollProps.onScroll({ nativeEvent }));
   }
+  /** FlashList changes its offset by a large correction without a scroll event. */
+  function correctOffset(offset, contentHeight) {
+    listOffset = offset;
+    act(() => scrollProps.onContentSizeChange(390, contentHeight));
+  }
   const growContent = () => act(() => scrollProps.onContentSizeChange(390, 2500));
   const resizeViewport = (height) =>
     act(() => scrollProps.onLayout({ nativeEvent: { layout: { height } } }));
 
   scrollTo(1400);
-  return { result, scrollProps, scrollToEnd, scrollTo, growContent, resizeViewport };
+  return { result, scrollProps, scrollToEnd, scrollTo, correctOffset, growContent, resizeViewport };
 }
 
 test('follows growing content while the reader is at the end', () => {
@@ -60,6 +72,15 @@ test('holds the position after the reader scrolls up', () => {
   growContent();
 
   expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+test('stays away from the end when the rows above the viewport shrink', () => {
+  const { result, scrollTo, correctOffset } = renderAutoScroll();
+  scrollTo(1000);
+
+  correctOffset(100, 1100);
+
+  expect(result.current.isAwayFromEnd).toBe(true);
 });
 
 test('holds the position under a dragging finger', () => {

@@ -93,7 +93,9 @@ export function useAutoScroll<Item>(
         },
         onContentSizeChange(_width, contentHeight) {
           if (contentHeight > 0) {
-            metricsRef.current = { ...metricsRef.current, contentHeight };
+            // FlashList reports no scroll event for a large offset correction.
+            const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+            metricsRef.current = { ...metricsRef.current, offset, contentHeight };
             followEnd();
           }
         },

@@ -11,6 +11,9 @@ interface RowReveal {
   isRevealing: boolean;
 }
 
+/** A scroll view rounds its offset, and the list would render the row above for part of a pixel. */
+const ROUNDING_MARGIN = 1;
+
 /** `canPrependRows` is whether a download may add rows before the first one. */
 export function useRevealRow<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
@@ -21,7 +24,7 @@ export function useRevealRow<Item>(
   function revealRow(index: number): void {
     const list = listRef.current;
     const layout = list?.getLayout(index);
-    if (!list || !layout || layout.y >= list.getAbsoluteLastScrollOffset()) {
+    if (!list || !layout || layout.y + ROUNDING_MARGIN >= list.getAbsoluteLastScrollOffset()) {
       return;
     }
     if (canPrependRows) {
@@ -30,7 +33,9 @@ export function useRevealRow<Item>(
       return;
     }
     setIsRevealing(true);
-    void list.scrollToIndex({ index, animated: false }).then(() => setIsRevealing(false));
+    void list
+      .scrollToIndex({ index, viewOffset: ROUNDING_MARGIN, animated: false })
+      .then(() => setIsRevealing(false));
   }
 
   return { revealRow, isRevealing };
