@@ -22,6 +22,7 @@ def set_sdk_variables(monkeypatch):
     """Set the variables that the SDKs read by default. No request may carry their value."""
     for name in (
         "OPENAI_API_KEY",
+        "OPENAI_ADMIN_KEY",
         "OPENAI_ORG_ID",
         "OPENAI_PROJECT_ID",
         "ANTHROPIC_API_KEY",

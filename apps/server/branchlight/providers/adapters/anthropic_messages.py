@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 
 import anthropic
 import httpx2
+from pydantic_core import to_json
 
 from branchlight.catalog.catalog import Model
 from branchlight.providers.adapters.base import (
@@ -82,22 +83,26 @@ class MessagesAdapter(Adapter):
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
-        async with self._client.messages.with_streaming_response.create(
-            model=model.id,
-            system=request.system_text or anthropic.omit,
-            messages=[],
-            max_tokens=request.max_output_tokens,
-            thinking=(
-                {"type": "adaptive", "display": "summarized"}
-                if model.has_reasoning
-                else anthropic.omit
-            ),
+        body: JsonObject = {
+            "model": model.id,
+            "messages": encode_messages(request, _encode_part),
+            "max_tokens": request.max_output_tokens,
+            "stream": True,
+        }
+        if request.system_text:
+            body["system"] = request.system_text
+        if model.has_reasoning:
+            body["thinking"] = {"type": "adaptive", "display": "summarized"}
+        # Unlike `messages.create`, this does not traverse the history in Python.
+        async with await self._client.post(
+            "/v1/messages",
+            content=to_json(body),
+            options={"headers": _build_key_headers(key)},
+            cast_to=object,
             stream=True,
-            extra_headers=_build_key_headers(key),
-            # Replaces `messages`, and skips the SDK's slow type-driven transform.
-            extra_body={"messages": encode_messages(request, _encode_part)},
-        ) as response:
-            yield read_json_events(response.http_response)
+            stream_cls=anthropic.AsyncStream[object],
+        ) as stream:
+            yield read_json_events(stream.response)
 
     async def check_key(self, key: str) -> None:
         await self._client.models.list(limit=1, extra_headers=_build_key_headers(key))

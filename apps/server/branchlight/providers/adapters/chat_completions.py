@@ -14,7 +14,7 @@ from branchlight.providers.adapters.base import (
     encode_messages,
 )
 from branchlight.providers.adapters.json_events import read_json_events
-from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
+from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter
 from branchlight.providers.gateway import (
     AudioPart,
     ChatRequest,
@@ -67,18 +67,16 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
         messages = encode_messages(request, _encode_part)
         if request.system_text:
             messages.insert(0, {"role": "system", "content": request.system_text})
-        async with self._client.chat.completions.with_streaming_response.create(
-            model=model.id,
-            messages=[],
+        body = {
+            "model": model.id,
+            "messages": messages,
             # Several compatible servers ignore the newer `max_completion_tokens`.
-            max_tokens=request.max_output_tokens,
-            stream=True,
-            stream_options={"include_usage": True},
-            extra_headers=build_key_headers(key),
-            # Replaces `messages`, and skips the SDK's slow type-driven transform.
-            extra_body={"messages": messages},
-        ) as response:
-            yield read_json_events(response.http_response)
+            "max_tokens": request.max_output_tokens,
+            "stream": True,
+            "stream_options": {"include_usage": True},
+        }
+        async with await self._post_stream_request("/chat/completions", body, key) as stream:
+            yield read_json_events(stream.response)
 
 
 def _encode_part(part: Part) -> ChatCompletionContentPartParam:

@@ -1,8 +1,7 @@
 """OpenAI's Responses API."""
 
 from collections.abc import AsyncIterator, Iterator
-from contextlib import AsyncExitStack, asynccontextmanager
-from functools import partial
+from contextlib import asynccontextmanager
 
 import openai
 from openai.types.responses import ResponseInputContentParam
@@ -16,7 +15,7 @@ from branchlight.providers.adapters.base import (
     get_finish,
 )
 from branchlight.providers.adapters.json_events import read_json_events
-from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter, build_key_headers
+from branchlight.providers.adapters.openai_sdk import OpenAiSdkAdapter
 from branchlight.providers.failures import classify_stream_failure
 from branchlight.providers.gateway import (
     AudioPart,
@@ -71,36 +70,29 @@ class ResponsesDecoder(StreamDecoder):
 class ResponsesAdapter(OpenAiSdkAdapter):
     decoder_class = ResponsesDecoder
 
-    def __init__(self, *, base_url: str) -> None:
-        super().__init__(base_url=base_url)
-        # The first access imports modules, which would block the first reply's event loop.
-        self._responses = self._client.responses
-
     @asynccontextmanager
     async def open_stream(
         self, model: Model, request: ChatRequest, key: str
     ) -> AsyncIterator[AsyncIterator[JsonObject]]:
-        create_response = partial(
-            self._responses.with_streaming_response.create,
-            model=model.id,
-            instructions=request.system_text or openai.omit,
-            max_output_tokens=request.max_output_tokens,
-            reasoning={"summary": "auto"} if model.has_reasoning else openai.omit,
-            store=False,
-            stream=True,
-            extra_headers=build_key_headers(key),
-            # `extra_body` skips the SDK's type-driven transform, which is slow on a long chat.
-            extra_body={"input": encode_messages(request, _encode_part)},
-        )
-        async with AsyncExitStack() as stack:
-            try:
-                response = await stack.enter_async_context(create_response())
-            except openai.BadRequestError as error:
-                # Only a verified organisation may request summaries, and many users' are not.
-                if error.param != "reasoning.summary":
-                    raise
-                response = await stack.enter_async_context(create_response(reasoning=openai.omit))
-            yield read_json_events(response.http_response)
+        body: JsonObject = {
+            "model": model.id,
+            "input": encode_messages(request, _encode_part),
+            "max_output_tokens": request.max_output_tokens,
+            "store": False,
+            "stream": True,
+        }
+        if request.system_text:
+            body["instructions"] = request.system_text
+        reasoning = {"reasoning": {"summary": "auto"}} if model.has_reasoning else {}
+        try:
+            stream = await self._post_stream_request("/responses", body | reasoning, key)
+        except openai.BadRequestError as error:
+            # Only a verified organisation may request summaries, and many users' are not.
+            if error.param != "reasoning.summary":
+                raise
+            stream = await self._post_stream_request("/responses", body, key)
+        async with stream:
+            yield read_json_events(stream.response)
 
 
 def _encode_part(part: Part) -> ResponseInputContentParam:

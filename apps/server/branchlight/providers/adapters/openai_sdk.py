@@ -4,9 +4,10 @@ from base64 import b64decode
 
 import httpx2
 import openai
+from pydantic_core import to_json
 
 from branchlight.catalog.catalog import Model
-from branchlight.providers.adapters.base import UNSET_KEY, Adapter
+from branchlight.providers.adapters.base import UNSET_KEY, Adapter, JsonObject
 from branchlight.providers.adapters.transport import ProviderTransport
 from branchlight.providers.gateway import FailureKind, GatewayError
 
@@ -22,7 +23,7 @@ class OpenAiSdkAdapter(Adapter):
 
     async def check_key(self, key: str) -> None:
         try:
-            await self._client.models.list(extra_headers=build_key_headers(key))
+            await self._client.models.list(extra_headers=_build_key_headers(key))
         except openai.PermissionDeniedError as error:
             # A restricted key can chat without the permission to list models.
             if "api.model.read" not in error.response.text:
@@ -35,7 +36,7 @@ class OpenAiSdkAdapter(Adapter):
             prompt=prompt,
             size="1024x1024",
             quality="medium",
-            extra_headers=build_key_headers(key),
+            extra_headers=_build_key_headers(key),
         )
         if not response.data or not response.data[0].b64_json:
             raise GatewayError(FailureKind.PROVIDER_ERROR, "response has no b64_json")
@@ -44,8 +45,21 @@ class OpenAiSdkAdapter(Adapter):
     async def aclose(self) -> None:
         await self._client.close()
 
+    async def _post_stream_request(
+        self, path: str, body: JsonObject, key: str
+    ) -> openai.AsyncStream[object]:
+        """Unlike the SDK's `create` methods, this does not traverse the history in Python."""
+        return await self._client.post(
+            path,
+            content=to_json(body),
+            options={"headers": _build_key_headers(key)},
+            cast_to=object,
+            stream=True,
+            stream_cls=openai.AsyncStream[object],
+        )
 
-def build_key_headers(key: str) -> dict[str, str | openai.Omit]:
+
+def _build_key_headers(key: str) -> dict[str, str | openai.Omit]:
     # The SDK fills the omitted headers from OPENAI_ORG_ID and OPENAI_PROJECT_ID, with which the
     # provider would reject a user's valid key.
     return {
