@@ -6,9 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from branchlight.accounts.models import UserRow
 from branchlight.auth.identity import Identity
+from branchlight.direct_reads import fetch_rows_in_transaction
 from branchlight.errors import ErrorCode, UnauthorizedError
 
 DEFAULT_DISPLAY_NAME = "Branchlight user"
+DELETED_ACCOUNT_MESSAGE = "The account has been deleted."
 
 # FOR NO KEY UPDATE does not block the inserts of rows that refer to the user.
 _LOCK_USER = (
@@ -17,6 +19,7 @@ _LOCK_USER = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
+_LOCK_CREDIT_BALANCE = _LOCK_USER.with_only_columns(UserRow.credit_balance)
 
 
 async def upsert_user(
@@ -49,5 +52,13 @@ async def lock_user(session: AsyncSession, *, user_id: UUID) -> UserRow:
     """Lock the user's row until the transaction ends. Lock a conversation before its user."""
     user = await session.scalar(_LOCK_USER, {"user_id": user_id})
     if user is None:
-        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "The account has been deleted.")
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, DELETED_ACCOUNT_MESSAGE)
     return user
+
+
+async def lock_credit_balance(session: AsyncSession, *, user_id: UUID) -> int:
+    """Take the same lock as `lock_user`, and read only the credit balance."""
+    rows = await fetch_rows_in_transaction(session, _LOCK_CREDIT_BALANCE, user_id=user_id)
+    if not rows:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, DELETED_ACCOUNT_MESSAGE)
+    return int(rows[0]["credit_balance"])

@@ -1,10 +1,12 @@
-"""The only writer of credit balances, so that a balance always equals the sum of its ledger."""
+"""The only writer of credit balances, so that a balance always equals the sum of its ledger.
+
+Call `lock_credit_balance` before a function that records a transaction.
+"""
 
 from uuid import UUID
 
 from sqlalchemy import bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm.attributes import set_committed_value
 
 from branchlight.accounts.models import UserRow
 from branchlight.credits.models import AttemptPhase, CreditReason, CreditTxnRow
@@ -27,37 +29,35 @@ _APPEND_TRANSACTION = (
     update(UserRow)
     .where(UserRow.id == _new_transaction.c.user_id)
     .values(credit_balance=UserRow.credit_balance + _new_transaction.c.delta)
-    .returning(UserRow.credit_balance)
 )
 
 
 async def record_purchase(
-    session: AsyncSession, *, user: UserRow, credit_amount: int, reference: str
+    session: AsyncSession, *, user_id: UUID, credit_amount: int, reference: str
 ) -> None:
-    """Credit a purchase to `user`, whose row must be locked."""
     await _append_transaction(
-        session, user, delta=credit_amount, reason=CreditReason.PURCHASE, reference=reference
+        session, user_id, delta=credit_amount, reason=CreditReason.PURCHASE, reference=reference
     )
 
 
 async def record_store_refund(
-    session: AsyncSession, *, user: UserRow, delta: int, reference: str
+    session: AsyncSession, *, user_id: UUID, delta: int, reference: str
 ) -> None:
-    """Debit a refunded purchase (`delta` <= 0), or reverse that debit. `user` must be locked."""
+    """Debit a refunded purchase (`delta` <= 0), or reverse that debit."""
     await _append_transaction(
-        session, user, delta=delta, reason=CreditReason.REFUND, reference=reference
+        session, user_id, delta=delta, reason=CreditReason.REFUND, reference=reference
     )
 
 
 async def record_usage(
-    session: AsyncSession, *, user: UserRow, attempt_id: UUID, phase: AttemptPhase, delta: int
+    session: AsyncSession, *, user_id: UUID, attempt_id: UUID, phase: AttemptPhase, delta: int
 ) -> None:
-    """Debit (`delta` < 0) or refund (`delta` > 0) a reply attempt. `user` must be locked."""
+    """Debit (`delta` < 0) or refund (`delta` > 0) a reply attempt."""
     if delta == 0:
         return
     await _append_transaction(
         session,
-        user,
+        user_id,
         delta=delta,
         reason=CreditReason.USAGE if delta < 0 else CreditReason.REFUND,
         reference=str(attempt_id),
@@ -68,7 +68,7 @@ async def record_usage(
 
 async def _append_transaction(
     session: AsyncSession,
-    user: UserRow,
+    user_id: UUID,
     *,
     delta: int,
     reason: CreditReason,
@@ -77,7 +77,7 @@ async def _append_transaction(
     phase: AttemptPhase | None = None,
 ) -> None:
     parameters = {
-        "user_id": user.id,
+        "user_id": user_id,
         "delta": delta,
         "reason": reason,
         "reference": reference,
@@ -85,5 +85,4 @@ async def _append_transaction(
         "phase": phase,
     }
     connection = await session.connection()
-    credit_balance = await connection.scalar(_APPEND_TRANSACTION, parameters)
-    set_committed_value(user, "credit_balance", credit_balance)
+    await connection.execute(_APPEND_TRANSACTION, parameters)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.catalog.catalog import Catalog, Pack
 from branchlight.credits.ledger import record_purchase
 from branchlight.credits.models import CreditReason, CreditTxnRow
@@ -33,19 +33,23 @@ async def credit_purchase(
 ) -> PurchaseResult:
     """Add `credit_amount` to the balance, unless `transaction_id` has been credited before."""
     reference = create_purchase_reference(store, transaction_id)
-    user = await lock_user(session, user_id=user_id)
+    credit_balance = await lock_credit_balance(session, user_id=user_id)
     earlier_transaction_id = await session.scalar(
         select(CreditTxnRow.id).filter_by(
             user_id=user_id, reason=CreditReason.PURCHASE, reference=reference
         )
     )
     if earlier_transaction_id is not None:
-        return PurchaseResult(credits_added=0, credit_balance=user.credit_balance)
+        return PurchaseResult(credits_added=0, credit_balance=credit_balance)
 
     try:
-        await record_purchase(session, user=user, credit_amount=credit_amount, reference=reference)
+        await record_purchase(
+            session, user_id=user_id, credit_amount=credit_amount, reference=reference
+        )
     except IntegrityError:
         raise ConflictError(
             ErrorCode.PURCHASE_ACCOUNT_MISMATCH, "The receipt was credited to another account."
         ) from None
-    return PurchaseResult(credits_added=credit_amount, credit_balance=user.credit_balance)
+    return PurchaseResult(
+        credits_added=credit_amount, credit_balance=credit_balance + credit_amount
+    )

@@ -6,7 +6,7 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.credits.ledger import record_store_refund
 from branchlight.credits.models import CreditReason, CreditTxnRow
 from branchlight.credits.purchase_verifier import StoreRefund
@@ -26,9 +26,10 @@ async def apply_store_refund(session: AsyncSession, *, refund: StoreRefund) -> N
     )
     if purchase is None:
         return
-    user = await lock_user(session, user_id=purchase.user_id)
+    user_id = purchase.user_id
+    credit_balance = await lock_credit_balance(session, user_id=user_id)
     statement = select(CreditTxnRow.delta).filter_by(
-        user_id=user.id, reason=CreditReason.REFUND, reference=reference
+        user_id=user_id, reason=CreditReason.REFUND, reference=reference
     )
     earlier_deltas = (await session.scalars(statement)).all()
 
@@ -37,13 +38,13 @@ async def apply_store_refund(session: AsyncSession, *, refund: StoreRefund) -> N
     elif earlier_deltas:
         delta = 0
     else:
-        delta = -min(math.floor(purchase.delta * refund.fraction), user.credit_balance)
+        delta = -min(math.floor(purchase.delta * refund.fraction), credit_balance)
     # The first row is written even if `delta` is 0, because it marks the refund as applied.
     if delta != 0 or not earlier_deltas:
-        await record_store_refund(session, user=user, delta=delta, reference=reference)
+        await record_store_refund(session, user_id=user_id, delta=delta, reference=reference)
         logger.info(
             "store_refund_applied",
-            user_id=str(user.id),
+            user_id=str(user_id),
             purchased_credits=purchase.delta,
             delta=delta,
         )

@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.context import ServerContext
 from branchlight.conversations.models import ConversationRow
 from branchlight.credits.ledger import record_usage
@@ -40,35 +41,38 @@ async def reserve_credits(
     attempts: Sequence[NewAttempt],
 ) -> list[ReplyJob]:
     """Reserve credits for all of `attempts`, or refuse them all. `conversation` must be locked."""
-    user = await lock_user(session, user_id=conversation.user_id)
-    await _check_concurrency_limit(session, context, user.id, new_attempt_count=len(attempts))
+    user_id = conversation.user_id
+    credit_balance = await lock_credit_balance(session, user_id=user_id)
+    await _check_concurrency_limit(session, context, user_id, new_attempt_count=len(attempts))
 
     minimum_credits = sum(attempt.plan.minimum_credits for attempt in attempts)
-    if user.credit_balance < minimum_credits:
+    if credit_balance < minimum_credits:
         raise PaymentRequiredError(
             ErrorCode.INSUFFICIENT_CREDITS,
-            f"The minimum is {minimum_credits} credits; the balance is {user.credit_balance}.",
+            f"The minimum is {minimum_credits} credits; the balance is {credit_balance}.",
         )
     credit_paid_count = sum(not attempt.plan.is_key_paid for attempt in attempts)
-    balance_share = (user.credit_balance - minimum_credits) // max(credit_paid_count, 1)
+    balance_share = (credit_balance - minimum_credits) // max(credit_paid_count, 1)
 
     rows = [_create_row(attempt, conversation) for attempt in attempts]
     session.add_all(rows)
-    # A flush inserts in order of id, so requests that reuse ids conflict instead of deadlocking.
-    await session.flush()
-
-    jobs = []
-    for attempt, row in zip(attempts, rows, strict=True):
+    # Like a flush, insert in order of id, so that requests with the same ids cannot deadlock.
+    for row in sorted(rows, key=attrgetter("id")):
         await record_usage(
             session,
-            user=user,
+            user_id=user_id,
             attempt_id=row.id,
             phase=AttemptPhase.RESERVATION,
             delta=-row.reserved_credits,
         )
-        output_limit = _get_output_limit(attempt.plan, balance_share)
-        jobs.append(ReplyJob(attempt=row, plan=attempt.plan, max_output_tokens=output_limit))
-    return jobs
+    return [
+        ReplyJob(
+            attempt=row,
+            plan=attempt.plan,
+            max_output_tokens=_get_output_limit(attempt.plan, balance_share),
+        )
+        for attempt, row in zip(attempts, rows, strict=True)
+    ]
 
 
 async def _check_concurrency_limit(

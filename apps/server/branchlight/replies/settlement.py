@@ -6,8 +6,7 @@ from datetime import timedelta
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.models import UserRow
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.attachments.service import link_attachments
 from branchlight.comparisons.report_storage import finish_difference_report
 from branchlight.conversations.message_conversion import convert_message_row
@@ -50,12 +49,12 @@ async def settle_reply(
             session, user_id=attempt.user_id, conversation_id=attempt.conversation_id
         )
     # The user's lock also serialises concurrent settlements of one attempt.
-    user = await lock_user(session, user_id=attempt.user_id)
+    credit_balance = await lock_credit_balance(session, user_id=attempt.user_id)
     attempt, message = (await session.execute(_SELECT_ATTEMPT, {"attempt_id": attempt.id})).one()
     if attempt.state is not AttemptState.RUNNING:
         return None
 
-    available_credits = attempt.reserved_credits + user.credit_balance
+    available_credits = attempt.reserved_credits + credit_balance
     outcome = replace(outcome, charge=min(outcome.charge, available_credits))
     reply = None
     if attempt.kind is AttemptKind.DIFFERENCES:
@@ -64,7 +63,7 @@ async def settle_reply(
         reply = await _finish_message(session, conversation, message, attempt, outcome)
     if key is not None:
         await _update_key_status(session, key, outcome)
-    await _close_attempt(session, user, attempt, outcome)
+    await _close_attempt(session, attempt, outcome)
     return reply
 
 
@@ -106,14 +105,14 @@ async def _update_key_status(session: AsyncSession, key: ActiveKey, outcome: Rep
 
 
 async def _close_attempt(
-    session: AsyncSession, user: UserRow, attempt: ReplyAttemptRow, outcome: ReplyOutcome
+    session: AsyncSession, attempt: ReplyAttemptRow, outcome: ReplyOutcome
 ) -> None:
     attempt.state = outcome.state
     attempt.credits_charged = outcome.charge
     attempt.checkpoint_text = ""
     await record_usage(
         session,
-        user=user,
+        user_id=attempt.user_id,
         attempt_id=attempt.id,
         phase=AttemptPhase.SETTLEMENT,
         delta=attempt.reserved_credits - outcome.charge,

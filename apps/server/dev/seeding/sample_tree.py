@@ -6,7 +6,7 @@ from uuid import uuid4, uuid5
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.catalog.catalog import Catalog
 from branchlight.catalog.tokens import estimate_token_count
 from branchlight.comparisons.models import CompareGroupRow
@@ -133,11 +133,12 @@ class SampleTreeWriter:
         await self._charge_reply(reply, AttemptKind.MERGE)
 
     async def _charge_reply(self, reply: MessageRow, kind: AttemptKind) -> None:
-        user = await lock_user(self._session, user_id=self._conversation.user_id)
-        reply.credits_charged = min(reply.credits_charged, user.credit_balance)
+        user_id = self._conversation.user_id
+        credit_balance = await lock_credit_balance(self._session, user_id=user_id)
+        reply.credits_charged = min(reply.credits_charged, credit_balance)
         attempt = ReplyAttemptRow(
             id=reply.id,
-            user_id=user.id,
+            user_id=user_id,
             conversation_id=self._conversation.id,
             message_id=reply.id,
             kind=kind,
@@ -149,7 +150,7 @@ class SampleTreeWriter:
         self._session.add(attempt)
         await record_usage(
             self._session,
-            user=user,
+            user_id=user_id,
             attempt_id=attempt.id,
             phase=AttemptPhase.RESERVATION,
             delta=-reply.credits_charged,

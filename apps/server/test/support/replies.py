@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from branchlight.accounts.service import lock_user
+from branchlight.accounts.service import lock_credit_balance
 from branchlight.credits.ledger import record_purchase
 from branchlight.credits.models import CreditTxnRow
 from branchlight.replies.models import ReplyAttemptRow
@@ -15,10 +15,9 @@ INITIAL_BALANCE = 100_000
 
 async def set_credit_balance(context, user_id, credit_balance):
     async with context.session_factory.begin() as session:
-        user = await lock_user(session, user_id=user_id)
-        credit_amount = credit_balance - user.credit_balance
+        credit_amount = credit_balance - await lock_credit_balance(session, user_id=user_id)
         await record_purchase(
-            session, user=user, credit_amount=credit_amount, reference=uuid4().hex
+            session, user_id=user_id, credit_amount=credit_amount, reference=uuid4().hex
         )
 
 
