@@ -21,17 +21,16 @@ PAGE_SIZE = 20
 _leaf = aliased(MessageRow)
 _leaf_parent = aliased(MessageRow)
 
-# A leaf that is pending, failed or an image has no text, so its prompt is shown.
-_PREVIEW_SOURCE = (
-    select(
-        func.coalesce(
-            func.nullif(func.substr(_leaf.content, 1, SOURCE_PREFIX_LENGTH), ""),
-            func.substr(_leaf_parent.content, 1, SOURCE_PREFIX_LENGTH),
-        )
-    )
-    .outerjoin_from(_leaf, _leaf_parent, _leaf_parent.id == _leaf.parent_id)
-    .where(_leaf.id == ConversationRow.active_leaf_id)
+_PROMPT_PREFIX = select(func.substr(_leaf_parent.content, 1, SOURCE_PREFIX_LENGTH)).where(
+    _leaf_parent.id == _leaf.parent_id
 )
+# A leaf that is pending, failed or an image has no text. Only then is its prompt read.
+_PREVIEW_SOURCE = select(
+    func.coalesce(
+        func.nullif(func.substr(_leaf.content, 1, SOURCE_PREFIX_LENGTH), ""),
+        _PROMPT_PREFIX.scalar_subquery(),
+    )
+).where(_leaf.id == ConversationRow.active_leaf_id)
 _PERSONA_NAME = select(PersonaRow.name).where(PersonaRow.id == ConversationRow.persona_id)
 _BRANCH_COUNT = select(func.count()).where(BranchRow.conversation_id == ConversationRow.id)
 
