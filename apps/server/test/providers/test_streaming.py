@@ -1,9 +1,12 @@
 """Behaviour that every adapter shares, tested over HTTP in each wire format."""
 
 import asyncio
+import gc
+import weakref
 
 import pytest
 
+from branchlight.providers.adapters.transport import ProviderTransport
 from branchlight.providers.gateway import FailureKind, Finish, ReasoningDelta, TextDelta, Usage
 from test.fakes.scripts import ReplyScript
 from test.providers.streams import (
@@ -122,3 +125,28 @@ async def test_tokens_that_arrive_between_ticks_are_all_received(gateway, model_
     events = await collect_events(gateway, build_request(model_id, "/tokens 40@200"))
 
     assert sum(isinstance(event, TextDelta) for event in events) == 40
+
+
+@pytest.fixture
+def disable_garbage_collection():
+    gc.disable()
+    yield
+    gc.enable()
+
+
+@pytest.mark.usefixtures("disable_garbage_collection")
+async def test_request_is_freed_without_a_garbage_collection(gateway, monkeypatch, model_id):
+    request_references = []
+    send_request = ProviderTransport.handle_async_request
+
+    async def record_request(transport, request):
+        request_references.append(weakref.ref(request))
+        return await send_request(transport, request)
+
+    monkeypatch.setattr(ProviderTransport, "handle_async_request", record_request)
+
+    # As in the server, the reply has a task, whose context variables end with it.
+    await asyncio.create_task(collect_events(gateway, build_request(model_id)))
+
+    [request_reference] = request_references
+    await wait_until(lambda: request_reference() is None)

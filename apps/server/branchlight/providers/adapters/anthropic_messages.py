@@ -1,7 +1,7 @@
 """Anthropic's Messages API."""
 
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 import anthropic
 import httpx2
@@ -94,15 +94,16 @@ class MessagesAdapter(Adapter):
         if model.has_reasoning:
             body["thinking"] = {"type": "adaptive", "display": "summarized"}
         # Unlike `messages.create`, this does not traverse the history in Python.
-        async with await self._client.post(
+        response = await self._client.post(
             "/v1/messages",
             content=to_json(body),
             options={"headers": _build_key_headers(key)},
-            cast_to=object,
+            # The SDK's stream class has a reference cycle, which would keep `body` in memory.
+            cast_to=httpx2.Response,
             stream=True,
-            stream_cls=anthropic.AsyncStream[object],
-        ) as stream:
-            yield read_json_events(stream.response)
+        )
+        async with aclosing(response):
+            yield read_json_events(response)
 
     async def check_key(self, key: str) -> None:
         await self._client.models.list(limit=1, extra_headers=_build_key_headers(key))

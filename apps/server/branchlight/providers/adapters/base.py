@@ -72,8 +72,7 @@ def encode_messages(
 ) -> list[JsonObject]:
     """Return a `{role, content}` message for each turn.
 
-    The content of a turn without files is a string, which every server accepts and which the SDKs
-    copy faster than a list of parts.
+    The content of a turn without files is a string, which every server accepts.
     """
     return [
         {

@@ -1,7 +1,7 @@
 """Any server that implements OpenAI's Chat Completions API."""
 
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from openai.types.chat import ChatCompletionContentPartParam
 
@@ -75,8 +75,9 @@ class ChatCompletionsAdapter(OpenAiSdkAdapter):
             "stream": True,
             "stream_options": {"include_usage": True},
         }
-        async with await self._post_stream_request("/chat/completions", body, key) as stream:
-            yield read_json_events(stream.response)
+        response = await self._post_stream_request("/chat/completions", body, key)
+        async with aclosing(response):
+            yield read_json_events(response)
 
 
 def _encode_part(part: Part) -> ChatCompletionContentPartParam:

@@ -1,7 +1,7 @@
 """OpenAI's Responses API."""
 
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 import openai
 from openai.types.responses import ResponseInputContentParam
@@ -85,14 +85,14 @@ class ResponsesAdapter(OpenAiSdkAdapter):
             body["instructions"] = request.system_text
         reasoning = {"reasoning": {"summary": "auto"}} if model.has_reasoning else {}
         try:
-            stream = await self._post_stream_request("/responses", body | reasoning, key)
+            response = await self._post_stream_request("/responses", body | reasoning, key)
         except openai.BadRequestError as error:
             # Only a verified organisation may request summaries, and many users' are not.
             if error.param != "reasoning.summary":
                 raise
-            stream = await self._post_stream_request("/responses", body, key)
-        async with stream:
-            yield read_json_events(stream.response)
+            response = await self._post_stream_request("/responses", body, key)
+        async with aclosing(response):
+            yield read_json_events(response)
 
 
 def _encode_part(part: Part) -> ResponseInputContentParam:

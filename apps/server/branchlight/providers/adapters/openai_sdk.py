@@ -45,17 +45,17 @@ class OpenAiSdkAdapter(Adapter):
     async def aclose(self) -> None:
         await self._client.close()
 
-    async def _post_stream_request(
-        self, path: str, body: JsonObject, key: str
-    ) -> openai.AsyncStream[object]:
-        """Unlike the SDK's `create` methods, this does not traverse the history in Python."""
+    async def _post_stream_request(self, path: str, body: JsonObject, key: str) -> httpx2.Response:
+        """Return the open response, which the caller must close.
+
+        Unlike the SDK's `create` methods, this does not traverse the history in Python.
+        """
         return await self._client.post(
             path,
             content=to_json(body),
             options={"headers": _build_key_headers(key)},
-            cast_to=object,
+            cast_to=httpx2.Response,
             stream=True,
-            stream_cls=openai.AsyncStream[object],
         )
 
 
