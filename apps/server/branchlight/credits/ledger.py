@@ -1,6 +1,7 @@
 """The only writer of credit balances, so that a balance always equals the sum of its ledger.
 
-Call `lock_credit_balance` before a function that records a transaction.
+Call `lock_credit_balance` before a function that records a transaction. A loaded `UserRow` keeps
+its old balance.
 """
 
 from uuid import UUID

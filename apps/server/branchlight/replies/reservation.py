@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -56,8 +55,11 @@ async def reserve_credits(
 
     rows = [_create_row(attempt, conversation) for attempt in attempts]
     session.add_all(rows)
-    # Like a flush, insert in order of id, so that requests with the same ids cannot deadlock.
-    for row in sorted(rows, key=attrgetter("id")):
+    # A flush inserts in order of id, so requests that reuse ids conflict instead of deadlocking.
+    await session.flush()
+
+    jobs = []
+    for attempt, row in zip(attempts, rows, strict=True):
         await record_usage(
             session,
             user_id=user_id,
@@ -65,14 +67,9 @@ async def reserve_credits(
             phase=AttemptPhase.RESERVATION,
             delta=-row.reserved_credits,
         )
-    return [
-        ReplyJob(
-            attempt=row,
-            plan=attempt.plan,
-            max_output_tokens=_get_output_limit(attempt.plan, balance_share),
-        )
-        for attempt, row in zip(attempts, rows, strict=True)
-    ]
+        output_limit = _get_output_limit(attempt.plan, balance_share)
+        jobs.append(ReplyJob(attempt=row, plan=attempt.plan, max_output_tokens=output_limit))
+    return jobs
 
 
 async def _check_concurrency_limit(
