@@ -38,15 +38,17 @@ export async function openChat(page: Page, title: string): Promise<void> {
   await waitForInitialScroll(page);
 }
 
+/** Unlike `page.waitForTimeout`, this expires after the page's shorter timers, whatever the load. */
+export async function waitForPageTimeout(page: Page, delayMs: number): Promise<void> {
+  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), delayMs);
+}
+
 /**
  * For 100 ms after it mounts, FlashList returns to its initial row at each render, which would undo
- * the scroll of the next action. The page's own timer expires after FlashList's, whatever the load.
+ * the scroll of the next action.
  */
-async function waitForInitialScroll(page: Page): Promise<void> {
-  await page.evaluate(
-    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
-    INITIAL_SCROLL_DELAY_MS,
-  );
+function waitForInitialScroll(page: Page): Promise<void> {
+  return waitForPageTimeout(page, INITIAL_SCROLL_DELAY_MS);
 }
 
 /** Waits until the open chat has downloaded and prepended its earlier pages, which recycles rows. */

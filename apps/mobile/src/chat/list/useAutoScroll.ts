@@ -93,7 +93,7 @@ export function useAutoScroll<Item>(
         },
         onContentSizeChange(_width, contentHeight) {
           if (contentHeight > 0) {
-            // FlashList reports no scroll event for a large offset correction.
+            // The patched FlashList ignores the scroll event of a large offset correction.
             const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
             metricsRef.current = { ...metricsRef.current, offset, contentHeight };
             followEnd();

@@ -11,7 +11,7 @@ interface RowReveal {
   isRevealing: boolean;
 }
 
-/** A scroll view rounds its offset, and the list would render the row above for part of a pixel. */
+/** The scroll ends this far into the row, so that a rounded offset renders no previous row. */
 const ROUNDING_MARGIN = 1;
 
 /** `canPrependRows` is whether a download may add rows before the first one. */
