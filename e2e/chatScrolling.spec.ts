@@ -7,7 +7,7 @@ import { overrideReplyContent } from './support/replyContent';
 import { getNodes, openTree } from './support/treeActions';
 
 /** Neighbouring replies differ by several screens, so the list's estimates of their height are wrong. */
-const PARAGRAPH_COUNTS = [200, 8, 90, 2, 150, 8, 40, 2, 8, 130, 8, 60];
+const PARAGRAPH_COUNTS = [200, 8, 90, 2, 150, 8, 40, 2, 8, 120, 8, 60];
 const STEP_COUNT = 14;
 /** Exceeds the 100 ms for which FlashList ignores scroll events after a large offset correction. */
 const STEP_DELAY_MS = 200;
@@ -66,3 +66,14 @@ for (const prompt of ['Question 9?', 'Question 11?']) {
     await expect(getPrompt(page, prompt)).toBeInViewport();
   });
 }
+
+test('a jump to the top, as from the iOS status bar, shows the first prompt', async ({ page }) => {
+  await waitForPageTimeout(page, MEASUREMENT_DELAY_MS);
+  await page.mouse.move(195, 300);
+
+  await page.mouse.wheel(0, -1_000_000);
+
+  await expect(getPrompt(page, 'Question 0?')).toBeAttached();
+  await waitForPageTimeout(page, STEP_DELAY_MS);
+  await expect(getPrompt(page, 'Question 0?')).toBeInViewport();
+});

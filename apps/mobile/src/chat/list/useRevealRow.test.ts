@@ -23,6 +23,12 @@ test('a row that starts in view causes no scroll', () => {
   expect(list.scrollToIndex).not.toHaveBeenCalled();
 });
 
+test('a row that starts above the viewport is scrolled to 1 point past its start', () => {
+  const { list } = revealRow();
+
+  expect(list.scrollToIndex).toHaveBeenCalledWith({ index: 7, viewOffset: 1, animated: false });
+});
+
 test('isRevealing is true until the scroll has finished', async () => {
   const { result, finishScroll } = revealRow();
   expect(result.current.isRevealing).toBe(true);
